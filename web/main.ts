@@ -1,0 +1,8 @@
+import App from '../App'
+import { createElement } from 'react'
+import { createRoot } from 'react-dom/client'
+
+const root = document.getElementById('root')
+if (root) {
+    createRoot(root).render(createElement(App))
+}
