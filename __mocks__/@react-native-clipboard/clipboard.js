@@ -1,0 +1,8 @@
+let content = ''
+
+export default {
+    setString(text) {
+        content = text
+    },
+    getString: async () => content,
+}
