@@ -1,0 +1,16 @@
+import { OFFLINE_FLAGS, findChromium } from './scripts/chromium.mjs'
+import { defineConfig } from '@playwright/test'
+
+export default defineConfig({
+    testDir: 'e2e',
+    testMatch: '*.spec.ts',
+    workers: 2,
+    fullyParallel: true,
+    forbidOnly: Boolean(process.env.CI),
+    timeout: 60_000,
+    reporter: 'list',
+    use: {
+        launchOptions: { executablePath: findChromium(), args: OFFLINE_FLAGS },
+        screenshot: 'only-on-failure',
+    },
+})
