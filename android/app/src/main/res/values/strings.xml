@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">HandballStats</string>
+    <string name="app_name">Handball Stats</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="ground">#303030</color>
+</resources>
