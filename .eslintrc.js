@@ -46,7 +46,11 @@ const importRules = (layer, position) => ({
 
 module.exports = {
     root: true,
-    extends: ['@react-native', 'plugin:prettier/recommended'],
+    extends: [
+        '@react-native',
+        './.eslintrc.hermes.js',
+        'plugin:prettier/recommended',
+    ],
     ignorePatterns: ['dist/', 'coverage/', 'test-results/', 'android/', 'ios/'],
     rules: {
         'sort-imports': ['error', { allowSeparatedGroups: true }],

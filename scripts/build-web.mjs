@@ -1,0 +1,4 @@
+import { installMissingPackages, runTool } from './project.mjs'
+
+installMissingPackages()
+runTool('vite', ['build', '--logLevel', 'warn'])
