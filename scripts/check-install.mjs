@@ -18,17 +18,18 @@ function packTarball() {
     return join(folder, readdirSync(folder)[0])
 }
 
-/** Returns the path of the installed command. */
+/** Installs into a folder of its own, and returns the command's path. */
 function install(source) {
     const folder = temporaryFolder()
     const flags = [
+        '--global',
         '--prefer-offline',
         '--no-audit',
         '--no-fund',
         '--loglevel=error',
     ]
     runNpm(['install', `--prefix=${folder}`, ...flags, source], { cwd: folder })
-    return join(folder, 'node_modules/.bin/handball-stats')
+    return join(folder, 'bin/handball-stats')
 }
 
 async function printedAddress(server) {

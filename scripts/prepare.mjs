@@ -8,6 +8,7 @@ const { _PACOTE_NO_PREPARE_, npm_config_global, npm_config_global_prefix } =
 
 // Installing from git, npm first runs `npm install` in a temporary clone. With
 // --global that links the clone into place, and the link outlives the clone.
+// `bundleDependencies` makes npm finish this before it unpacks other packages.
 function replaceLinkToClone() {
     const installed = join(
         npm_config_global_prefix,
