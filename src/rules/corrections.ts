@@ -1,0 +1,168 @@
+import { MatchRecord } from '@handball/types/record'
+import { Parsed } from '@handball/types/parsed'
+import { playerOf } from './roster'
+import { suspensionsOf } from './suspensions'
+import { withStep } from './undo'
+import { ActionKind, MatchAction } from '@handball/types/action'
+import {
+    Draft,
+    Objection,
+    actionFrom,
+    nextCreatedAt,
+    objectionTo,
+    shooterOfSave,
+} from './drafts'
+import { Match, MatchSquads, Side } from '@handball/types/match'
+import { clockText, parseClockText } from '@handball/utils/clock-text'
+import {
+    compareMoments,
+    defendingSide,
+    inMatchOrder,
+    isShot,
+    keeperOf,
+    kindOf,
+} from './actions'
+import { goalCover, isKeeper } from './keepers'
+import { otherSide, sideOf } from './sides'
+import { periodEndSec, readClock } from './clock'
+
+type Moment = Pick<Draft, 'period' | 'clockSec'>
+
+/** Reads the time typed for `original`, or for a missed action. */
+export function parseMoment(
+    typed: string,
+    match: Match,
+    { original, now }: { original?: MatchAction; now: number },
+): Parsed<Moment> {
+    const { value: clockSec, problem } = parseClockText(typed)
+    if (problem !== undefined) {
+        return { problem }
+    }
+    // The clock may have been set back since; the action keeps its time.
+    if (clockSec === original?.clockSec) {
+        return { value: { period: original.period, clockSec } }
+    }
+    const fullTime = periodEndSec(match, 2)
+    if (clockSec > fullTime) {
+        return { problem: `The match ends at ${clockText(fullTime)}.` }
+    }
+    const clock = readClock(match, now)
+    if (clock.phase !== 'finished' && clockSec > clock.sec) {
+        return {
+            problem: `That is beyond the match clock, which shows ${clockText(clock.sec)}.`,
+        }
+    }
+    const lateHalf = clockSec === match.halfLengthSec ? original?.period : 2
+    const period = clockSec < match.halfLengthSec ? 1 : (lateHalf ?? 1)
+    return { value: { period, clockSec } }
+}
+
+/** Who faced the last shot on `side`'s goal before a moment, else the next. */
+export function likelyKeeper(
+    { match, actions }: MatchRecord,
+    squads: MatchSquads,
+    { side, moment }: { side: Side; moment: Moment },
+): string | undefined {
+    const faced = inMatchOrder(actions).filter(
+        action =>
+            keeperOf(action) !== undefined &&
+            defendingSide(kindOf(action), sideOf(match, action.teamId)) ===
+                side,
+    )
+    const nearest =
+        faced.filter(shot => compareMoments(shot, moment) <= 0).at(-1) ??
+        faced[0]
+    return nearest
+        ? keeperOf(nearest)
+        : goalCover(match, side, squads[side]).playerId
+}
+
+/**
+ * Changes a draft's kind. A save belongs to the other team than the shot, so
+ * "that goal was in fact saved" swaps shooter and keeper, and back.
+ */
+export function withKind(
+    draft: Draft,
+    kind: ActionKind,
+    { record, squads }: { record: MatchRecord; squads: MatchSquads },
+): Draft {
+    const { side, playerId } = draft
+    if ((draft.kind === 'save') === (kind === 'save')) {
+        return { ...draft, kind }
+    }
+    if (draft.kind === 'save') {
+        return isShot(kind) || draft.shooterId
+            ? {
+                  ...draft,
+                  ...shooterOfSave(draft),
+                  kind,
+                  goalkeeperId: playerId,
+                  shooterId: undefined,
+              }
+            : { ...draft, kind, goalkeeperId: undefined }
+    }
+    const player = playerOf(squads[side], playerId)
+    return player &&
+        isKeeper(player, goalCover(record.match, side, squads[side]))
+        ? { ...draft, kind, shooterId: undefined }
+        : {
+              ...draft,
+              kind,
+              side: otherSide(side),
+              playerId: draft.goalkeeperId,
+              shooterId: playerId,
+          }
+}
+
+/** Judges a correction by the suspensions given before its own time. */
+export function objectionToCorrection(
+    { actions }: MatchRecord,
+    draft: Draft,
+    original?: MatchAction,
+): Objection | undefined {
+    const place = actions.findIndex(action => action.id === original?.id)
+    const earlier = suspensionsOf(
+        actions.filter((action, position) => {
+            const loggedBefore = place < 0 || position < place
+            const order = compareMoments(action, draft)
+            return (
+                position !== place && (order === 0 ? loggedBefore : order < 0)
+            )
+        }),
+    )
+    const actors =
+        draft.kind === 'save' ? [draft, shooterOfSave(draft)] : [draft]
+    return actors.map(actor => objectionTo(draft, actor, earlier)).find(Boolean)
+}
+
+export function withInserted(
+    record: MatchRecord,
+    { draft, id, now }: { draft: Draft; id: string; now: number },
+): MatchRecord {
+    const createdAt = nextCreatedAt(record, now)
+    const after = actionFrom(record.match, draft, { id, createdAt })
+    return withStep(record, { op: 'add', after })
+}
+
+/** Saving an action as it is costs no undo step, and keeps redo. */
+export function withEdited(
+    record: MatchRecord,
+    before: MatchAction,
+    draft: Draft,
+): MatchRecord {
+    const after = actionFrom(record.match, draft, before)
+    const fields = Object.keys(after) as (keyof MatchAction)[]
+    return fields.every(field => after[field] === before[field])
+        ? record
+        : withStep(record, { op: 'edit', before, after })
+}
+
+export const withDeleted = (
+    record: MatchRecord,
+    before: MatchAction,
+): MatchRecord =>
+    withStep(record, {
+        op: 'delete',
+        before,
+        after: { ...before, deleted: true },
+    })

@@ -1,0 +1,71 @@
+import { MatchAction } from '@handball/types/action'
+import { inMatchOrder } from './actions'
+
+export const SUSPENSION_SEC = 120
+const DISQUALIFYING_COUNT = 3
+
+export interface Suspension {
+    actionId: string
+    teamId: string
+    playerId?: string
+    startClockSec: number
+    endClockSec: number
+    disqualifies: boolean
+}
+
+/** One that is given during another of the same player follows it (2+2). */
+export function suspensionsOf(actions: MatchAction[]): Suspension[] {
+    const served = new Map<string, { count: number; endClockSec: number }>()
+    const given = actions.filter(action => action.type === 'suspension')
+    return inMatchOrder(given).map(({ id, teamId, playerId, clockSec }) => {
+        // Team-tile suspensions are of different people: each stands alone.
+        const who = playerId ?? id
+        const earlier = served.get(who) ?? { count: 0, endClockSec: 0 }
+        const startClockSec = Math.max(clockSec, earlier.endClockSec)
+        const endClockSec = startClockSec + SUSPENSION_SEC
+        const count = earlier.count + 1
+        served.set(who, { count, endClockSec })
+        return {
+            actionId: id,
+            teamId,
+            playerId,
+            startClockSec,
+            endClockSec,
+            disqualifies: count >= DISQUALIFYING_COUNT,
+        }
+    })
+}
+
+/** Per suspended player, the suspension with which their absence ends. */
+export function runningSuspensions(
+    suspensions: Suspension[],
+    clockSec: number,
+): Suspension[] {
+    const running = suspensions.filter(one => one.endClockSec > clockSec)
+    return [
+        ...new Map(
+            running.map(one => [one.playerId ?? one.actionId, one]),
+        ).values(),
+    ]
+}
+
+export type Ban = 'suspended' | 'disqualified'
+
+export function banOf(
+    suspensions: Suspension[],
+    playerId: string | undefined,
+    clockSec: number,
+): Ban | undefined {
+    let ban: Ban | undefined
+    for (const suspension of suspensions) {
+        if (playerId !== undefined && suspension.playerId === playerId) {
+            if (suspension.disqualifies) {
+                return 'disqualified'
+            }
+            if (suspension.endClockSec > clockSec) {
+                ban = 'suspended'
+            }
+        }
+    }
+    return ban
+}

@@ -1,0 +1,14 @@
+/**
+ * Android cannot read a stored value of more than about 2 MB. The counts keep
+ * the index and each match well below that.
+ */
+export const LIMITS = {
+    matches: 2000,
+    actionsPerMatch: 3000,
+    undoSteps: 200,
+    shirtNumber: 99,
+    nameLength: 40,
+    shortNameLength: 5,
+    competitionLength: 60,
+    halfMinutes: 60,
+} as const

@@ -1,0 +1,24 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+
+type OfMatch = { matchId: string }
+
+export type Routes = {
+    Home: undefined
+    Teams: { create: true } | undefined
+    Team: { teamId: string }
+    MatchSetup: undefined
+    Tagging: OfMatch
+    Summary: OfMatch
+    ActionEditor: OfMatch
+    PdfOptions: OfMatch
+    Video: OfMatch
+    Settings: undefined
+    Paywall: undefined
+}
+
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<
+    Routes,
+    Name
+>
+
+export type Navigator = RouteProps<keyof Routes>['navigation']
