@@ -1,8 +1,8 @@
+import type { KeepScreenAwake } from './contracts'
 import {
     activateKeepAwake,
     deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake'
-import type { KeepScreenAwake } from './contracts'
 
 // The phone has one switch, and a screen may close after the next has opened.
 const holders = new Set<symbol>()

@@ -1,3 +1,6 @@
+import BlobUtil from 'react-native-blob-util'
+import type { PickTextFile } from './contracts'
+import { refuseOversizeFile } from './file-size'
 import {
     errorCodes,
     isErrorWithCode,
@@ -6,9 +9,6 @@ import {
     types,
 } from '@react-native-documents/picker'
 import { stat, unlink } from '@dr.pogodin/react-native-fs'
-import BlobUtil from 'react-native-blob-util'
-import type { PickTextFile } from './contracts'
-import { refuseOversizeFile } from './file-size'
 
 const COPY_NAME = 'picked.txt'
 

@@ -1,3 +1,5 @@
+import { safeFileName } from './file-name'
+import { v4 as uuid } from 'uuid'
 import {
     CachesDirectoryPath,
     mkdir,
@@ -5,8 +7,6 @@ import {
     unlink,
 } from '@dr.pogodin/react-native-fs'
 import Share, { ShareOptions } from 'react-native-share'
-import { safeFileName } from './file-name'
-import { v4 as uuid } from 'uuid'
 
 // On Android, react-native-share can hand over files from the cache only.
 const OUTBOX = `${CachesDirectoryPath}/shared`

@@ -1,6 +1,6 @@
+import { writeFile } from '@dr.pogodin/react-native-fs'
 import type { ShareText, ShareTextFile } from './contracts'
 import { openShareSheet, shareFromOutbox } from './share-sheet'
-import { writeFile } from '@dr.pogodin/react-native-fs'
 
 export const shareTextFile: ShareTextFile = ({ name, mimeType, text }) =>
     shareFromOutbox(name, mimeType, path => writeFile(path, text, 'utf8'))

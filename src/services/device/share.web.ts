@@ -1,5 +1,5 @@
-import type { ShareText, ShareTextFile } from './contracts'
 import { safeFileName } from './file-name'
+import type { ShareText, ShareTextFile } from './contracts'
 
 // The browser reads the file after the click has returned.
 const KEEP_URL_MS = 60_000

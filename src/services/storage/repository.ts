@@ -1,0 +1,18 @@
+import { MatchRecord } from '@handball/types/record'
+import { Change, Library, ReportProgress } from '@handball/types/library'
+
+export interface Repository {
+    loadLibrary(): Promise<Library>
+    /** Rejects, naming the cause, if the match is missing or damaged. */
+    loadMatch(matchId: string): Promise<MatchRecord>
+    /** Callers wait for one save to end before they start the next. */
+    save(change: Change, onProgress?: ReportProgress): Promise<void>
+}
+
+/** The part of async-storage that is used. `setMany` is one transaction. */
+export interface KeyValueStorage {
+    getAllKeys(): Promise<string[]>
+    getMany(keys: string[]): Promise<Record<string, string | null>>
+    setMany(entries: Record<string, string>): Promise<void>
+    removeMany(keys: string[]): Promise<void>
+}

@@ -1,0 +1,31 @@
+import { PayloadAction, createSlice } from '@reduxjs/toolkit'
+
+export interface Notice {
+    text: string
+    tone: 'info' | 'error'
+}
+
+export type NoticeState = Notice | null
+
+const noticeSlice = createSlice({
+    name: 'notice',
+    initialState: null as NoticeState,
+    reducers: {
+        infoShown: (_, { payload }: PayloadAction<string>): Notice => ({
+            text: payload,
+            tone: 'info',
+        }),
+        /** News that the user did not ask for never hides an error. */
+        newsShown: (shown, { payload }: PayloadAction<string>): Notice =>
+            shown?.tone === 'error' ? shown : { text: payload, tone: 'info' },
+        errorShown: (_, { payload }: PayloadAction<string>): Notice => ({
+            text: payload,
+            tone: 'error',
+        }),
+        noticeCleared: () => null,
+    },
+})
+
+export const { infoShown, newsShown, errorShown, noticeCleared } =
+    noticeSlice.actions
+export const noticeReducer = noticeSlice.reducer

@@ -1,0 +1,71 @@
+import { Match } from '@handball/types/match'
+import { MatchRecord } from '@handball/types/record'
+import { announceReturns } from './announce-bans'
+import { commit } from '@handball/store/commit'
+import { errorShown } from '@handball/store/notice-state'
+import { selectRecord } from '@handball/store/selectors'
+import { IDLE, clockSeen, tagProgressed } from '@handball/store/live-state'
+import { Operation, StoreState } from '@handball/store/types'
+import { caughtUp, readClock } from '@handball/rules/clock'
+
+/** The last device time at which the match's clock was read. */
+export const lastSeenAt = (state: StoreState, matchId: string): number =>
+    state.live.matchId === matchId
+        ? state.live.seenAt
+        : (selectRecord(state, matchId).seenAt ?? 0)
+
+export const matchAt = (
+    state: StoreState,
+    matchId: string,
+    now: number,
+): Match =>
+    caughtUp(
+        selectRecord(state, matchId).match,
+        lastSeenAt(state, matchId),
+        now,
+    )
+
+/** Brings the tagging screen's clock up to date. */
+export const showClock =
+    (match: Match, now: number): Operation =>
+    (dispatch, getState) => {
+        const shown = getState().live.clock
+        const clock = readClock(match, now)
+        dispatch(clockSeen({ clock, seenAt: now }))
+        if (clock.sec > shown.sec) {
+            dispatch(announceReturns(match.id, shown.sec, clock.sec))
+        }
+    }
+
+/**
+ * The one way to change an open match's actions or clock. `change` gets the
+ * match with its clock caught up to `now`.
+ */
+export const changeMatch =
+    (
+        matchId: string,
+        subject: string,
+        change: (record: MatchRecord, now: number) => MatchRecord,
+    ): Operation<Promise<boolean>> =>
+    async (dispatch, getState, tools) => {
+        const now = tools.now()
+        const state = getState()
+        const record = selectRecord(state, matchId)
+        if (record.match.isSample) {
+            dispatch(errorShown('The sample match cannot be changed.'))
+            return false
+        }
+        const match = matchAt(state, matchId, now)
+        const next = { ...change({ ...record, match }, now), seenAt: now }
+        const stored = dispatch(
+            commit({ records: { [matchId]: next } }, subject),
+        )
+        if (state.live.matchId === matchId) {
+            dispatch(showClock(next.match, now))
+            // The origin being asked is of an action that may have just gone.
+            if (next.undo !== record.undo) {
+                dispatch(tagProgressed(IDLE))
+            }
+        }
+        return stored
+    }

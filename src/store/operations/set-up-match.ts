@@ -1,0 +1,79 @@
+import { LIMITS } from '@handball/types/limits'
+import { Operation } from '@handball/store/types'
+import { Squad } from '@handball/types/team'
+import { bySide } from '@handball/rules/sides'
+import { commit } from '@handball/store/commit'
+import { errorShown } from '@handball/store/notice-state'
+import { selectOwnSquads } from '@handball/store/selectors'
+import { v4 as uuid } from 'uuid'
+import { withShirtNumbers } from '@handball/rules/roster'
+import { BySide, Match } from '@handball/types/match'
+import {
+    TEAM_COLORS,
+    newSquad,
+    shortNameFor,
+    squadNamed,
+} from '@handball/rules/teams'
+
+const FIRST_COLORS = { home: TEAM_COLORS.Blue, away: TEAM_COLORS.Red }
+
+export type MatchPlan = BySide<{ name: string; numbers: number[] }> &
+    Pick<Match, 'date' | 'competition' | 'halfLengthSec'>
+
+/** Makes the match, and any team or player that is new. Resolves to its id. */
+export const setUpMatch =
+    (plan: MatchPlan): Operation<Promise<string | undefined>> =>
+    async (dispatch, getState, tools) => {
+        if (Object.keys(getState().data.cards).length >= LIMITS.matches) {
+            dispatch(
+                errorShown(
+                    `The app holds at most ${LIMITS.matches} matches. Make a backup, then delete some.`,
+                ),
+            )
+            return undefined
+        }
+        const now = tools.now()
+        const known = selectOwnSquads(getState())
+        const rivalOf = { home: plan.away.name, away: plan.home.name }
+        const { home, away } = bySide((side): Squad => {
+            const { name, numbers } = plan[side]
+            const squad =
+                squadNamed(known, name) ??
+                newSquad(
+                    {
+                        id: uuid(),
+                        name,
+                        shortName: shortNameFor(name, rivalOf[side]),
+                        color: FIRST_COLORS[side],
+                    },
+                    now,
+                )
+            const team = { ...squad.team, isArchived: false }
+            return withShirtNumbers({ ...squad, team }, numbers, uuid)
+        })
+        const match: Match = {
+            id: uuid(),
+            homeTeamId: home.team.id,
+            awayTeamId: away.team.id,
+            date: plan.date,
+            competition: plan.competition,
+            halfLengthSec: plan.halfLengthSec,
+            status: 'setup',
+            clockSec: 0,
+            period: 1,
+            isSample: false,
+            createdAt: new Date(now).toISOString(),
+        }
+        const stored = await dispatch(
+            commit(
+                {
+                    squads: { [home.team.id]: home, [away.team.id]: away },
+                    records: {
+                        [match.id]: { match, actions: [], undo: [], redo: [] },
+                    },
+                },
+                'the new match',
+            ),
+        )
+        return stored ? match.id : undefined
+    }

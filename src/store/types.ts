@@ -1,0 +1,33 @@
+import type { DataState } from './data-state'
+import type { LiveState } from './live-state'
+import type { NoticeState } from './notice-state'
+import type { Repository } from '@handball/services/storage/repository'
+import type { WriteQueue } from './write-queue'
+import type {
+    ThunkAction,
+    ThunkDispatch,
+    UnknownAction,
+} from '@reduxjs/toolkit'
+
+export interface StoreState {
+    data: DataState
+    live: LiveState
+    notice: NoticeState
+}
+
+export interface Tools {
+    repository: Repository
+    writes: WriteQueue
+    /** Epoch milliseconds. */
+    now: () => number
+}
+
+/** Something that the user does. Each has a file in `operations/`. */
+export type Operation<Result = void> = ThunkAction<
+    Result,
+    StoreState,
+    Tools,
+    UnknownAction
+>
+
+export type StoreDispatch = ThunkDispatch<StoreState, Tools, UnknownAction>

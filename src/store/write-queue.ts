@@ -1,0 +1,65 @@
+import { Repository } from '@handball/services/storage/repository'
+import { Change, ReportProgress } from '@handball/types/library'
+
+export interface Write {
+    change: Change
+    /** Puts memory back as it was before the change. */
+    rollback?: Change
+    /** Names the change, if it has to be reported as not saved. */
+    subject: string
+    onProgress?: ReportProgress
+}
+
+export interface WriteQueue {
+    /** Resolves to whether the change was stored. */
+    add(write: Write): Promise<boolean>
+    /** Resolves once nothing is left to write. */
+    settled(): Promise<void>
+}
+
+const merged = (earlier: Change, later: Change): Change => ({
+    ...earlier,
+    ...later,
+    squads: { ...(later.wipe ? {} : earlier.squads), ...later.squads },
+    records: { ...(later.wipe ? {} : earlier.records), ...later.records },
+})
+
+/**
+ * Stores changes in order. Those made during a write go together in the next
+ * one, so fast tapping never builds a backlog. When a write fails, the changes
+ * that wait behind it are lost too, since they were made on top of it.
+ */
+export function createWriteQueue(
+    repository: Repository,
+    onLost: (writes: Write[], error: unknown) => void,
+): WriteQueue {
+    const waiting: (Write & { resolve: (stored: boolean) => void })[] = []
+    let draining: Promise<void> | undefined
+
+    async function drain(): Promise<void> {
+        while (waiting.length > 0) {
+            const batch = waiting.splice(0)
+            try {
+                await repository.save(
+                    batch.map(write => write.change).reduce(merged),
+                    batch.find(write => write.onProgress)?.onProgress,
+                )
+                batch.forEach(write => write.resolve(true))
+            } catch (error) {
+                const lost = [...batch, ...waiting.splice(0)]
+                onLost(lost, error)
+                lost.forEach(write => write.resolve(false))
+            }
+        }
+        draining = undefined
+    }
+
+    return {
+        add: write =>
+            new Promise(resolve => {
+                waiting.push({ ...write, resolve })
+                draining ??= drain()
+            }),
+        settled: async () => draining,
+    }
+}
