@@ -53,7 +53,13 @@ module.exports = {
     ],
     ignorePatterns: ['dist/', 'coverage/', 'test-results/', 'android/', 'ios/'],
     rules: {
-        'sort-imports': ['error', { allowSeparatedGroups: true }],
+        'sort-imports': [
+            'error',
+            {
+                allowSeparatedGroups: true,
+                memberSyntaxSortOrder: ['none', 'all', 'single', 'multiple'],
+            },
+        ],
         'no-void': ['error', { allowAsStatement: true }],
     },
     overrides: [

@@ -1,6 +1,10 @@
+import { HandballApp } from '@handball/navigation/HandballApp'
 import { ReactElement } from 'react'
-import { Text } from 'react-native'
+import { createDeviceRepository } from '@handball/services/storage/device-repository'
+import { createHandballStore } from '@handball/store/create-store'
+
+const store = createHandballStore(createDeviceRepository())
 
 export default function App(): ReactElement {
-    return <Text>Handball Stats</Text>
+    return <HandballApp store={store} />
 }

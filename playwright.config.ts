@@ -1,5 +1,5 @@
-import { OFFLINE_FLAGS, findChromium } from './scripts/chromium.mjs'
 import { defineConfig } from '@playwright/test'
+import { OFFLINE_FLAGS, findChromium } from './scripts/chromium.mjs'
 
 export default defineConfig({
     testDir: 'e2e',

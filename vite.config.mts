@@ -1,6 +1,6 @@
-import { defineConfig } from 'vite'
 import { fileURLToPath } from 'node:url'
 import react from '@vitejs/plugin-react'
+import { Plugin, defineConfig } from 'vite'
 
 const inProject = (path: string): string =>
     fileURLToPath(new URL(path, import.meta.url))
@@ -9,10 +9,21 @@ const inProject = (path: string): string =>
 const extensions = ['.tsx', '.ts', '.mjs', '.js'].map(end => `.web${end}`)
 extensions.push('.tsx', '.ts', '.mjs', '.js', '.json')
 
+// Paper and the notifier ask for a native animation driver, which a browser
+// lacks. react-native-web animates without it anyway, but warns.
+const withoutNativeDriver: Plugin = {
+    name: 'without-native-driver',
+    transform: {
+        filter: { id: /node_modules\/react-native-(paper|notifier)\// },
+        handler: code =>
+            code.replaceAll('useNativeDriver: true', 'useNativeDriver: false'),
+    },
+}
+
 export default defineConfig(({ mode }) => ({
     root: 'web',
     base: './',
-    plugins: [react()],
+    plugins: [react(), withoutNativeDriver],
     define: {
         global: 'globalThis',
         __DEV__: JSON.stringify(mode === 'development'),

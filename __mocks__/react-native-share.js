@@ -1,7 +1,7 @@
 // `fakeShareSheet.shared` lists what reached another app.
-import { CachesDirectoryPath, fakeDisk } from '@dr.pogodin/react-native-fs'
 import { fileURLToPath } from 'node:url'
 import { posix } from 'node:path'
+import { CachesDirectoryPath, fakeDisk } from '@dr.pogodin/react-native-fs'
 
 let outcome = 'share'
 

@@ -1,7 +1,7 @@
 // Builds the phones' release bundles and compiles them as a phone build does.
-import { inProject, run, runTool, temporaryFolder } from './project.mjs'
 import { join } from 'node:path'
 import { statSync } from 'node:fs'
+import { inProject, run, runTool, temporaryFolder } from './project.mjs'
 
 const HERMESC = {
     darwin: 'osx-bin/hermesc',

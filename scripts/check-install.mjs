@@ -1,14 +1,14 @@
 // Installs the app outside the checkout, from its tarball and from git (the
 // last commit), and logs a goal with each.
-import { OFFLINE_FLAGS, findChromium } from './chromium.mjs'
-import { ROOT, runNpm, temporaryFolder } from './project.mjs'
-import { chromium, expect } from '@playwright/test'
 import { createInterface } from 'node:readline'
 import { installMissingChromium } from './install-chromium.mjs'
 import { join } from 'node:path'
 import { pathToFileURL } from 'node:url'
 import { readdirSync } from 'node:fs'
 import { spawn } from 'node:child_process'
+import { OFFLINE_FLAGS, findChromium } from './chromium.mjs'
+import { ROOT, runNpm, temporaryFolder } from './project.mjs'
+import { chromium, expect } from '@playwright/test'
 
 function packTarball() {
     const folder = temporaryFolder()

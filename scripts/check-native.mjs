@@ -1,5 +1,6 @@
 // The steps of a phone build that need no SDK: autolinking and codegen, and
 // what the libraries would add to the app's permissions.
+import { join } from 'node:path'
 import { existsSync, readFileSync, readdirSync } from 'node:fs'
 import {
     inProject,
@@ -9,7 +10,6 @@ import {
     runTool,
     temporaryFolder,
 } from './project.mjs'
-import { join } from 'node:path'
 
 const PLATFORMS = ['android', 'ios']
 const MANIFEST = 'src/main/AndroidManifest.xml'

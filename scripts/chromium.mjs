@@ -1,6 +1,6 @@
-import { delimiter, join } from 'node:path'
 import { chromium } from '@playwright/test'
 import { existsSync } from 'node:fs'
+import { delimiter, join } from 'node:path'
 
 const PROGRAM_NAMES =
     process.platform === 'win32'

@@ -1,8 +1,8 @@
 // Draws the app icon for both phones: a ball above the dashed 9-metre line.
-import { OFFLINE_FLAGS, findChromium } from './chromium.mjs'
 import { chromium } from '@playwright/test'
 import { inProject } from './project.mjs'
 import { writeFileSync } from 'node:fs'
+import { OFFLINE_FLAGS, findChromium } from './chromium.mjs'
 
 const GROUND = '#303030'
 const ACCENT = '#ffd600'

@@ -1,6 +1,6 @@
+import { findChromium } from './chromium.mjs'
 import { existsSync, readFileSync } from 'node:fs'
 import { run, runTool } from './project.mjs'
-import { findChromium } from './chromium.mjs'
 
 const isRoot = process.getuid?.() === 0
 const isDebian =

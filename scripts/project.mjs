@@ -1,9 +1,9 @@
 // Uses Node alone, because it runs before anything is installed.
-import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 import { join } from 'node:path'
 import { spawnSync } from 'node:child_process'
 import { tmpdir } from 'node:os'
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs'
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url))
 

@@ -1,13 +1,13 @@
 // Tests say through `fakePicker` what the user does in the next chooser.
+import { Buffer } from 'node:buffer'
+import { Platform } from 'react-native'
+import { randomUUID } from 'node:crypto'
 import {
     CachesDirectoryPath,
     DocumentDirectoryPath,
     TemporaryDirectoryPath,
     fakeDisk,
 } from '@dr.pogodin/react-native-fs'
-import { Buffer } from 'node:buffer'
-import { Platform } from 'react-native'
-import { randomUUID } from 'node:crypto'
 
 export const errorCodes = {
     OPERATION_CANCELED: 'OPERATION_CANCELED',

@@ -1,11 +1,11 @@
+import { Platform } from 'react-native'
+import { fakeDisk } from '@dr.pogodin/react-native-fs'
+import { pickTextFile } from '@handball/services/device/pick-text-file'
 import {
     errorCodes,
     fakePicker,
     keepLocalCopy,
 } from '@react-native-documents/picker'
-import { Platform } from 'react-native'
-import { fakeDisk } from '@dr.pogodin/react-native-fs'
-import { pickTextFile } from '@handball/services/device/pick-text-file'
 
 const limit = { maxBytes: 1_000_000 }
 const backup = { name: 'my backup 100%.json', content: '{"team":"Győr 🤾"}' }

@@ -1,8 +1,8 @@
-import { shareText, shareTextFile } from '@handball/services/device/share'
 import { fakeDisk } from '@dr.pogodin/react-native-fs'
 import { fakeShareSheet } from 'react-native-share'
 import fc from 'fast-check'
 import { shareStoredFile } from '@handball/services/device/share-stored-file'
+import { shareText, shareTextFile } from '@handball/services/device/share'
 
 const csv = { name: 'match.csv', mimeType: 'text/csv', text: '\ufeffÍR,é\r\n' }
 

@@ -1,0 +1,83 @@
+import { Game } from '../fixtures/factories'
+import { Settings } from '@handball/types/settings'
+import { storedGames } from '../fixtures/stored-games'
+import { Locator, Page } from '@playwright/test'
+
+export const SIZES = {
+    smallPhone: { width: 360, height: 640 },
+    phone: { width: 390, height: 844 },
+    phoneOnItsSide: { width: 844, height: 390 },
+    tablet: { width: 1180, height: 820 },
+}
+
+/** Uses the browser build as a person would. Shared by tests, replay and benchmark. */
+export class Driver {
+    constructor(
+        readonly page: Page,
+        readonly url: string,
+    ) {}
+
+    /** Earlier screens stay in the DOM, so only what shows counts. */
+    byId(testId: string | RegExp): Locator {
+        return this.page.getByTestId(testId).filter({ visible: true })
+    }
+
+    /** Touches each control in turn. Where several share an id, the first. */
+    async tap(...testIds: string[]) {
+        for (const testId of testIds) {
+            await this.byId(testId).first().tap()
+        }
+    }
+
+    async start() {
+        await this.page.goto(this.url)
+        await this.byId('home-new-match').waitFor()
+    }
+
+    /** Starts at Home on a device that holds these games. */
+    async startWith(games: Game[], settings?: Partial<Settings>) {
+        await this.start()
+        await this.putStored(await storedGames(games, settings))
+        await this.start()
+    }
+
+    /** Writes straight into async-storage's IndexedDB. */
+    async putStored(values: Iterable<[string, string]>) {
+        await this.page.evaluate(
+            json =>
+                new Promise((resolve, reject) => {
+                    const opening = indexedDB.open('handball-stats')
+                    opening.onsuccess = () => {
+                        const writing = opening.result.transaction(
+                            'entries',
+                            'readwrite',
+                        )
+                        for (const [key, text] of JSON.parse(json)) {
+                            writing.objectStore('entries').put(text, key)
+                        }
+                        writing.oncomplete = () =>
+                            resolve(opening.result.close())
+                        writing.onabort = () => reject(writing.error)
+                    }
+                }),
+            JSON.stringify([...values]),
+        )
+    }
+
+    async getStored(key: string): Promise<string | undefined> {
+        return this.page.evaluate(
+            wanted =>
+                new Promise<string | undefined>(resolve => {
+                    const opening = indexedDB.open('handball-stats')
+                    opening.onsuccess = () => {
+                        const reading = opening.result
+                            .transaction('entries')
+                            .objectStore('entries')
+                            .get(wanted)
+                        reading.onsuccess = () => resolve(reading.result)
+                    }
+                }),
+            key,
+        )
+    }
+}

@@ -1,0 +1,38 @@
+import { PRESSED_OPACITY } from '@handball/theme/tokens'
+import { ReactElement } from 'react'
+import {
+    Pressable,
+    PressableProps,
+    StyleProp,
+    StyleSheet,
+    ViewStyle,
+} from 'react-native'
+
+const styles = StyleSheet.create({
+    pressed: { opacity: PRESSED_OPACITY },
+    disabled: { opacity: 0.4 },
+})
+
+export interface TappableProps extends Omit<PressableProps, 'style'> {
+    label: string
+    testID: string
+    style?: StyleProp<ViewStyle>
+}
+
+/** A button that dims while pressed and while disabled. */
+export const Tappable = ({
+    label,
+    style,
+    ...props
+}: TappableProps): ReactElement => (
+    <Pressable
+        role="button"
+        aria-label={label}
+        {...props}
+        style={({ pressed }) => [
+            style,
+            pressed && styles.pressed,
+            props.disabled && styles.disabled,
+        ]}
+    />
+)

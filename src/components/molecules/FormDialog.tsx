@@ -1,0 +1,66 @@
+import { DialogCard } from '@handball/components/atoms/DialogCard'
+import { PillButton } from '@handball/components/atoms/PillButton'
+import { DISCARD_QUESTION, useAsk } from '@handball/hooks/use-ask'
+import { ReactElement, ReactNode } from 'react'
+
+interface Props {
+    title: string
+    children: ReactNode
+    /** Something was typed or chosen that closing would lose. */
+    changed: boolean
+    saveLabel?: string
+    onSave: () => void
+    onDelete?: () => void
+    onClose: () => void
+    /** The buttons' test ids are this and `-save`, `-delete` or `-cancel`. */
+    testID: string
+}
+
+export function FormDialog({
+    title,
+    children,
+    changed,
+    saveLabel = 'Save',
+    onSave,
+    onDelete,
+    onClose,
+    testID,
+}: Props): ReactElement {
+    const ask = useAsk()
+    const dismiss = async (): Promise<void> => {
+        if (!changed || (await ask(DISCARD_QUESTION))) {
+            onClose()
+        }
+    }
+    return (
+        <DialogCard
+            title={title}
+            testID={testID}
+            onDismiss={dismiss}
+            buttons={
+                <>
+                    {onDelete && (
+                        <PillButton
+                            danger
+                            label="Delete"
+                            testID={`${testID}-delete`}
+                            onPress={onDelete}
+                        />
+                    )}
+                    <PillButton
+                        label="Cancel"
+                        testID={`${testID}-cancel`}
+                        onPress={onClose}
+                    />
+                    <PillButton
+                        filled
+                        label={saveLabel}
+                        testID={`${testID}-save`}
+                        onPress={onSave}
+                    />
+                </>
+            }>
+            {children}
+        </DialogCard>
+    )
+}
