@@ -1,7 +1,7 @@
 // npm runs this before it packs the app, also when it installs it from git.
+import { join } from 'node:path'
 import { ROOT, inProject, readJson } from './project.mjs'
 import { existsSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs'
-import { join } from 'node:path'
 
 const { _PACOTE_NO_PREPARE_, npm_config_global, npm_config_global_prefix } =
     process.env
