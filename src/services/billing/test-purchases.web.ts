@@ -1,0 +1,2 @@
+/** A browser has no app store. */
+export const TEST_PURCHASES: boolean = true
