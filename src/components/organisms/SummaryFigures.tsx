@@ -1,0 +1,87 @@
+import { AppText } from '@handball/components/atoms/AppText'
+import { Column } from '@handball/components/atoms/Stacks'
+import { FigureTable } from '@handball/components/molecules/FigureTable'
+import { MatchReport } from '@handball/rules/report'
+import { SIDES } from '@handball/types/match'
+import { ScoreFlowChart } from '@handball/components/molecules/ScoreFlowChart'
+import { SideName } from '@handball/components/molecules/SideName'
+import { ReactElement, memo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import {
+    keepersGrid,
+    originsGrid,
+    peaksGrid,
+    playersGrid,
+    teamsGrid,
+} from '@handball/rules/report-grids'
+
+const CHART_HEIGHT = 250
+// Until it is measured: what fits the narrowest phone.
+const FIRST_WIDTH = 288
+
+const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT } })
+
+interface Props {
+    report: MatchReport
+}
+
+function ScoreFlow({ report }: Props): ReactElement {
+    const [width, setWidth] = useState(FIRST_WIDTH)
+    return (
+        <Column>
+            <AppText variant="heading">Score flow</AppText>
+            <SideName
+                side="home"
+                variant="caption"
+                suffix=" leads above the line"
+            />
+            <View
+                accessible
+                role="img"
+                aria-label="Chart of the goal difference over the match"
+                testID="score-flow"
+                style={styles.chart}
+                // A covered screen measures 0 in a browser.
+                onLayout={({ nativeEvent }) =>
+                    setWidth(nativeEvent.layout.width || width)
+                }>
+                <ScoreFlowChart
+                    report={report}
+                    width={width}
+                    height={CHART_HEIGHT}
+                />
+            </View>
+            <SideName
+                side="away"
+                variant="caption"
+                suffix=" leads below the line"
+            />
+            <FigureTable grid={peaksGrid(report)} />
+        </Column>
+    )
+}
+
+export const SummaryFigures = memo(({ report }: Props): ReactElement => (
+    <>
+        <ScoreFlow report={report} />
+        <Column>
+            <AppText variant="heading">Teams</AppText>
+            <FigureTable grid={teamsGrid(report)} />
+        </Column>
+        <AppText variant="heading">Players</AppText>
+        {SIDES.map(side => (
+            <View key={side}>
+                <SideName side={side} variant="strong" />
+                <FigureTable grid={playersGrid(report, side)} />
+            </View>
+        ))}
+        <AppText variant="heading">Goalkeepers</AppText>
+        {SIDES.map(side => (
+            <View key={side}>
+                <SideName side={side} variant="strong" />
+                <FigureTable grid={keepersGrid(report, side)} />
+                <FigureTable grid={originsGrid(report, side)} />
+            </View>
+        ))}
+    </>
+))

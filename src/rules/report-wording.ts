@@ -1,0 +1,43 @@
+import { Match } from '@handball/types/match'
+import { MatchReport } from './report'
+import { Peak } from './score-flow'
+import { clockText } from '@handball/utils/clock-text'
+import { dateText } from '@handball/utils/date-text'
+
+export const NO_FIGURE = '–'
+
+export const percentText = (part: number, whole: number): string =>
+    whole > 0 ? `${Math.round((100 * part) / whole)} %` : NO_FIGURE
+
+export const leadText = (lead?: Peak): string =>
+    lead ? `+${lead.goals}` : NO_FIGURE
+
+export const runText = (run?: Peak): string =>
+    run ? String(run.goals) : NO_FIGURE
+
+/** `12:05`, or `12:05–15:40`. */
+export const spanText = ({ fromSec, toSec }: Peak): string =>
+    [...new Set([fromSec, toSec])].map(clockText).join('–')
+
+/** Until the half is over, its goals are not the half-time score yet. */
+export const firstHalfName = ({ period, status }: Match): string =>
+    period === 2 || status === 'halftime' || status === 'finished'
+        ? 'Half-time'
+        : 'First half'
+
+/** `9 Jan 2027 · League · Not finished` */
+export const occasionText = (match: Match): string =>
+    [
+        dateText(match.date),
+        match.competition,
+        match.status !== 'finished' && 'Not finished',
+    ]
+        .filter(Boolean)
+        .join(' · ')
+
+export const pairingText = ({ squads }: MatchReport): string =>
+    `${squads.home.team.name} - ${squads.away.team.name}`
+
+/** Names the match in the CSV and in file names, which then sort by date. */
+export const matchTitle = (report: MatchReport): string =>
+    `${report.match.date} ${pairingText(report)}`
