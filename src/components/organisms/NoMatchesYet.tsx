@@ -2,9 +2,11 @@ import { Explanation } from '@handball/components/molecules/Explanation'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { ReactElement } from 'react'
 import { useNavigator } from '@handball/hooks/use-navigator'
+import { useOpenSample } from '@handball/hooks/use-open-sample'
 
 export function NoMatchesYet(): ReactElement {
     const navigator = useNavigator()
+    const openSample = useOpenSample()
     return (
         <Explanation
             icon="handball"
@@ -15,6 +17,11 @@ export function NoMatchesYet(): ReactElement {
                 label="Create team"
                 testID="home-create-team"
                 onPress={() => navigator.navigate('Teams', { create: true })}
+            />
+            <PillButton
+                label="Open sample match"
+                testID="home-open-sample"
+                onPress={openSample}
             />
         </Explanation>
     )

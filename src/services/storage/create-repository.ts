@@ -75,8 +75,21 @@ export function createRepository(storage: KeyValueStorage): Repository {
         }
     }
 
+    const unreadableUnder = (prefix: string): string[] => [
+        ...new Set(
+            [...unreadableKeys]
+                .map(key => key.replace(SPARE_PREFIX, ''))
+                .filter(key => key.startsWith(prefix))
+                .map(key => key.slice(prefix.length)),
+        ),
+    ]
+
     return {
         save,
+        unreadableIds: () => ({
+            teams: unreadableUnder(TEAM_PREFIX),
+            matches: unreadableUnder(MATCH_PREFIX),
+        }),
         async loadLibrary() {
             const { library, indexRebuilt } = await readLibrary(reader)
             if (indexRebuilt) {

@@ -33,17 +33,20 @@ export async function readMatch(
     matchId: string,
 ): Promise<MatchRecord | undefined> {
     const key = MATCH_PREFIX + matchId
-    // It stays marked if the read itself fails.
-    unreadableKeys.add(key)
-    const text = (await storage.getMany([key]))[key]
-    const read = isPresent(text)
-        ? decodeValue(text, matchRecordSchema)
-        : undefined
-    if (read?.problem !== undefined) {
-        throw new Error(read.problem)
+    try {
+        const text = (await storage.getMany([key]))[key]
+        const read = isPresent(text)
+            ? decodeValue(text, matchRecordSchema)
+            : undefined
+        if (read?.problem !== undefined) {
+            throw new Error(read.problem)
+        }
+        unreadableKeys.delete(key)
+        return read?.value
+    } catch (error) {
+        unreadableKeys.add(key)
+        throw error
     }
-    unreadableKeys.delete(key)
-    return read?.value
 }
 
 /** Adds to the index the stored matches that it lacks. */

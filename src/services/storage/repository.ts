@@ -7,6 +7,8 @@ export interface Repository {
     loadMatch(matchId: string): Promise<MatchRecord>
     /** Callers wait for one save to end before they start the next. */
     save(change: Change, onProgress?: ReportProgress): Promise<void>
+    /** Those of which a stored copy was found that cannot be read. */
+    unreadableIds(): Record<'teams' | 'matches', string[]>
 }
 
 /** The part of async-storage that is used. `setMany` is one transaction. */

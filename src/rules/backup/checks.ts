@@ -1,0 +1,158 @@
+import { BACKUP_LIMITS } from '@handball/types/backup'
+import { ById } from '@handball/types/library'
+import { LIMITS } from '@handball/types/limits'
+import { MatchAction } from '@handball/types/action'
+import { MatchRecord } from '@handball/types/record'
+import { Squad } from '@handball/types/team'
+import { clockText } from '@handball/utils/clock-text'
+import { rosterOf } from '@handball/rules/roster'
+import { Match, Period, SIDES, Side } from '@handball/types/match'
+import { defendingSide, kindOf } from '@handball/rules/actions'
+import { otherSide, sideOf, teamIdOf } from '@handball/rules/sides'
+import { periodEndSec, periodStartSec } from '@handball/rules/clock'
+
+// Each check gives the cause, or nothing if all is well. None may refuse what
+// the app itself can store: an action can lie beyond the match's clock, say,
+// because the clock can be set back.
+type Problem = string | undefined
+
+export function firstProblem<Item>(
+    items: readonly Item[],
+    problemOf: (item: Item, position: number) => Problem,
+): Problem {
+    for (const [position, item] of items.entries()) {
+        const problem = problemOf(item, position)
+        if (problem) {
+            return problem
+        }
+    }
+    return undefined
+}
+
+export function firstRepeated<Value>(values: Value[]): Value | undefined {
+    const seen = new Set<Value>()
+    return values.find(value => seen.size === seen.add(value).size)
+}
+
+/** Each player's team, by the player's id. */
+export const teamsOfPlayers = (squads: Squad[]): ById<string> =>
+    Object.fromEntries(
+        squads.flatMap(({ players }) =>
+            players.map(player => [player.id, player.teamId]),
+        ),
+    )
+
+export interface PlayerReference {
+    field: string
+    playerId?: string
+    /** The side that the player must be on. */
+    side: Side
+}
+
+export const keeperReferences = (match: Match): PlayerReference[] =>
+    SIDES.map(side => ({
+        field: `keepers.${side}`,
+        playerId: match.keepers?.[side]?.playerId,
+        side,
+    }))
+
+export function playerReferences(
+    match: Match,
+    action: MatchAction,
+): PlayerReference[] {
+    const side = sideOf(match, action.teamId)
+    return [
+        { field: 'playerId', playerId: action.playerId, side },
+        {
+            field: 'goalkeeperId',
+            playerId: action.goalkeeperId,
+            side: defendingSide(kindOf(action), side),
+        },
+        {
+            field: 'shooterId',
+            playerId: action.shooterId,
+            side: otherSide(side),
+        },
+    ]
+}
+
+const referenceProblem = (
+    match: Match,
+    references: PlayerReference[],
+    teamOf: ById<string>,
+): Problem =>
+    firstProblem(references, ({ field, playerId, side }) => {
+        if (!playerId || teamOf[playerId] === teamIdOf(match, side)) {
+            return undefined
+        }
+        return teamOf[playerId]
+            ? `${field} is a player who is not in the ${side} team`
+            : `${field} is a player who is not in the file`
+    })
+
+function timeProblem(match: Match, period: Period, sec: number): Problem {
+    const start = periodStartSec(match, period)
+    const end = periodEndSec(match, period)
+    return sec < start || sec > end
+        ? `the clock time ${clockText(Math.floor(sec))} is outside half ${period}, which runs from ${clockText(start)} to ${clockText(end)}`
+        : undefined
+}
+
+const sizeProblem = (value: object): Problem =>
+    JSON.stringify(value).length > BACKUP_LIMITS.valueLength
+        ? `it takes more than ${BACKUP_LIMITS.valueLength} characters, which is too much to store`
+        : undefined
+
+const SAMPLE_PROBLEM = 'it is marked as the sample, which no backup holds'
+
+export function squadProblem(squad: Squad): Problem {
+    if (squad.team.isSample) {
+        return SAMPLE_PROBLEM
+    }
+    const number = firstRepeated(rosterOf(squad).map(player => player.number))
+    return number === undefined
+        ? sizeProblem(squad)
+        : `two active players wear number ${number}`
+}
+
+export function actionProblem(
+    match: Match,
+    action: MatchAction,
+    teamOf: ById<string>,
+): Problem {
+    if (![match.homeTeamId, match.awayTeamId].includes(action.teamId)) {
+        return 'teamId is not one of the two teams of its match'
+    }
+    return (
+        timeProblem(match, action.period, action.clockSec) ??
+        referenceProblem(match, playerReferences(match, action), teamOf)
+    )
+}
+
+/** Of the match as a whole. `actionProblem` checks each action. */
+export function recordProblem(
+    { match, actions, videoLink }: MatchRecord,
+    teamOf: ById<string>,
+): Problem {
+    if (match.isSample) {
+        return SAMPLE_PROBLEM
+    }
+    if (match.homeTeamId === match.awayTeamId) {
+        return 'it needs two different teams'
+    }
+    if (actions.length > LIMITS.actionsPerMatch) {
+        return `it has ${actions.length} actions, and the limit is ${LIMITS.actionsPerMatch}`
+    }
+    const repeated = firstRepeated(actions.map(action => action.id))
+    if (repeated) {
+        return `two of its actions have the id ${repeated}`
+    }
+    return (
+        timeProblem(match, match.period, match.clockSec) ??
+        firstProblem(match.clockLog ?? [], ({ period, clockMs }) =>
+            timeProblem(match, period, clockMs / 1000),
+        ) ??
+        referenceProblem(match, keeperReferences(match), teamOf) ??
+        sizeProblem({ match, videoLink })
+    )
+}

@@ -1,0 +1,61 @@
+import { Holdings } from '@handball/types/backup'
+import { MergeTally } from './merge'
+import { countText } from '@handball/utils/text'
+
+const matchCountText = (count: number): string =>
+    countText(count, 'match', 'matches')
+
+/** `a, b and c` */
+const listText = (parts: string[]): string =>
+    [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ')
+
+export const sentences = (...parts: (string | false)[]): string =>
+    parts.filter(Boolean).join(' ')
+
+type Counts = Pick<
+    MergeTally,
+    'teams' | 'players' | 'matches' | 'actions' | 'videoLinks'
+>
+
+/** `2 teams and 1 match`, or `nothing`. */
+export function countsText(counts: Partial<Counts>): string {
+    const { teams, players, matches, actions, videoLinks } = counts
+    const parts = [
+        teams && countText(teams, 'team'),
+        players && countText(players, 'player'),
+        matches && matchCountText(matches),
+        actions && countText(actions, 'action'),
+        videoLinks && countText(videoLinks, 'video link'),
+    ]
+    return listText(parts.filter(part => typeof part === 'string')) || 'nothing'
+}
+
+const total = (counts: number[]): number =>
+    counts.reduce((sum, count) => sum + count, 0)
+
+export const holdingsText = ({ squads, records }: Holdings): string =>
+    countsText({
+        teams: squads.length,
+        players: total(squads.map(squad => squad.players.length)),
+        matches: records.length,
+        actions: total(
+            records.map(
+                record => record.actions.filter(one => !one.deleted).length,
+            ),
+        ),
+        videoLinks: records.filter(record => record.videoLink).length,
+    })
+
+const teamsOrMatches = (count: number): string =>
+    countText(count, 'team or match', 'teams or matches')
+
+export const mergeText = (tally: MergeTally): string =>
+    sentences(
+        `Merged: added ${countsText(tally)}.`,
+        tally.inBoth > 0 &&
+            `Kept this device's version of ${teamsOrMatches(tally.inBoth)}.`,
+        tally.madeInactive > 0 &&
+            `Off the roster, since the shirt number is taken, but with all actions kept: ${countText(tally.madeInactive, 'player')}.`,
+        tally.unreadable > 0 &&
+            `Skipped ${teamsOrMatches(tally.unreadable)} whose copy on this device cannot be read; Replace overwrites such copies.`,
+    )
