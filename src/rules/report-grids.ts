@@ -225,7 +225,7 @@ const teamRow = <Source>(
 
 export const teamsGrid = (report: MatchReport): FigureGrid => ({
     id: 'teams',
-    corner: 'Team totals',
+    corner: '',
     columns: teamColumns(report),
     rows: [
         ...PLAY.map(one => teamRow(one, side => report.box[side].total)),

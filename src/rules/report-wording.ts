@@ -1,10 +1,24 @@
 import { Match } from '@handball/types/match'
 import { MatchReport } from './report'
+import { PdfSection } from '@handball/types/record'
 import { Peak } from './score-flow'
 import { clockText } from '@handball/utils/clock-text'
 import { dateText } from '@handball/utils/date-text'
 
-export const NO_FIGURE = '–'
+const NO_FIGURE = '–'
+
+export const SECTION_NAMES: Record<PdfSection, string> = {
+    players: 'Players',
+    keepers: 'Goalkeepers',
+    chart: 'Score flow',
+    log: 'Action log',
+}
+
+/** Each follows a team's name in the chart's legend. */
+export const LEAD_NOTES = {
+    home: ' leads above the line',
+    away: ' leads below the line',
+}
 
 export const percentText = (part: number, whole: number): string =>
     whole > 0 ? `${Math.round((100 * part) / whole)} %` : NO_FIGURE
@@ -35,7 +49,7 @@ export const occasionText = (match: Match): string =>
         .filter(Boolean)
         .join(' · ')
 
-export const pairingText = ({ squads }: MatchReport): string =>
+const pairingText = ({ squads }: MatchReport): string =>
     `${squads.home.team.name} - ${squads.away.team.name}`
 
 /** Names the match in the CSV and in file names, which then sort by date. */

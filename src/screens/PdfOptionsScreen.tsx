@@ -1,6 +1,128 @@
-import { ReactElement } from 'react'
+import { ActivityIndicator } from 'react-native-paper'
+import { AppText } from '@handball/components/atoms/AppText'
+import { ChoiceChip } from '@handball/components/atoms/ChoiceChip'
+import { Explanation } from '@handball/components/molecules/Explanation'
+import { PaperChart } from '@handball/components/molecules/PaperChart'
+import { PillButton } from '@handball/components/atoms/PillButton'
+import { PrintoutPreview } from '@handball/components/molecules/PrintoutPreview'
+import { RouteProps } from '@handball/types/routes'
+import { SECTION_NAMES } from '@handball/rules/report-wording'
 import { ScreenFrame } from '@handball/components/molecules/ScreenFrame'
+import { causeText } from '@handball/utils/text'
+import { errorShown } from '@handball/store/notice-state'
+import { themedStyles } from '@handball/hooks/use-app-theme'
+import { togglePdfSection } from '@handball/store/operations/export-match'
+import { useMatchRecord } from '@handball/hooks/use-match'
+import { useMatchReport } from '@handball/hooks/use-match-report'
+import { usePrintout } from '@handball/hooks/use-printout'
+import { useStoreDispatch } from '@handball/hooks/use-store'
+import { Column, WrapRow } from '@handball/components/atoms/Stacks'
+import { PDF_SECTIONS, PdfSection } from '@handball/types/record'
+import { Platform, View } from 'react-native'
+import { ReactElement, useState } from 'react'
 
-export const PdfOptionsScreen = (): ReactElement => (
-    <ScreenFrame title="PdfOptions" />
-)
+const NO_SECTIONS: PdfSection[] = []
+const SHARE_LABEL = Platform.select({
+    web: 'Print or save as PDF',
+    default: 'Share PDF',
+})
+
+const useStyles = themedStyles(colors => ({
+    preview: {
+        flexGrow: 1,
+        minHeight: 260,
+        justifyContent: 'center',
+        borderWidth: 1,
+        borderColor: colors.line,
+    },
+}))
+
+export function PdfOptionsScreen({
+    route,
+}: RouteProps<'PdfOptions'>): ReactElement {
+    const styles = useStyles()
+    const dispatch = useStoreDispatch()
+    const report = useMatchReport()
+    const sections = useMatchRecord().pdfSections ?? NO_SECTIONS
+    const [chartHolder, setChartHolder] = useState<View | null>(null)
+    const [sharing, setSharing] = useState(false)
+    const { printout, failed, retry } = usePrintout(
+        report,
+        sections,
+        chartHolder,
+    )
+    const complainOf = (what: string) => (error: unknown) =>
+        dispatch(errorShown(`${what} (${causeText(error)})`))
+    async function share(): Promise<void> {
+        setSharing(true)
+        await printout?.share().catch(complainOf('The PDF was not shared'))
+        setSharing(false)
+    }
+    return (
+        <ScreenFrame
+            title="Export PDF"
+            testID="pdf-options"
+            footer={
+                <PillButton
+                    filled
+                    icon="export-variant"
+                    label={SHARE_LABEL}
+                    testID="pdf-share"
+                    disabled={!printout}
+                    busy={sharing}
+                    onPress={share}
+                />
+            }>
+            <Column>
+                <AppText>
+                    Page one has the score, top scorers and team totals. Add all
+                    four sections for the complete match sheet.
+                </AppText>
+                <WrapRow role="group" aria-label="Sections">
+                    {PDF_SECTIONS.map(section => (
+                        <ChoiceChip
+                            key={section}
+                            role="checkbox"
+                            text={`${sections.includes(section) ? '✓' : '+'} ${SECTION_NAMES[section]}`}
+                            label={SECTION_NAMES[section]}
+                            chosen={sections.includes(section)}
+                            testID={`pdf-section-${section}`}
+                            onPress={() =>
+                                dispatch(
+                                    togglePdfSection(
+                                        route.params.matchId,
+                                        section,
+                                    ),
+                                )
+                            }
+                        />
+                    ))}
+                </WrapRow>
+            </Column>
+            <View style={styles.preview} testID="pdf-preview">
+                {printout && (
+                    <PrintoutPreview
+                        source={printout.source}
+                        onError={complainOf('The preview cannot be shown')}
+                    />
+                )}
+                {failed && (
+                    <Explanation
+                        icon="alert-circle-outline"
+                        title="No PDF"
+                        message="Try again, or leave a section out.">
+                        <PillButton
+                            label="Try again"
+                            testID="pdf-retry"
+                            onPress={retry}
+                        />
+                    </Explanation>
+                )}
+                {!printout && !failed && (
+                    <ActivityIndicator accessibilityLabel="Making the PDF" />
+                )}
+            </View>
+            <PaperChart report={report} onReady={setChartHolder} />
+        </ScreenFrame>
+    )
+}

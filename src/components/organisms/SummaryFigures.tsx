@@ -5,6 +5,7 @@ import { MatchReport } from '@handball/rules/report'
 import { SIDES } from '@handball/types/match'
 import { ScoreFlowChart } from '@handball/components/molecules/ScoreFlowChart'
 import { SideName } from '@handball/components/molecules/SideName'
+import { LEAD_NOTES, SECTION_NAMES } from '@handball/rules/report-wording'
 import { ReactElement, memo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import {
@@ -29,12 +30,8 @@ function ScoreFlow({ report }: Props): ReactElement {
     const [width, setWidth] = useState(FIRST_WIDTH)
     return (
         <Column>
-            <AppText variant="heading">Score flow</AppText>
-            <SideName
-                side="home"
-                variant="caption"
-                suffix=" leads above the line"
-            />
+            <AppText variant="heading">{SECTION_NAMES.chart}</AppText>
+            <SideName side="home" variant="caption" suffix={LEAD_NOTES.home} />
             <View
                 accessible
                 role="img"
@@ -51,11 +48,7 @@ function ScoreFlow({ report }: Props): ReactElement {
                     height={CHART_HEIGHT}
                 />
             </View>
-            <SideName
-                side="away"
-                variant="caption"
-                suffix=" leads below the line"
-            />
+            <SideName side="away" variant="caption" suffix={LEAD_NOTES.away} />
             <FigureTable grid={peaksGrid(report)} />
         </Column>
     )
@@ -65,17 +58,17 @@ export const SummaryFigures = memo(({ report }: Props): ReactElement => (
     <>
         <ScoreFlow report={report} />
         <Column>
-            <AppText variant="heading">Teams</AppText>
+            <AppText variant="heading">Team totals</AppText>
             <FigureTable grid={teamsGrid(report)} />
         </Column>
-        <AppText variant="heading">Players</AppText>
+        <AppText variant="heading">{SECTION_NAMES.players}</AppText>
         {SIDES.map(side => (
             <View key={side}>
                 <SideName side={side} variant="strong" />
                 <FigureTable grid={playersGrid(report, side)} />
             </View>
         ))}
-        <AppText variant="heading">Goalkeepers</AppText>
+        <AppText variant="heading">{SECTION_NAMES.keepers}</AppText>
         {SIDES.map(side => (
             <View key={side}>
                 <SideName side={side} variant="strong" />
