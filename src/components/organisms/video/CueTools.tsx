@@ -1,0 +1,56 @@
+import { PillButton } from '@handball/components/atoms/PillButton'
+import { Playback } from '@handball/hooks/use-playback'
+import { ReactElement } from 'react'
+import { VideoLink } from '@handball/types/video-link'
+import { copyText } from '@handball/services/device/clipboard'
+import { infoShown } from '@handball/store/notice-state'
+import { linkAt } from '@handball/rules/action-links'
+import { saveSync } from '@handball/store/operations/link-video'
+import { useStoreDispatch } from '@handball/hooks/use-store'
+import { videoTimeText } from '@handball/utils/video-time-text'
+import { Cue, withSyncPoint } from '@handball/rules/video-sync'
+
+interface Props {
+    cue: Cue
+    link: VideoLink
+    playback: Playback
+}
+
+/** The buttons of the action that was tapped last. */
+export function CueTools({ cue, link, playback }: Props): ReactElement {
+    const dispatch = useStoreDispatch()
+    const address =
+        link.kind === 'youtube' && link.youtubeId && cue.videoSec !== undefined
+            ? linkAt(link.youtubeId, cue.videoSec)
+            : undefined
+    const syncHere = async (): Promise<void> => {
+        const { sec } = playback.position.current
+        if (await dispatch(saveSync(withSyncPoint(link, cue.action, sec)))) {
+            dispatch(
+                infoShown(
+                    `Synced to ${videoTimeText(sec)}. The rest of the half follows.`,
+                ),
+            )
+        }
+    }
+    return (
+        <>
+            <PillButton
+                label="Sync here"
+                testID="cue-sync"
+                disabled={playback.status !== 'ready'}
+                onPress={syncHere}
+            />
+            {address !== undefined && (
+                <PillButton
+                    label="Copy link"
+                    testID="cue-copy"
+                    onPress={() => {
+                        copyText(address)
+                        dispatch(infoShown(`Copied ${address}`))
+                    }}
+                />
+            )}
+        </>
+    )
+}

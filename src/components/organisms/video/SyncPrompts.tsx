@@ -1,0 +1,103 @@
+// What is still to be done before actions have their times in the video.
+import { AppText } from '@handball/components/atoms/AppText'
+import { Period } from '@handball/types/match'
+import { PillButton } from '@handball/components/atoms/PillButton'
+import { Playback } from '@handball/hooks/use-playback'
+import { VideoLink } from '@handball/types/video-link'
+import { saveSync } from '@handball/store/operations/link-video'
+import { themedStyles } from '@handball/hooks/use-app-theme'
+import { useStoreDispatch } from '@handball/hooks/use-store'
+import { videoTimeText } from '@handball/utils/video-time-text'
+import { Column, WrapRow } from '@handball/components/atoms/Stacks'
+import { RADIUS, SPACE } from '@handball/theme/tokens'
+import { ReactElement, ReactNode } from 'react'
+import { kickOffsOf, withKickOffs } from '@handball/rules/video-sync'
+
+const useStyles = themedStyles(colors => ({
+    card: {
+        padding: SPACE.md,
+        borderWidth: 1,
+        borderColor: colors.accent,
+        borderRadius: RADIUS.md,
+    },
+}))
+
+interface PromptProps {
+    text: string
+    children: ReactNode
+}
+
+const Prompt = ({ text, children }: PromptProps): ReactElement => (
+    <Column testID="sync-prompt" style={useStyles().card}>
+        <AppText>{text}</AppText>
+        <WrapRow>{children}</WrapRow>
+    </Column>
+)
+
+interface StoppageProps {
+    link: VideoLink
+    stoppedSec: number
+}
+
+export function StoppagePrompt({
+    link,
+    stoppedSec,
+}: StoppageProps): ReactElement {
+    const dispatch = useStoreDispatch()
+    const answer = (runsThroughStoppages: boolean) => () =>
+        dispatch(saveSync({ value: { ...link, runsThroughStoppages } }))
+    return (
+        <Prompt
+            text={`The match clock stood still for ${videoTimeText(stoppedSec)} in all. Does the video run on through those stoppages?`}>
+            <PillButton
+                filled
+                label="It runs on"
+                testID="stoppages-yes"
+                onPress={answer(true)}
+            />
+            <PillButton
+                label="It is cut"
+                testID="stoppages-no"
+                onPress={answer(false)}
+            />
+        </Prompt>
+    )
+}
+
+interface KickOffProps {
+    link: VideoLink
+    period: Period
+    playback: Playback
+    onType: () => void
+}
+
+export function KickOffPrompt({
+    link,
+    period,
+    playback,
+    onType,
+}: KickOffProps): ReactElement {
+    const dispatch = useStoreDispatch()
+    const mark = (): void => {
+        const sec = Math.floor(playback.position.current.sec)
+        const kickOffs = { ...kickOffsOf(link), [period]: sec }
+        void dispatch(saveSync(withKickOffs(link, kickOffs)))
+    }
+    return (
+        <Prompt
+            text={`Find the ${period === 1 ? 'first' : 'second'} half's kick-off in the video.`}>
+            <PillButton
+                filled
+                label="Mark here"
+                testID={`mark-kick-off-${period}`}
+                disabled={playback.status !== 'ready'}
+                onPress={mark}
+            />
+            <PillButton
+                label="Type time"
+                testID="type-kick-off"
+                onPress={onType}
+            />
+        </Prompt>
+    )
+}

@@ -1,0 +1,131 @@
+import { ChangeVideoDialog } from './ChangeVideoDialog'
+import { CueList } from './CueList'
+import { GlyphButton } from '@handball/components/atoms/GlyphButton'
+import { Overlay } from '@handball/components/atoms/DialogCard'
+import { PictureSize } from '@handball/services/video/video-source'
+import { PlayerPane } from './PlayerPane'
+import { ScreenFrame } from '@handball/components/molecules/ScreenFrame'
+import { SyncDialog } from './SyncDialog'
+import { VideoLink } from '@handball/types/video-link'
+import { cuesOf } from '@handball/rules/video-sync'
+import { stoppedSec } from '@handball/rules/real-time'
+import { useMatchRecord } from '@handball/hooks/use-match'
+import { usePlayback } from '@handball/hooks/use-playback'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { KickOffPrompt, StoppagePrompt } from './SyncPrompts'
+import { MIN_TARGET, SPACE } from '@handball/theme/tokens'
+import { ReactElement, useMemo, useState } from 'react'
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native'
+
+const ASPECT = 16 / 9
+const LIST_WIDTH = 340
+/** The title bar and the player's buttons. */
+const BARS_HEIGHT = 56 + MIN_TARGET + SPACE.lg
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    sideBySide: { flexDirection: 'row' },
+    question: { padding: SPACE.sm },
+})
+
+function useLayout(): { wide: boolean; picture: PictureSize } {
+    const window = useWindowDimensions()
+    const { top, right, bottom, left } = useSafeAreaInsets()
+    const across = window.width - left - right
+    const down = window.height - top - bottom
+    const wide = across > down
+    const width = Math.floor(
+        wide
+            ? Math.min(
+                  Math.max(across - LIST_WIDTH, across / 2),
+                  (down - BARS_HEIGHT) * ASPECT,
+              )
+            : Math.min(across, down * 0.42 * ASPECT),
+    )
+    return { wide, picture: { width, height: Math.round(width / ASPECT) } }
+}
+
+export function VideoAnalysis({ link }: { link: VideoLink }): ReactElement {
+    const { match, actions } = useMatchRecord()
+    const playback = usePlayback(link)
+    const { wide, picture } = useLayout()
+    const [dialog, setDialog] = useState<'sync' | 'change'>()
+    const close = (): void => setDialog(undefined)
+    const cues = useMemo(
+        () => cuesOf(match, actions, link),
+        [match, actions, link],
+    )
+    const stopped = useMemo(() => stoppedSec(match), [match])
+    const unmarked = link.awaitsKickOff
+        ? 1
+        : cues.find(cue => cue.videoSec === undefined)?.action.period
+
+    const tools = (
+        <>
+            <GlyphButton
+                icon="timer-sync-outline"
+                label="Sync"
+                testID="video-sync"
+                onPress={() => setDialog('sync')}
+            />
+            <GlyphButton
+                icon="movie-edit-outline"
+                label="Change the video"
+                testID="video-change"
+                onPress={() => setDialog('change')}
+            />
+        </>
+    )
+    // One tree for both layouts, so that turning the phone keeps the video playing.
+    return (
+        <ScreenFrame ownScroll title="Video" testID="video" tools={tools}>
+            <View style={[styles.fill, wide && styles.sideBySide]}>
+                <View style={wide && { width: picture.width }}>
+                    <PlayerPane
+                        link={link}
+                        playback={playback}
+                        size={picture}
+                    />
+                </View>
+                <View style={styles.fill}>
+                    {stopped > 0 && link.runsThroughStoppages === undefined ? (
+                        // No times are shown meanwhile: they could be minutes off.
+                        <ScrollView contentContainerStyle={styles.question}>
+                            <StoppagePrompt link={link} stoppedSec={stopped} />
+                        </ScrollView>
+                    ) : (
+                        <CueList
+                            cues={cues}
+                            link={link}
+                            playback={playback}
+                            prompt={
+                                unmarked && (
+                                    <KickOffPrompt
+                                        link={link}
+                                        period={unmarked}
+                                        playback={playback}
+                                        onType={() => setDialog('sync')}
+                                    />
+                                )
+                            }
+                        />
+                    )}
+                </View>
+            </View>
+            {dialog && (
+                <Overlay>
+                    {dialog === 'sync' ? (
+                        <SyncDialog
+                            link={link}
+                            playback={playback}
+                            hasStoppages={stopped > 0}
+                            onClose={close}
+                        />
+                    ) : (
+                        <ChangeVideoDialog link={link} onClose={close} />
+                    )}
+                </Overlay>
+            )}
+        </ScreenFrame>
+    )
+}

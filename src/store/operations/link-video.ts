@@ -1,0 +1,59 @@
+import { Operation } from '@handball/store/types'
+import { Parsed } from '@handball/types/parsed'
+import { VideoLink } from '@handball/types/video-link'
+import { commit } from '@handball/store/commit'
+import { errorShown } from '@handball/store/notice-state'
+import { localVideos } from '@handball/services/video/local-videos'
+import { selectRecord } from '@handball/store/selectors'
+
+/** Stores a match's link, or with none removes it. Resolves to whether it did. */
+export const saveVideoLink =
+    (matchId: string, videoLink?: VideoLink): Operation<Promise<boolean>> =>
+    async (dispatch, getState) => {
+        const record = selectRecord(getState(), matchId)
+        if (record.match.isSample) {
+            dispatch(errorShown('The sample match cannot be changed.'))
+            return false
+        }
+        const stored = await dispatch(
+            commit(
+                { records: { [matchId]: { ...record, videoLink } } },
+                'the video link',
+            ),
+        )
+        if (videoLink?.uri !== record.videoLink?.uri) {
+            await dispatch(discardUnlinkedVideos())
+        }
+        return stored
+    }
+
+/** Stores a changed sync, or says why the rules refused it. */
+export const saveSync =
+    ({ value, problem }: Parsed<VideoLink>): Operation<Promise<boolean>> =>
+    async dispatch => {
+        if (problem !== undefined) {
+            dispatch(errorShown(problem))
+            return false
+        }
+        return dispatch(saveVideoLink(value.matchId, value))
+    }
+
+/** Removes the app's copies of videos that no stored match links any more. */
+export const discardUnlinkedVideos =
+    (): Operation<Promise<void>> =>
+    async (_, getState, { repository, writes }) => {
+        // Whatever fails here is left as it is, and tried again next time.
+        const kept = await localVideos.kept().catch(() => [])
+        await writes.settled()
+        await Promise.allSettled(
+            kept.map(async ({ matchId, uri }) => {
+                const { cards, records } = getState().data
+                const record =
+                    cards[matchId] &&
+                    (records[matchId] ?? (await repository.loadMatch(matchId)))
+                if (record?.videoLink?.uri !== uri) {
+                    await localVideos.discard(uri)
+                }
+            }),
+        )
+    }
