@@ -1,11 +1,11 @@
-import { Driver, SIZES } from './driver'
 import { readFile } from 'node:fs/promises'
 import { serveFolder } from '../bin/static-server.mjs'
+import { Driver, SIZES } from './driver'
 import { FAKE_YOUTUBE_SCRIPT, YOUTUBE_ID } from '../fixtures/fake-youtube'
 import { FINISHED, Game, addAction, gameOf } from '../fixtures/factories'
+import { FOLLOW_SEC, LEAD_IN_SEC } from '@handball/rules/highlights'
 import { PRO, linked, shortGame } from '../fixtures/video-games'
 import { expect, test } from './fixture'
-import { FOLLOW_SEC, LEAD_IN_SEC } from '@handball/rules/highlights'
 
 // Two minutes of a test picture, made with:
 // ffmpeg -f lavfi -i testsrc=size=128x72:rate=2:duration=120 -c:v libvpx -b:v 4k -g 40 clip.webm

@@ -1,9 +1,9 @@
 import Clipboard from '@react-native-clipboard/clipboard'
 import { DEFAULT_SETTINGS } from '@handball/types/settings'
-import Share from 'react-native-share'
 import { dataChanged } from '@handball/store/data-state'
 import { fakeDisk } from '@dr.pogodin/react-native-fs'
 import { fakePicker } from '@react-native-documents/picker'
+import { fakeShareSheet } from 'react-native-share'
 import { lastFakeVideo } from '../../fixtures/fake-media'
 import {
     ON_YOUTUBE,
@@ -21,7 +21,9 @@ const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms))
 const times = () =>
     screen.getAllByTestId('cue-times').map(text => text.props.children)
 const pressNth = (testId: string, at: number) =>
-    act(async () => fireEvent.press(screen.getAllByTestId(testId)[at]))
+    act(async () => {
+        fireEvent.press(screen.getAllByTestId(testId)[at])
+    })
 
 async function openVideo(game) {
     const started = await renderApp([game], PRO)
@@ -106,7 +108,7 @@ test('the selection outlasts the filter, and is what is shared', async () => {
     await press('filter-open', 'filter-team-home', 'filter-player-9')
     await press('filter-done', 'cue-select', 'filter-open', 'filter-team-away')
     await press('filter-type-goal', 'filter-done', 'cue-select', 'share-links')
-    expect(Share.open.mock.lastCall[0].message).toBe(
+    expect(fakeShareSheet.shared.at(-1).message).toBe(
         `10:00 Miss · NOR #9 ${ON_YOUTUBE.uri}?t=720\n31:00 Goal · SUD #4 ${ON_YOUTUBE.uri}?t=2760`,
     )
     await press('cue', 'cue-copy')
@@ -137,6 +139,8 @@ test('another video keeps the sync only if it is the same recording', async () =
     expect(screen.queryByTestId('share-links')).toBeNull()
     await change(ON_YOUTUBE.uri, 'confirm-yes')
     expect(times()[0]).toBe('05:00 · not synced')
-    await press('video-change', 'video-unlink', 'confirm-yes')
+    await press('video-change')
+    await pressNth('video-unlink', 0)
+    await press('confirm-yes')
     expect(link()).toBeUndefined()
 })

@@ -1,9 +1,9 @@
 import { AppText } from '@handball/components/atoms/AppText'
+import { Column } from '@handball/components/atoms/Stacks'
 import { Cue } from '@handball/rules/video-sync'
 import { CueRow } from './CueRow'
 import { CueTools } from './CueTools'
 import { HighlightBar } from './HighlightBar'
-import { PillButton } from '@handball/components/atoms/PillButton'
 import { Playback } from '@handball/hooks/use-playback'
 import { SPACE } from '@handball/theme/tokens'
 import { VideoLink } from '@handball/types/video-link'
@@ -12,7 +12,6 @@ import { countText } from '@handball/utils/text'
 import { infoShown } from '@handball/store/notice-state'
 import { useReel } from '@handball/hooks/use-reel'
 import { useStoreDispatch } from '@handball/hooks/use-store'
-import { Column, WrapRow } from '@handball/components/atoms/Stacks'
 import { FilterBar, NO_FILTER } from './FilterBar'
 import { FlatList, StyleSheet } from 'react-native'
 import { ReactElement, ReactNode, useCallback, useMemo, useState } from 'react'
@@ -21,9 +20,16 @@ import { useMatchRecord, useMatchSquads } from '@handball/hooks/use-match'
 
 const styles = StyleSheet.create({
     list: { paddingHorizontal: SPACE.sm, gap: SPACE.xs },
-    grow: { flex: 1 },
-    selection: { paddingHorizontal: SPACE.sm, paddingTop: SPACE.xs },
 })
+
+function hintFor(all: Cue[], shown: Cue[]): string {
+    if (all.length === 0) {
+        return 'Tag the match first.'
+    }
+    return shown.length === 0
+        ? 'Widen the filter.'
+        : 'Tap one to jump, or tick highlights.'
+}
 
 interface Props {
     cues: Cue[]
@@ -102,29 +108,15 @@ export function CueList({ cues, link, playback, prompt }: Props): ReactElement {
                         <FilterBar filter={filter} onChange={setFilter} />
                         <AppText variant="caption" testID="cue-count">
                             {countText(shown.length, 'action')}.{' '}
-                            {cues.length === 0
-                                ? 'Tag the match first.'
-                                : shown.length === 0
-                                  ? 'Widen the filter.'
-                                  : 'Tap one to jump, or tick highlights.'}
+                            {hintFor(cues, shown)}
                         </AppText>
                     </Column>
                 }
             />
-            {chosen.length > 0 && !clip && (
-                <WrapRow style={styles.selection}>
-                    <AppText testID="cue-selected" style={styles.grow}>
-                        {chosen.length} selected
-                    </AppText>
-                    <PillButton
-                        label="Clear"
-                        testID="cue-clear"
-                        onPress={() => setSelected(new Set())}
-                    />
-                </WrapRow>
-            )}
             <HighlightBar
-                cues={chosen.length > 0 ? chosen : shown}
+                shown={shown}
+                selected={chosen}
+                onClear={() => setSelected(new Set())}
                 playback={playback}
                 reel={reel}
             />

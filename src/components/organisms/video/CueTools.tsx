@@ -1,6 +1,8 @@
+import { AppText } from '@handball/components/atoms/AppText'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { Playback } from '@handball/hooks/use-playback'
 import { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 import { VideoLink } from '@handball/types/video-link'
 import { copyText } from '@handball/services/device/clipboard'
 import { infoShown } from '@handball/store/notice-state'
@@ -9,6 +11,8 @@ import { saveSync } from '@handball/store/operations/link-video'
 import { useStoreDispatch } from '@handball/hooks/use-store'
 import { videoTimeText } from '@handball/utils/video-time-text'
 import { Cue, withSyncPoint } from '@handball/rules/video-sync'
+
+const styles = StyleSheet.create({ hint: { width: '100%' } })
 
 interface Props {
     cue: Cue
@@ -35,6 +39,9 @@ export function CueTools({ cue, link, playback }: Props): ReactElement {
     }
     return (
         <>
+            <AppText variant="caption" style={styles.hint}>
+                Wrong moment? Pause on the action, then sync.
+            </AppText>
             <PillButton
                 label="Sync here"
                 testID="cue-sync"

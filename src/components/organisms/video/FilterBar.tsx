@@ -80,7 +80,8 @@ function FilterDialog({
                         { value: undefined, text: 'All', id: 'all' },
                         ...players.map(player => ({
                             value: player.id,
-                            text: playerText(player),
+                            text: numberText(player),
+                            label: playerText(player),
                             id: player.number,
                         })),
                     ]}

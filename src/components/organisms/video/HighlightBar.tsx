@@ -23,13 +23,22 @@ const styles = StyleSheet.create({
 })
 
 interface Props {
-    /** What is played or shared. */
-    cues: Cue[]
+    shown: Cue[]
+    /** If there are any, these are played or shared instead. */
+    selected: Cue[]
+    onClear: () => void
     playback: Playback
     reel: Reel
 }
 
-export function HighlightBar({ cues, playback, reel }: Props): ReactElement {
+export function HighlightBar({
+    shown,
+    selected,
+    onClear,
+    playback,
+    reel,
+}: Props): ReactElement {
+    const cues = selected.length > 0 ? selected : shown
     const dispatch = useStoreDispatch()
     const { match, videoLink } = useMatchRecord()
     const squads = useMatchSquads()
@@ -38,9 +47,9 @@ export function HighlightBar({ cues, playback, reel }: Props): ReactElement {
     const sayLeftOut = (left: Cue[], durationSec: number): void => {
         const [first] = left
         if (first) {
-            const shown = left.length === cues.length ? errorShown : infoShown
+            const notice = left.length === cues.length ? errorShown : infoShown
             dispatch(
-                shown(
+                notice(
                     `${countText(left.length, 'action')} left out. ${playProblem(first, durationSec)}`,
                 ),
             )
@@ -104,9 +113,21 @@ export function HighlightBar({ cues, playback, reel }: Props): ReactElement {
     }
     return (
         <WrapRow style={styles.bar}>
+            {selected.length > 0 && (
+                <GlyphButton
+                    icon="close"
+                    label="Clear the selection"
+                    testID="cue-clear"
+                    onPress={onClear}
+                />
+            )}
             <PillButton
                 filled
-                label="Play highlights"
+                label={
+                    selected.length > 0
+                        ? `Play ${selected.length}`
+                        : 'Play highlights'
+                }
                 testID="play-highlights"
                 disabled={cues.length === 0 || playback.status !== 'ready'}
                 onPress={play}

@@ -32,7 +32,11 @@ export function LinkVideoForm({ onLinked, onTyped }: Props): ReactElement {
     }
     const linkAddress = handleSubmit(({ address }) => {
         const { value, problem } = parseVideoAddress(address)
-        if (value) { void link(value) } else { setError('address', { message: problem }) }
+        if (value) {
+            void link(value)
+        } else {
+            setError('address', { message: problem })
+        }
     })
     const linkFile = async (): Promise<void> => {
         setPicking(true)

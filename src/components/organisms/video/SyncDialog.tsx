@@ -97,7 +97,8 @@ export function SyncDialog({
             onClose={onClose}>
             <AppText variant="caption">
                 Type each kick-off's time in the video, as 2:05 or 1:02:05, or
-                take the player's. Use a minus if the video starts later.
+                take it from the player with Now. Use a minus if the video
+                starts later.
             </AppText>
             {HALVES.map(({ period, name, label }) => (
                 <View key={period} style={styles.row}>
@@ -112,7 +113,7 @@ export function SyncDialog({
                         style={styles.field}
                     />
                     <PillButton
-                        label="Player"
+                        label="Now"
                         testID={`sync-from-player-${period}`}
                         disabled={playback.status !== 'ready'}
                         style={styles.button}
