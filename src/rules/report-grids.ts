@@ -14,7 +14,7 @@ import { ZONE_NAMES, numberText, playerText } from './wording'
 import { leadText, percentText, runText, spanText } from './report-wording'
 
 const TOP_SCORERS = 5
-const NOBODY_IN_GOAL = 'Nobody in goal'
+const NOBODY_IN_GOAL = 'Nobody in goal, or not recorded'
 
 interface Figure<Source> extends FigureColumn {
     cell: (source: Source) => FigureCell
@@ -188,7 +188,7 @@ export function originsGrid(
         columns: [
             ...lines.map(({ player }) => ({
                 key: player?.id ?? 'empty',
-                head: player ? numberText(player) : 'Empty',
+                head: player ? numberText(player) : 'None',
                 name: keeperName(player),
             })),
             { key: 'total', head: 'All', name: 'All' },

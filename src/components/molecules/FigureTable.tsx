@@ -21,7 +21,12 @@ const COLUMN_WIDTH = 54
 
 const useStyles = themedStyles(colors => ({
     table: { flexDirection: 'row' },
-    names: { width: '40%', borderRightWidth: 1, borderColor: colors.line },
+    names: {
+        width: '40%',
+        maxWidth: 240,
+        borderRightWidth: 1,
+        borderColor: colors.line,
+    },
     figures: { flexGrow: 1, flexDirection: 'column' },
     row: { flexDirection: 'row', alignItems: 'center' },
     stripe: { backgroundColor: colors.surface },
@@ -36,6 +41,7 @@ const useStyles = themedStyles(colors => ({
     name: {
         flex: 1,
         paddingHorizontal: SPACE.sm,
+        textAlign: 'left',
         color: colors.text,
         fontSize: FONT_SIZE.caption + 1,
     },

@@ -36,7 +36,7 @@ const scoreText = ({ home, away }: BySide<number>): string => `${home}–${away}
 const row = ({ name, cells }: FigureRow, className = ''): Markup =>
     markup`<tr class="${className}"><th>${name}</th>${cells.map(
         ({ text, detail }) =>
-            markup`<td>${text}${detail && markup` <small>${detail}</small>`}</td>`,
+            markup`<td>${text}${detail && markup` <small>(${detail})</small>`}</td>`,
     )}</tr>`
 
 const table = ({ corner, columns, rows, total, legend }: FigureGrid): Markup =>

@@ -30,12 +30,15 @@ th:first-child { text-align: left }
 thead th { border-bottom: 1pt solid ${accent}; color: ${accent}; font-weight: 700 }
 thead th:first-child { width: 40% }
 .total > * { border-top: 1pt solid ${accent}; font-weight: 700 }
-.front th, .front td { padding: 4pt 1pt }
+.front th, .front td { padding: 2.5pt 1pt }
 .score { margin: 14pt 0 0; border: 1.5pt solid ${accent} }
-.score td { padding: 16pt 8pt; border: 0; font-size: 15pt; font-weight: 700 }
+.score td { padding: 12pt 8pt; border: 0; font-size: 14pt; font-weight: 700 }
+.score td:nth-child(2) { width: 24% }
 .score b { display: block; color: ${accent}; font-size: 32pt; white-space: nowrap }
 .score small { font-size: 11pt; font-weight: 400 }
 .half { display: inline-block; width: 48%; vertical-align: top }
+.half thead th:first-child { width: 52% }
+.half table { font-size: 9pt; line-height: 1.15 }
 .half + .half { margin-left: 3.9% }
 img { display: block; width: 100% }
 .log { padding: 1.5pt 0 1.5pt 84pt; border-bottom: 0.5pt solid ${line}; font-size: 9pt; text-indent: -84pt; page-break-inside: avoid }

@@ -1,0 +1,56 @@
+import { fakeConverter } from 'react-native-html-to-pdf'
+import { fakeDisk } from '@dr.pogodin/react-native-fs'
+import { fakeShareSheet } from 'react-native-share'
+import { makePrintout } from '@handball/services/pdf/printout'
+
+const sheet = { title: '2027-01-09 Győr U17/1 - 100% 김', html: '<p>one</p>' }
+
+beforeEach(() =>
+    [fakeDisk, fakeShareSheet, fakeConverter].forEach(fake => fake.reset()),
+)
+afterEach(() => jest.useRealTimers())
+
+it('shares an A4 file on white, named after the match', async () => {
+    await (await makePrintout(sheet)).share()
+    expect(fakeConverter.calls).toMatchObject([
+        { width: 595, height: 842, bgColor: '#ffffff' },
+    ])
+    expect(fakeShareSheet.shared).toMatchObject([
+        {
+            name: '2027-01-09 Győr U17 1 - 100 김.pdf',
+            type: 'application/pdf',
+            text: sheet.html,
+        },
+    ])
+})
+
+it('converts one sheet at a time, and keeps their files apart', async () => {
+    const [one, two] = await Promise.all([
+        makePrintout(sheet),
+        makePrintout({ ...sheet, html: 'two' }),
+    ])
+    one.discard()
+    await two.share()
+    expect(fakeShareSheet.shared[0].text).toBe('two')
+})
+
+it('leaves no file once it is discarded', async () => {
+    const printout = await makePrintout(sheet)
+    expect(fakeDisk.files()).toHaveLength(1)
+    printout.discard()
+    expect(fakeDisk.files()).toEqual([])
+})
+
+it('gives up on a converter that never answers, and works afterwards', async () => {
+    jest.useFakeTimers()
+    fakeConverter.willNeverAnswer()
+    const outcomes = Promise.allSettled([
+        makePrintout(sheet),
+        makePrintout(sheet),
+    ])
+    await jest.advanceTimersByTimeAsync(60_000)
+    expect(await outcomes).toMatchObject([
+        { reason: { message: 'it took too long' } },
+        { status: 'fulfilled' },
+    ])
+})
