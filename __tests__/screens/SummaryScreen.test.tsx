@@ -1,11 +1,11 @@
 import { fakeShareSheet } from 'react-native-share'
-import { screen } from '@testing-library/react-native'
 import {
     FINISHED,
     addAction,
     gameOf,
     twoSquads,
 } from '../../fixtures/factories'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { press, renderApp } from '../../fixtures/render-app'
 
 const texts = testId =>
@@ -105,7 +105,9 @@ it('reopens a match with its clock stopped', async () => {
 
 it('deletes a match after asking', async () => {
     const { store } = await openSummary()
-    await press('summary-delete', 'confirm-yes')
+    // Not `press`, which would wait for the answer.
+    fireEvent.press(screen.getByTestId('summary-delete'))
+    await press('confirm-yes')
     expect(store.getState().data.cards).toEqual({})
 })
 
