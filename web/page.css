@@ -18,3 +18,22 @@ body,
 #root {
     display: flex;
 }
+
+[data-touch] {
+    cursor: pointer;
+    touch-action: none;
+    user-select: none;
+    -webkit-user-select: none;
+    -webkit-touch-callout: none;
+}
+
+[data-touch='dims']:active {
+    opacity: 0.6;
+}
+
+/* A browser, unlike a phone, takes no touches in a key's rounded-off corners. */
+[data-touch]::after {
+    content: '';
+    position: absolute;
+    inset: -2px;
+}

@@ -6,6 +6,7 @@ import { Screens } from './Screens'
 import { causeText } from '@handball/utils/text'
 import { navigationThemeOf } from '@handball/theme/library-themes'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
+import { useVideoTidying } from '@handball/hooks/use-video-tidying'
 import {
     InitialState,
     NavigationContainer,
@@ -15,6 +16,7 @@ import { ReactElement, useMemo, useState } from 'react'
 
 /** The screens, behind an error boundary that leads back to the match in play. */
 export function GuardedNavigation(): ReactElement {
+    useVideoTidying()
     const theme = useAppTheme()
     const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme])
     const [routes, setRoutes] = useState<NavigationState['routes']>([])

@@ -4,6 +4,7 @@ import { playerOf } from './roster'
 import { suspensionsOf } from './suspensions'
 import { withStep } from './undo'
 import { ActionKind, MatchAction } from '@handball/types/action'
+import { BySide, Match, MatchSquads, Side } from '@handball/types/match'
 import {
     Draft,
     Objection,
@@ -12,7 +13,6 @@ import {
     objectionTo,
     shooterOfSave,
 } from './drafts'
-import { Match, MatchSquads, Side } from '@handball/types/match'
 import { clockText, parseClockText } from '@handball/utils/clock-text'
 import {
     compareMoments,
@@ -57,59 +57,92 @@ export function parseMoment(
     return { value: { period, clockSec } }
 }
 
-/** Who faced the last shot on `side`'s goal before a moment, else the next. */
-export function likelyKeeper(
-    { match, actions }: MatchRecord,
-    squads: MatchSquads,
-    { side, moment }: { side: Side; moment: Moment },
+interface Setting {
+    record: MatchRecord
+    squads: MatchSquads
+}
+
+/** Per goal, the keeper that the action had or the user chose; maybe nobody. */
+export type KeeperChoices = Partial<BySide<{ playerId?: string }>>
+
+const goalUnderFire = (match: Match, shot: MatchAction): Side =>
+    defendingSide(kindOf(shot), sideOf(match, shot.teamId))
+
+export const keeperChoicesOf = (
+    match: Match,
+    action?: MatchAction,
+): KeeperChoices =>
+    action && isShot(kindOf(action))
+        ? { [goalUnderFire(match, action)]: { playerId: keeperOf(action) } }
+        : {}
+
+/** Who faced the last shot on `side`'s goal up to a time, else the next one. */
+function likelyKeeper(
+    side: Side,
+    clockSec: number,
+    { record: { match, actions }, squads }: Setting,
 ): string | undefined {
     const faced = inMatchOrder(actions).filter(
         action =>
             keeperOf(action) !== undefined &&
-            defendingSide(kindOf(action), sideOf(match, action.teamId)) ===
-                side,
+            goalUnderFire(match, action) === side,
     )
     const nearest =
-        faced.filter(shot => compareMoments(shot, moment) <= 0).at(-1) ??
-        faced[0]
+        faced.filter(shot => shot.clockSec <= clockSec).at(-1) ?? faced[0]
     return nearest
         ? keeperOf(nearest)
         : goalCover(match, side, squads[side]).playerId
 }
 
+/** Gives a shot its keeper: the chosen one, else whoever was in goal at its time. */
+export function withKeeper(
+    draft: Draft,
+    chosen: KeeperChoices,
+    setting: Setting,
+): Draft {
+    if (!isShot(draft.kind)) {
+        return draft
+    }
+    const side = defendingSide(draft.kind, draft.side)
+    const goalkeeperId = chosen[side]
+        ? chosen[side].playerId
+        : likelyKeeper(side, draft.clockSec, setting)
+    return {
+        ...draft,
+        goalkeeperId,
+        playerId: draft.kind === 'save' ? goalkeeperId : draft.playerId,
+    }
+}
+
 /**
  * Changes a draft's kind. A save belongs to the other team than the shot, so
- * "that goal was in fact saved" swaps shooter and keeper, and back.
+ * "that goal was in fact saved" makes the player the shooter, and back.
  */
 export function withKind(
     draft: Draft,
     kind: ActionKind,
-    { record, squads }: { record: MatchRecord; squads: MatchSquads },
+    { record, squads }: Setting,
 ): Draft {
-    const { side, playerId } = draft
-    if ((draft.kind === 'save') === (kind === 'save')) {
-        return { ...draft, kind }
+    const { side, playerId, shooterId } = draft
+    if (draft.kind === 'save' && kind !== 'save') {
+        const actor =
+            isShot(kind) || shooterId
+                ? shooterOfSave(draft)
+                : { side, playerId }
+        return { ...draft, ...actor, kind, shooterId: undefined }
     }
-    if (draft.kind === 'save') {
-        return isShot(kind) || draft.shooterId
-            ? {
-                  ...draft,
-                  ...shooterOfSave(draft),
-                  kind,
-                  goalkeeperId: playerId,
-                  shooterId: undefined,
-              }
-            : { ...draft, kind, goalkeeperId: undefined }
+    if (draft.kind === 'save' || kind !== 'save') {
+        return { ...draft, kind }
     }
     const player = playerOf(squads[side], playerId)
     return player &&
         isKeeper(player, goalCover(record.match, side, squads[side]))
-        ? { ...draft, kind, shooterId: undefined }
+        ? { ...draft, kind }
         : {
               ...draft,
               kind,
               side: otherSide(side),
-              playerId: draft.goalkeeperId,
+              playerId: undefined,
               shooterId: playerId,
           }
 }

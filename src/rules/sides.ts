@@ -1,6 +1,6 @@
 import { BySide, Match, Side } from '@handball/types/match'
 
-type Pairing = Pick<Match, 'homeTeamId' | 'awayTeamId'>
+export type Pairing = Pick<Match, 'homeTeamId' | 'awayTeamId'>
 
 export const otherSide = (side: Side): Side =>
     side === 'home' ? 'away' : 'home'

@@ -1,12 +1,12 @@
 import { ClockPhase } from './clock'
+import { MatchSquads } from '@handball/types/match'
 import { UndoEntry } from '@handball/types/record'
 import { ActionKind, MatchAction, Zone } from '@handball/types/action'
 import { Actor, Objection } from './drafts'
-import { Match, MatchSquads } from '@handball/types/match'
+import { Pairing, otherSide, sideOf } from './sides'
 import { Player, Position } from '@handball/types/team'
 import { hasOwnName, playerOf } from './roster'
 import { isShot, kindOf, originOf } from './actions'
-import { otherSide, sideOf } from './sides'
 
 export const KIND_NAMES: Record<ActionKind, string> = {
     goal: 'Goal',
@@ -72,14 +72,14 @@ export function actorText(
     return `${squad.team.shortName} ${nameOf(playerOf(squad, playerId))}`
 }
 
-export const actorOf = (
-    match: Pick<Match, 'homeTeamId' | 'awayTeamId'>,
-    action: MatchAction,
-): Actor => ({ side: sideOf(match, action.teamId), playerId: action.playerId })
+export const actorOf = (match: Pairing, action: MatchAction): Actor => ({
+    side: sideOf(match, action.teamId),
+    playerId: action.playerId,
+})
 
 /** `Goal NOR #7` */
 export const briefActionText = (
-    match: Match,
+    match: Pairing,
     squads: MatchSquads,
     action: MatchAction,
 ): string =>
@@ -87,7 +87,7 @@ export const briefActionText = (
 
 /** `Save · NOR #12 Eva Lind · shot by SUD #4 · L9` */
 export function actionText(
-    match: Match,
+    match: Pairing,
     squads: MatchSquads,
     action: MatchAction,
 ): string {
@@ -108,13 +108,21 @@ const STEP_PREFIXES = { add: '', edit: 'Edit of ', delete: 'Deletion of ' }
 
 /** What Undo or Redo will change. */
 export const stepText = (
-    match: Match,
+    match: Pairing,
     squads: MatchSquads,
     entry: UndoEntry,
 ): string =>
     STEP_PREFIXES[entry.op] + briefActionText(match, squads, entry.after)
 
-export const objectionText = (
+export const overrideQuestion = (
     squads: MatchSquads,
+    kind: ActionKind,
     objection: Objection,
-): string => `${actorText(squads, objection)} is ${objection.ban}`
+): Record<'title' | 'message' | 'yes', string> => ({
+    title: `${actorText(squads, objection)} is ${objection.ban}`,
+    message:
+        kind === 'suspension'
+            ? 'Log another suspension? It follows the one that is running.'
+            : `Log the ${KIND_NAMES[kind].toLowerCase()} anyway?`,
+    yes: 'Log anyway',
+})

@@ -1,4 +1,32 @@
-import { ReactElement } from 'react'
-import { ScreenFrame } from '@handball/components/molecules/ScreenFrame'
+import { Overlay } from '@handball/components/atoms/DialogCard'
+import { OverrideQuestion } from '@handball/components/organisms/tagging/OverrideQuestion'
+import { RouteProps } from '@handball/types/routes'
+import { TaggingBoard } from '@handball/components/organisms/tagging/TaggingBoard'
+import { TaggingDialog } from '@handball/types/tagging-dialog'
+import { TaggingDialogs } from '@handball/components/organisms/tagging/TaggingDialogs'
+import { WhileInFront } from '@handball/components/organisms/tagging/WhileInFront'
+import { useIsFocused } from '@react-navigation/native'
+import { useRunningClock } from '@handball/hooks/use-running-clock'
+import { ReactElement, useState } from 'react'
 
-export const TaggingScreen = (): ReactElement => <ScreenFrame title="Tagging" />
+export function TaggingScreen({ route }: RouteProps<'Tagging'>): ReactElement {
+    const [dialog, setDialog] = useState<TaggingDialog>()
+    const inFront = useIsFocused()
+    useRunningClock(route.params.matchId)
+    return (
+        <>
+            <TaggingBoard onOpen={setDialog} />
+            {inFront && <WhileInFront />}
+            <OverrideQuestion />
+            {dialog && (
+                <Overlay>
+                    <TaggingDialogs
+                        dialog={dialog}
+                        onOpen={setDialog}
+                        onClose={() => setDialog(undefined)}
+                    />
+                </Overlay>
+            )}
+        </>
+    )
+}

@@ -1,5 +1,8 @@
 import { StoreState } from './types'
 import { goalCover } from '@handball/rules/keepers'
+import { numberText } from '@handball/rules/wording'
+import { playerOf } from '@handball/rules/roster'
+import { saveCredit } from '@handball/rules/tagging'
 import { scoreOf } from '@handball/rules/actions'
 import {
     Ban,
@@ -46,3 +49,26 @@ export const selectCover: (
         selectSquads(state, matchId)[side],
     goalCover,
 )
+
+/** Set while Save would mean that the chosen player's own shot was saved. */
+export function selectSavedByText(
+    state: StoreState,
+    matchId: string,
+): string | undefined {
+    const { tag } = state.live
+    if (tag.step !== 'action') {
+        return undefined
+    }
+    const squads = selectSquads(state, matchId)
+    const credit = saveCredit(
+        selectRecord(state, matchId).match,
+        squads,
+        tag.actor,
+    )
+    const squad = squads[credit.side]
+    const keeper = playerOf(squad, credit.playerId)
+    return (
+        credit.shooterId &&
+        `Saved by ${keeper ? numberText(keeper) : squad.team.shortName}`
+    )
+}

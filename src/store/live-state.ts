@@ -5,7 +5,7 @@ import { PayloadAction, createSlice } from '@reduxjs/toolkit'
 
 /** The tag being made. It lives here so that turning the device keeps it. */
 export type TagProgress =
-    | { step: 'idle' }
+    | { step: 'idle' | 'playerMissing' }
     | { step: 'action'; actor: Actor }
     | { step: 'override'; draft: Draft; objection: Objection }
     | { step: 'origin'; litZone?: Zone }

@@ -63,3 +63,13 @@ export const selectSquads: (state: StoreState, matchId: string) => MatchSquads =
                 return squadAsPlayed(squad, card)
             }),
     )
+
+/** The user's own teams, those who played last first. */
+export const selectRecentSquads: (state: StoreState) => Squad[] =
+    createSelector(selectOwnSquads, selectCards, (squads, cards) => {
+        const byId = new Map(squads.map(squad => [squad.team.id, squad]))
+        const played = cards
+            .flatMap(card => [card.homeTeamId, card.awayTeamId])
+            .flatMap(teamId => byId.get(teamId) ?? [])
+        return [...new Set([...played, ...squads])]
+    })

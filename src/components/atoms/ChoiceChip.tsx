@@ -1,3 +1,4 @@
+import { ColorDot } from './ColorDot'
 import { ReactElement } from 'react'
 import { Tappable } from './Tappable'
 import { Text } from 'react-native'
@@ -10,6 +11,8 @@ const useStyles = themedStyles(colors => ({
         minHeight: MIN_TARGET,
         maxWidth: '100%',
         paddingHorizontal: SPACE.sm + 2,
+        flexDirection: 'row',
+        gap: SPACE.xs + 2,
         alignItems: 'center',
         justifyContent: 'center',
         borderWidth: 1,
@@ -17,7 +20,12 @@ const useStyles = themedStyles(colors => ({
         borderRadius: RADIUS.md,
     },
     chosen: { backgroundColor: colors.accent },
-    text: { color: colors.accent, fontSize: FONT_SIZE.body, fontWeight: '600' },
+    text: {
+        flexShrink: 1,
+        color: colors.accent,
+        fontSize: FONT_SIZE.body,
+        fontWeight: '600',
+    },
     chosenText: { color: colors.onFill },
 }))
 
@@ -25,6 +33,8 @@ interface Props {
     text: string
     /** For a screen reader, where `text` is too short. */
     label?: string
+    /** A colour, shown before the text. */
+    dot?: string
     chosen: boolean
     /** A checkbox where several can be chosen. */
     role?: 'radio' | 'checkbox'
@@ -35,6 +45,7 @@ interface Props {
 export function ChoiceChip({
     text,
     label = text,
+    dot,
     chosen,
     role = 'radio',
     ...props
@@ -47,6 +58,7 @@ export function ChoiceChip({
             label={label}
             aria-checked={chosen}
             style={[styles.chip, chosen && styles.chosen]}>
+            {dot !== undefined && <ColorDot color={dot} />}
             <Text
                 numberOfLines={1}
                 style={[styles.text, chosen && styles.chosenText]}>

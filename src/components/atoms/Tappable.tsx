@@ -16,18 +16,21 @@ const styles = StyleSheet.create({
 export interface TappableProps extends Omit<PressableProps, 'style'> {
     label: string
     testID: string
+    selected?: boolean
     style?: StyleProp<ViewStyle>
 }
 
 /** A button that dims while pressed and while disabled. */
 export const Tappable = ({
     label,
+    selected,
     style,
     ...props
 }: TappableProps): ReactElement => (
     <Pressable
         role="button"
         aria-label={label}
+        aria-selected={selected}
         {...props}
         style={({ pressed }) => [
             style,

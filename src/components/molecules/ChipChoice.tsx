@@ -8,6 +8,7 @@ export interface Choice<Value> {
     text: string
     /** For a screen reader, where `text` is too short. */
     label?: string
+    dot?: string
     /** Ends the chip's test id. By default, the value. */
     id?: string | number
 }
@@ -38,6 +39,7 @@ export function ChipChoice<Value>({
                         key={String(choice.value)}
                         text={choice.text}
                         label={choice.label}
+                        dot={choice.dot}
                         chosen={choice.value === value}
                         testID={`${testID}-${choice.id ?? String(choice.value)}`}
                         onPress={() => onChange(choice.value)}

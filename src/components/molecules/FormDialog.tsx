@@ -1,5 +1,6 @@
 import { DialogCard } from '@handball/components/atoms/DialogCard'
 import { PillButton } from '@handball/components/atoms/PillButton'
+import { useOneAtATime } from '@handball/hooks/use-one-at-a-time'
 import { DISCARD_QUESTION, useAsk } from '@handball/hooks/use-ask'
 import { ReactElement, ReactNode } from 'react'
 
@@ -9,7 +10,7 @@ interface Props {
     /** Something was typed or chosen that closing would lose. */
     changed: boolean
     saveLabel?: string
-    onSave: () => void
+    onSave: () => unknown
     onDelete?: () => void
     onClose: () => void
     /** The buttons' test ids are this and `-save`, `-delete` or `-cancel`. */
@@ -27,6 +28,7 @@ export function FormDialog({
     testID,
 }: Props): ReactElement {
     const ask = useAsk()
+    const save = useOneAtATime(onSave)
     const dismiss = async (): Promise<void> => {
         if (!changed || (await ask(DISCARD_QUESTION))) {
             onClose()
@@ -56,7 +58,7 @@ export function FormDialog({
                         filled
                         label={saveLabel}
                         testID={`${testID}-save`}
-                        onPress={onSave}
+                        onPress={save}
                     />
                 </>
             }>

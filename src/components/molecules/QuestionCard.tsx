@@ -5,7 +5,6 @@ import { Question } from '@handball/hooks/use-ask'
 import { ReactElement } from 'react'
 
 interface Props extends Question {
-    low?: boolean
     onAnswer: (yes: boolean) => void
 }
 
@@ -15,12 +14,10 @@ export const QuestionCard = ({
     yes,
     no = 'Cancel',
     danger,
-    low,
     onAnswer,
 }: Props): ReactElement => (
     <DialogCard
         title={title}
-        low={low}
         onDismiss={() => onAnswer(false)}
         buttons={
             <>

@@ -1,21 +1,8 @@
 import type { LocalVideos } from './local-videos-contract'
+import { chooseFile } from '@handball/services/device/choose-file.web'
 
 /** By their object URL. A page cannot keep a chosen file beyond a reload. */
 const chosen = new Map<string, { matchId: string; file: File }>()
-
-function chooseVideo(): Promise<File | undefined> {
-    const input = Object.assign(document.createElement('input'), {
-        type: 'file',
-        accept: 'video/*',
-        hidden: true,
-    })
-    // Safari sends no events to an input outside the page.
-    document.body.append(input)
-    return new Promise<File | undefined>(resolve => {
-        input.onchange = input.oncancel = () => resolve(input.files?.[0])
-        input.click()
-    }).finally(() => input.remove())
-}
 
 /** Rejects if the file is gone or may not be read. */
 const touch = (file: File): Promise<ArrayBuffer> =>
@@ -23,7 +10,7 @@ const touch = (file: File): Promise<ArrayBuffer> =>
 
 export const localVideos: LocalVideos = {
     async pick(matchId) {
-        const file = await chooseVideo()
+        const file = await chooseFile('video/*')
         if (!file) {
             return undefined
         }

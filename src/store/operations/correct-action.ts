@@ -33,8 +33,12 @@ export const checkTypedTime =
 
 /** Edits the action `actionId`, or with none inserts a missed one. */
 export const saveCorrection =
-    (matchId: string, draft: Draft, actionId?: string): Operation =>
-    (dispatch, getState) => {
+    (
+        matchId: string,
+        draft: Draft,
+        actionId?: string,
+    ): Operation<Promise<boolean>> =>
+    async (dispatch, getState) => {
         const record = selectRecord(getState(), matchId)
         const before = actionId ? current(record, actionId) : undefined
         const gone = before
@@ -43,9 +47,9 @@ export const saveCorrection =
         const problem = actionId ? gone : roomProblem(record)
         if (problem) {
             dispatch(errorShown(problem))
-            return
+            return false
         }
-        void dispatch(
+        const stored = dispatch(
             changeMatch(matchId, 'the correction', (latest, now) =>
                 before
                     ? withEdited(latest, before, draft)
@@ -55,6 +59,7 @@ export const saveCorrection =
         if (draft.kind === 'suspension') {
             dispatch(announceBans(matchId, draft))
         }
+        return stored
     }
 
 export const removeAction =

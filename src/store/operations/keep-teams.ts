@@ -1,3 +1,4 @@
+import { TeamDetails } from '@handball/rules/forms'
 import { commit } from '@handball/store/commit'
 import { errorShown } from '@handball/store/notice-state'
 import { selectCards } from '@handball/store/selectors'
@@ -12,8 +13,6 @@ import { Squad, Team } from '@handball/types/team'
 import { newSquad, playsIn } from '@handball/rules/teams'
 
 type Stored = Operation<Promise<boolean>>
-
-export type TeamDetails = Pick<Team, 'name' | 'shortName' | 'color'>
 
 export const selectHasMatches = (state: StoreState, teamId: string): boolean =>
     selectCards(state).some(card => playsIn(teamId, card))

@@ -1,4 +1,6 @@
 import { LIMITS } from '@handball/types/limits'
+import { Match } from '@handball/types/match'
+import { MatchPlan } from '@handball/rules/forms'
 import { Operation } from '@handball/store/types'
 import { Squad } from '@handball/types/team'
 import { bySide } from '@handball/rules/sides'
@@ -7,7 +9,6 @@ import { errorShown } from '@handball/store/notice-state'
 import { selectOwnSquads } from '@handball/store/selectors'
 import { v4 as uuid } from 'uuid'
 import { withShirtNumbers } from '@handball/rules/roster'
-import { BySide, Match } from '@handball/types/match'
 import {
     TEAM_COLORS,
     newSquad,
@@ -16,9 +17,6 @@ import {
 } from '@handball/rules/teams'
 
 const FIRST_COLORS = { home: TEAM_COLORS.Blue, away: TEAM_COLORS.Red }
-
-export type MatchPlan = BySide<{ name: string; numbers: number[] }> &
-    Pick<Match, 'date' | 'competition' | 'halfLengthSec'>
 
 /** Makes the match, and any team or player that is new. Resolves to its id. */
 export const setUpMatch =
@@ -56,7 +54,7 @@ export const setUpMatch =
             homeTeamId: home.team.id,
             awayTeamId: away.team.id,
             date: plan.date,
-            competition: plan.competition,
+            competition: plan.competition || undefined,
             halfLengthSec: plan.halfLengthSec,
             status: 'setup',
             clockSec: 0,

@@ -17,6 +17,8 @@ import {
     withTag,
 } from '@handball/rules/tagging'
 
+const DOUBLE_TAP_MS = 800
+
 /** Choosing the next player also leaves an asked origin unknown. */
 export const chooseActor =
     (actor: Actor): Operation =>
@@ -49,20 +51,24 @@ const logDraft =
         }
     }
 
-/** Logs for the chosen player. Returns whether the origin is now asked. */
 export const tagAction =
-    (matchId: string, kind: ActionKind): Operation<boolean> =>
+    (matchId: string, kind: ActionKind): Operation =>
     (dispatch, getState, tools) => {
         const state = getState()
         const { tag } = state.live
+        const now = tools.now()
         if (tag.step !== 'action') {
-            // The second half of a double tap comes here too, so no notice.
-            if (tag.step === 'idle') {
+            // The second half of a double tap must not look as if the first had failed.
+            const sinceLastChange =
+                now - (selectRecord(state, matchId).seenAt ?? 0)
+            if (tag.step !== 'override' && sinceLastChange > DOUBLE_TAP_MS) {
+                if (tag.step === 'idle') {
+                    dispatch(tagProgressed({ step: 'playerMissing' }))
+                }
                 vibrate('warning')
             }
-            return false
+            return
         }
-        const now = tools.now()
         const draft = tappedDraft(
             matchAt(state, matchId, now),
             selectSquads(state, matchId),
@@ -73,10 +79,9 @@ export const tagAction =
         if (objection) {
             dispatch(tagProgressed({ step: 'override', draft, objection }))
             vibrate('warning')
-            return false
+        } else {
+            dispatch(logDraft(matchId, draft))
         }
-        dispatch(logDraft(matchId, draft))
-        return isShot(kind)
     }
 
 /** An action logged anyway keeps the clock time of its tap. */
@@ -115,7 +120,9 @@ export const answerOrigin =
         }
     }
 
-/** Drops a half-made tag: the chosen player, or the question for the origin. */
-export const dropTag = (): Operation => dispatch => {
+/** Drops the chosen player or the question for the origin. Returns whether there was one. */
+export const dropTag = (): Operation<boolean> => (dispatch, getState) => {
+    const { step } = getState().live.tag
     dispatch(tagProgressed(IDLE))
+    return step === 'action' || step === 'origin'
 }

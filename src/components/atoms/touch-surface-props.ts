@@ -1,0 +1,23 @@
+import { Point } from '@handball/utils/rects'
+import { ReactNode } from 'react'
+import { StyleProp, ViewStyle } from 'react-native'
+
+/**
+ * A key that acts when a finger lands on it. Each follows its own finger, so
+ * two thumbs that overlap in time both count, which `Pressable` cannot do.
+ * Points are measured from the key's top left corner.
+ */
+export interface TouchSurfaceProps {
+    label: string
+    testID: string
+    selected?: boolean
+    /** Dims while touched, for a key whose touch may change nothing else. */
+    dims?: boolean
+    style: StyleProp<ViewStyle>
+    children: ReactNode
+    /** With no point, the key was worked by a screen reader or a keyboard. */
+    onPress: (point?: Point) => void
+    onSlide?: (point: Point) => void
+    /** With no point, the system took the touch away. */
+    onLift?: (point?: Point) => void
+}

@@ -1,0 +1,65 @@
+import { KeyText } from '@handball/components/atoms/KeyText'
+import { PHASE_NAMES } from '@handball/rules/wording'
+import { RADIUS } from '@handball/theme/tokens'
+import { ReactElement } from 'react'
+import { Tappable } from '@handball/components/atoms/Tappable'
+import { clockText } from '@handball/utils/clock-text'
+import { selectRecord } from '@handball/store/selectors'
+import { useMatchId } from '@handball/hooks/use-match'
+import { useStoreValue } from '@handball/hooks/use-store'
+import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
+
+const HALF_NAMES = { 1: '1st half', 2: '2nd half' }
+
+const useStyles = themedStyles(colors => ({
+    face: {
+        flex: 1.6,
+        maxWidth: 240,
+        marginVertical: 2,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: RADIUS.md,
+        backgroundColor: colors.surface,
+    },
+    stopped: { backgroundColor: colors.error },
+}))
+
+/** The match clock. Stopped, it turns into a block of colour. */
+export function ClockFace({
+    size,
+    onPress,
+}: {
+    size: number
+    onPress: () => void
+}): ReactElement {
+    const styles = useStyles()
+    const { colors } = useAppTheme()
+    const matchId = useMatchId()
+    const time = useStoreValue(state => clockText(state.live.clock.sec))
+    const phase = useStoreValue(state => state.live.clock.phase)
+    const period = useStoreValue(
+        state => selectRecord(state, matchId).match.period,
+    )
+    const running = phase === 'running'
+    const caption = running ? HALF_NAMES[period] : PHASE_NAMES[phase]
+    return (
+        <Tappable
+            testID="clock-face"
+            label={`${time}, ${caption}. Set the clock`}
+            onPress={onPress}
+            style={[styles.face, !running && styles.stopped]}>
+            <KeyText
+                testID="clock"
+                size={size}
+                color={running ? colors.text : colors.onFill}>
+                {time}
+            </KeyText>
+            <KeyText
+                size={11}
+                color={running ? colors.mutedText : colors.onFill}
+                testID="clock-phase">
+                {caption.toUpperCase()}
+            </KeyText>
+        </Tappable>
+    )
+}

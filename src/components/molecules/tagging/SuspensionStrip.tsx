@@ -1,0 +1,97 @@
+import { KeyText } from '@handball/components/atoms/KeyText'
+import { ReactElement } from 'react'
+import { Side } from '@handball/types/match'
+import { countdownText } from '@handball/utils/clock-text'
+import { numberText } from '@handball/rules/wording'
+import { playerOf } from '@handball/rules/roster'
+import { selectSuspensions } from '@handball/store/live-selectors'
+import { shallowEqual } from 'react-redux'
+import { useKeyStyles } from '@handball/hooks/use-key-styles'
+import { useStoreValue } from '@handball/hooks/use-store'
+import { useTaggingLayout } from '@handball/hooks/use-tagging-layout'
+import { RADIUS, SPACE } from '@handball/theme/tokens'
+import { ScrollView, View } from 'react-native'
+import { Suspension, runningSuspensions } from '@handball/rules/suspensions'
+import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
+import { useMatchId, useMatchSquads } from '@handball/hooks/use-match'
+
+const useStyles = themedStyles(colors => ({
+    entries: {
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 2,
+    },
+    entry: {
+        paddingHorizontal: SPACE.xs,
+        paddingVertical: 2,
+        borderRadius: RADIUS.sm,
+        backgroundColor: colors.error,
+    },
+}))
+
+interface EntryProps {
+    side: Side
+    suspension: Suspension
+    size: number
+}
+
+function Countdown({ side, suspension, size }: EntryProps): ReactElement {
+    const styles = useStyles()
+    const { colors } = useAppTheme()
+    const player = playerOf(useMatchSquads()[side], suspension.playerId)
+    const left = useStoreValue(state =>
+        countdownText(
+            Math.max(0, suspension.endClockSec - state.live.clock.sec),
+        ),
+    )
+    return (
+        <View
+            accessible
+            role="timer"
+            aria-label={`${numberText(player)} is suspended for ${left}`}
+            testID={`suspension-${side}-${player?.number ?? 'team'}`}
+            style={styles.entry}>
+            <KeyText size={size} color={colors.onFill}>
+                {`${numberText(player)} ${left}`}
+            </KeyText>
+        </View>
+    )
+}
+
+const sameSuspensions = (one: Suspension[], other: Suspension[]): boolean =>
+    one.length === other.length &&
+    one.every((each, at) => shallowEqual(each, other[at]))
+
+/** One team's suspended players, with the time until each returns. */
+export function SuspensionStrip({ side }: { side: Side }): ReactElement {
+    const keys = useKeyStyles()
+    const styles = useStyles()
+    const matchId = useMatchId()
+    const rect = useTaggingLayout().suspensions[side]
+    const teamId = useMatchSquads()[side].team.id
+    const running = useStoreValue(
+        state =>
+            runningSuspensions(
+                selectSuspensions(state, matchId),
+                state.live.clock.sec,
+            ).filter(suspension => suspension.teamId === teamId),
+        sameSuspensions,
+    )
+    return (
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={[keys.placed, rect]}
+            contentContainerStyle={styles.entries}>
+            {running.map(suspension => (
+                <Countdown
+                    key={suspension.actionId}
+                    side={side}
+                    suspension={suspension}
+                    size={running.length > 2 ? 12 : 15}
+                />
+            ))}
+        </ScrollView>
+    )
+}

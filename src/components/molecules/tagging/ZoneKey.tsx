@@ -1,0 +1,57 @@
+import { KeyText } from '@handball/components/atoms/KeyText'
+import { ReactElement } from 'react'
+import { TouchSurface } from '@handball/components/atoms/TouchSurface'
+import { Zone } from '@handball/types/action'
+import { answerOrigin } from '@handball/store/operations/tag-action'
+import { useMatchId } from '@handball/hooks/use-match'
+import { useTaggingLayout } from '@handball/hooks/use-tagging-layout'
+import { within } from '@handball/utils/rects'
+import { ZONE_NAMES, zoneText } from '@handball/rules/wording'
+import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
+import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
+
+const useStyles = themedStyles(colors => ({
+    zone: {
+        position: 'absolute',
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderWidth: 2,
+        borderColor: colors.background,
+    },
+    lit: { backgroundColor: colors.accent },
+}))
+
+// The labels lie along the goal area's line, as the players do.
+const LABEL_DROP: Partial<Record<Zone, number>> = {
+    L6: 0.36,
+    C6: 0.48,
+    R6: 0.36,
+}
+
+export function ZoneKey({ zone }: { zone: Zone }): ReactElement {
+    const styles = useStyles()
+    const { colors } = useAppTheme()
+    const dispatch = useStoreDispatch()
+    const matchId = useMatchId()
+    const { court, zones } = useTaggingLayout()
+    const lit = useStoreValue(
+        ({ live: { tag } }) => tag.step === 'origin' && tag.litZone === zone,
+    )
+    const rect = within(court, zones[zone])
+    const paddingTop = rect.height * (LABEL_DROP[zone] ?? 0)
+    return (
+        <TouchSurface
+            testID={`zone-${zone}`}
+            label={ZONE_NAMES[zone]}
+            selected={lit}
+            onPress={() => dispatch(answerOrigin(matchId, zone))}
+            style={[styles.zone, rect, { paddingTop }, lit && styles.lit]}>
+            <KeyText
+                size={zone === 'fastbreak' ? 14 : 17}
+                color={lit ? colors.onFill : colors.text}
+                lines={2}>
+                {zoneText(zone)}
+            </KeyText>
+        </TouchSurface>
+    )
+}

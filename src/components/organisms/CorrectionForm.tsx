@@ -1,0 +1,111 @@
+import { CorrectionFields } from './CorrectionFields'
+import { FormDialog } from '@handball/components/molecules/FormDialog'
+import { FormTextField } from '@handball/components/atoms/FormTextField'
+import { MatchAction } from '@handball/types/action'
+import { defendingSide } from '@handball/rules/actions'
+import { overrideQuestion } from '@handball/rules/wording'
+import { useAsk } from '@handball/hooks/use-ask'
+import { useStoreDispatch } from '@handball/hooks/use-store'
+import { Draft, draftOf } from '@handball/rules/drafts'
+import {
+    KeeperChoices,
+    keeperChoicesOf,
+    objectionToCorrection,
+    withKeeper,
+} from '@handball/rules/corrections'
+import { ReactElement, useState } from 'react'
+import {
+    checkTypedTime,
+    removeAction,
+    saveCorrection,
+} from '@handball/store/operations/correct-action'
+import { clockText, parseClockText } from '@handball/utils/clock-text'
+import { useForm, useWatch } from 'react-hook-form'
+import { useMatchRecord, useMatchSquads } from '@handball/hooks/use-match'
+
+const BLANK: Draft = { side: 'home', kind: 'goal', period: 1, clockSec: 0 }
+
+interface Props {
+    /** With none, a missed action is inserted. */
+    action?: MatchAction
+    onClose: () => void
+}
+
+/** Corrects an action, during play and in the Action Editor alike. */
+export function CorrectionForm({ action, onClose }: Props): ReactElement {
+    const ask = useAsk()
+    const dispatch = useStoreDispatch()
+    const record = useMatchRecord()
+    const squads = useMatchSquads()
+    const matchId = record.match.id
+    const [edited, setEdited] = useState<Draft>()
+    const [keepers, setKeepers] = useState<KeeperChoices>(() =>
+        keeperChoicesOf(record.match, action),
+    )
+    const { control, handleSubmit, setError, formState } = useForm({
+        defaultValues: { time: action ? clockText(action.clockSec) : '' },
+    })
+    const typedSec = parseClockText(useWatch({ control, name: 'time' })).value
+
+    const entered = edited ?? (action ? draftOf(record.match, action) : BLANK)
+    const draft = withKeeper(
+        { ...entered, clockSec: typedSec ?? entered.clockSec },
+        keepers,
+        { record, squads },
+    )
+
+    const save = handleSubmit(async ({ time }) => {
+        const { value: moment, problem } = dispatch(
+            checkTypedTime(matchId, time, action),
+        )
+        if (problem !== undefined) {
+            setError('time', { message: problem }, { shouldFocus: true })
+            return
+        }
+        const corrected = { ...draft, ...moment }
+        const objection = objectionToCorrection(record, corrected, action)
+        if (
+            objection &&
+            !(await ask(overrideQuestion(squads, corrected.kind, objection)))
+        ) {
+            return
+        }
+        if (await dispatch(saveCorrection(matchId, corrected, action?.id))) {
+            onClose()
+        }
+    })
+    const change = (next: Draft, keeper?: { playerId?: string }): void => {
+        setEdited(next)
+        if (keeper) {
+            setKeepers({
+                ...keepers,
+                [defendingSide(next.kind, next.side)]: keeper,
+            })
+        }
+    }
+    const remove = (actionId: string): void => {
+        dispatch(removeAction(matchId, actionId))
+        onClose()
+    }
+    return (
+        <FormDialog
+            title={action ? 'Correct the action' : 'Add a missed action'}
+            testID="correction"
+            changed={formState.isDirty || edited !== undefined}
+            onSave={save}
+            onDelete={action && (() => remove(action.id))}
+            onClose={onClose}>
+            <FormTextField
+                control={control}
+                name="time"
+                label="Match time"
+                testID="correction-time"
+                placeholder="12:05"
+                keyboardType="decimal-pad"
+                selectTextOnFocus
+                onSubmitEditing={() => save()}
+            />
+            <CorrectionFields draft={draft} onChange={change} />
+        </FormDialog>
+    )
+}

@@ -1,0 +1,107 @@
+import { AppText } from '@handball/components/atoms/AppText'
+import { FormTextField } from '@handball/components/atoms/FormTextField'
+import { ListRow } from '@handball/components/molecules/ListRow'
+import { Overlay } from '@handball/components/atoms/DialogCard'
+import { PillButton } from '@handball/components/atoms/PillButton'
+import { PlayerDialog } from './PlayerDialog'
+import { StyleSheet } from 'react-native'
+import { addShirtNumbers } from '@handball/store/operations/keep-teams'
+import { numbersForm } from '@handball/rules/forms'
+import { useForm } from 'react-hook-form'
+import { useStoreDispatch } from '@handball/hooks/use-store'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { Column, WrapRow } from '@handball/components/atoms/Stacks'
+import { POSITION_NAMES, playerText } from '@handball/rules/wording'
+import { Player, Squad } from '@handball/types/team'
+import { ReactElement, useState } from 'react'
+import { hasOwnName, rosterOf } from '@handball/rules/roster'
+
+const styles = StyleSheet.create({
+    entry: { flexWrap: 'nowrap', alignItems: 'flex-start' },
+    numbers: { flex: 1 },
+    add: { marginTop: 6 },
+    number: { minWidth: 32, textAlign: 'center' },
+})
+
+interface Props {
+    squad: Squad
+    autoFocus?: boolean
+    onNumbersAdded?: () => void
+}
+
+/** A team's players, on the team's screen and during play alike. */
+export function RosterEditor({
+    squad,
+    autoFocus,
+    onNumbersAdded,
+}: Props): ReactElement {
+    const dispatch = useStoreDispatch()
+    const [editing, setEditing] = useState<{ player?: Player }>()
+    const { control, handleSubmit, reset } = useForm({
+        resolver: zodResolver(numbersForm),
+        defaultValues: { numbers: '' },
+    })
+    const add = handleSubmit(async ({ numbers }) => {
+        if (await dispatch(addShirtNumbers(squad.team.id, numbers))) {
+            reset()
+            onNumbersAdded?.()
+        }
+    })
+    return (
+        <Column>
+            <WrapRow style={styles.entry}>
+                <FormTextField
+                    control={control}
+                    name="numbers"
+                    label="Shirt numbers"
+                    testID="roster-numbers"
+                    hint="As 1 4 7 12. Numbers 1, 12 and 16 become keepers."
+                    keyboardType="decimal-pad"
+                    autoFocus={autoFocus}
+                    onSubmitEditing={() => add()}
+                    style={styles.numbers}
+                />
+                <PillButton
+                    filled
+                    label="Add"
+                    testID="roster-add-numbers"
+                    onPress={add}
+                    style={styles.add}
+                />
+            </WrapRow>
+            {rosterOf(squad).map(player => (
+                <ListRow
+                    key={player.id}
+                    testID={`roster-player-${player.number}`}
+                    lead={
+                        <AppText variant="lead" style={styles.number}>
+                            {player.number}
+                        </AppText>
+                    }
+                    title={
+                        hasOwnName(player) ? player.name : playerText(player)
+                    }
+                    detail={POSITION_NAMES[player.position]}
+                    label={`Edit ${playerText(player)}, ${POSITION_NAMES[player.position]}`}
+                    icon="pencil"
+                    onPress={() => setEditing({ player })}
+                />
+            ))}
+            <PillButton
+                icon="account-plus"
+                label="Add a named player"
+                testID="roster-add-player"
+                onPress={() => setEditing({})}
+            />
+            {editing && (
+                <Overlay>
+                    <PlayerDialog
+                        squad={squad}
+                        player={editing.player}
+                        onClose={() => setEditing(undefined)}
+                    />
+                </Overlay>
+            )}
+        </Column>
+    )
+}

@@ -1,0 +1,84 @@
+import { AppText } from '@handball/components/atoms/AppText'
+import { DialogCard } from '@handball/components/atoms/DialogCard'
+import { FormTextField } from '@handball/components/atoms/FormTextField'
+import { PillButton } from '@handball/components/atoms/PillButton'
+import { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { WrapRow } from '@handball/components/atoms/Stacks'
+import { clockForm } from '@handball/rules/forms'
+import { clockText } from '@handball/utils/clock-text'
+import { useForm } from 'react-hook-form'
+import { useMatchRecord } from '@handball/hooks/use-match'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { moveClockBy, putClockAt } from '@handball/store/operations/run-clock'
+import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
+
+const NUDGES = [-10, -1, 1, 10]
+
+const styles = StyleSheet.create({
+    time: { fontSize: 44, textAlign: 'center' },
+    nudges: { flexWrap: 'nowrap', gap: 4 },
+    nudge: { flex: 1 },
+})
+
+function RunningTime(): ReactElement {
+    return (
+        <AppText variant="lead" testID="clock-dialog-time" style={styles.time}>
+            {useStoreValue(state => clockText(state.live.clock.sec))}
+        </AppText>
+    )
+}
+
+export function ClockDialog({
+    onClose,
+}: {
+    onClose: () => void
+}): ReactElement {
+    const dispatch = useStoreDispatch()
+    const { match } = useMatchRecord()
+    const { control, handleSubmit } = useForm({
+        resolver: zodResolver(clockForm(match)),
+        defaultValues: { time: '' },
+    })
+    const done = handleSubmit(({ time }) => {
+        if (time !== undefined) {
+            void dispatch(putClockAt(match.id, time))
+        }
+        onClose()
+    })
+    return (
+        <DialogCard
+            title="Set the clock"
+            onDismiss={onClose}
+            buttons={
+                <PillButton
+                    filled
+                    label="Done"
+                    testID="clock-done"
+                    onPress={done}
+                />
+            }>
+            <RunningTime />
+            <WrapRow style={styles.nudges}>
+                {NUDGES.map(sec => (
+                    <PillButton
+                        key={sec}
+                        label={`${sec < 0 ? '−' : '+'}${Math.abs(sec)}`}
+                        testID={`clock-${sec < 0 ? 'minus' : 'plus'}-${Math.abs(sec)}`}
+                        onPress={() => dispatch(moveClockBy(match.id, sec))}
+                        style={styles.nudge}
+                    />
+                ))}
+            </WrapRow>
+            <FormTextField
+                control={control}
+                name="time"
+                label="Or type the time"
+                testID="clock-time"
+                hint="As 12:05 or 1205. Logged actions keep their times."
+                keyboardType="decimal-pad"
+                onSubmitEditing={() => done()}
+            />
+        </DialogCard>
+    )
+}

@@ -1,0 +1,39 @@
+import { CourtFloor } from '@handball/components/molecules/tagging/CourtFloor'
+import { View } from 'react-native'
+import { ZONES } from '@handball/types/action'
+import { ZoneKey } from '@handball/components/molecules/tagging/ZoneKey'
+import { themedStyles } from '@handball/hooks/use-app-theme'
+import { useStoreValue } from '@handball/hooks/use-store'
+import { useTaggingLayout } from '@handball/hooks/use-tagging-layout'
+import { ReactElement, memo } from 'react'
+
+const useStyles = themedStyles(colors => ({
+    court: { position: 'absolute', backgroundColor: colors.surface },
+    hidden: { display: 'none' },
+}))
+
+const Zones = memo((): ReactElement => (
+    <>
+        <CourtFloor />
+        {ZONES.map(zone => (
+            <ZoneKey key={zone} zone={zone} />
+        ))}
+    </>
+))
+
+/**
+ * Asks where a shot came from. It never lies under the shot keys, so a double
+ * tap picks no zone, and it stays mounted, so that showing it builds nothing.
+ */
+export function OriginCourt(): ReactElement {
+    const styles = useStyles()
+    const { court } = useTaggingLayout()
+    const asked = useStoreValue(state => state.live.tag.step === 'origin')
+    return (
+        <View
+            testID="origin-court"
+            style={[styles.court, court, !asked && styles.hidden]}>
+            <Zones />
+        </View>
+    )
+}

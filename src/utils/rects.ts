@@ -1,0 +1,71 @@
+export interface Rect {
+    left: number
+    top: number
+    width: number
+    height: number
+}
+
+export interface Point {
+    x: number
+    y: number
+}
+
+/** A length: its least size, and its weight in sharing what is left over. */
+export type Share = readonly [least: number, weight: number]
+
+function spans<Name extends string>(
+    total: number,
+    shares: Record<Name, Share>,
+    place: (offset: number, size: number) => Rect,
+): Record<Name, Rect> {
+    const parts = Object.entries<Share>(shares)
+    const least = parts.reduce((sum, [, share]) => sum + share[0], 0)
+    const weights = parts.reduce((sum, [, share]) => sum + share[1], 0)
+    const spare = total - least
+    let exactEnd = 0
+    const placed = parts.map(([name, [size, weight]]) => {
+        const start = Math.round(exactEnd)
+        // Where even the least sizes do not fit, all shrink alike.
+        exactEnd +=
+            spare < 0
+                ? (size * total) / least
+                : size + (spare * weight) / weights
+        return [name, place(start, Math.round(exactEnd) - start)]
+    })
+    return Object.fromEntries(placed)
+}
+
+/** Cuts a rectangle into named parts, from the top down. */
+export const cutRows = <Name extends string>(
+    rect: Rect,
+    shares: Record<Name, Share>,
+): Record<Name, Rect> =>
+    spans(rect.height, shares, (offset, height) => ({
+        ...rect,
+        top: rect.top + offset,
+        height,
+    }))
+
+/** Cuts a rectangle into named parts, from left to right. */
+export const cutColumns = <Name extends string>(
+    rect: Rect,
+    shares: Record<Name, Share>,
+): Record<Name, Rect> =>
+    spans(rect.width, shares, (offset, width) => ({
+        ...rect,
+        left: rect.left + offset,
+        width,
+    }))
+
+export const holds = (rect: Rect, { x, y }: Point): boolean =>
+    x >= rect.left &&
+    x < rect.left + rect.width &&
+    y >= rect.top &&
+    y < rect.top + rect.height
+
+/** `rect` as seen from the corner of `parent`. */
+export const within = (parent: Rect, rect: Rect): Rect => ({
+    ...rect,
+    left: rect.left - parent.left,
+    top: rect.top - parent.top,
+})
