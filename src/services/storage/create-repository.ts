@@ -10,7 +10,7 @@ import {
     encodeRecord,
     encodeValue,
 } from './stored-format'
-import { KeyValueStorage, Repository } from './repository'
+import { KeyValueStorage, Repository, inBatches } from './repository'
 import { Reader, readLibrary, readMatch } from './read-library'
 
 const MATCHES_PER_SLICE = 25
@@ -69,9 +69,9 @@ export function createRepository(storage: KeyValueStorage): Repository {
         const keys = Object.keys(entries)
         keys.forEach(key => unreadableKeys.delete(key))
         const removed = keys.filter(key => entries[key] === REMOVED)
-        if (removed.length > 0) {
+        for (const batch of inBatches(removed)) {
             // The change is stored by now; a marker that stays reads as absent.
-            await storage.removeMany(removed).catch(() => undefined)
+            await storage.removeMany(batch).catch(() => undefined)
         }
     }
 

@@ -1,4 +1,3 @@
-import { KeyValueStorage } from './repository'
 import { cardOf } from '@handball/rules/match-list'
 import { causeText } from '@handball/utils/text'
 import { z } from 'zod'
@@ -13,6 +12,7 @@ import {
     TEAM_PREFIX,
     decodeValue,
 } from './stored-format'
+import { KeyValueStorage, inBatches } from './repository'
 import { MatchCard, matchCardSchema } from '@handball/types/match'
 import { MatchRecord, matchRecordSchema } from '@handball/types/record'
 import { Squad, squadSchema } from '@handball/types/team'
@@ -77,9 +77,12 @@ export async function readLibrary(
     reader: Reader,
 ): Promise<{ library: Library; indexRebuilt: boolean }> {
     const keys = await reader.storage.getAllKeys()
-    const texts = await reader.storage.getMany(
+    const texts: ById<string | null> = {}
+    for (const batch of inBatches(
         keys.filter(key => !key.startsWith(MATCH_PREFIX)),
-    )
+    )) {
+        Object.assign(texts, await reader.storage.getMany(batch))
+    }
     const damage: string[] = []
 
     function eitherCopy<Value>(

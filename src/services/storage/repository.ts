@@ -18,3 +18,12 @@ export interface KeyValueStorage {
     setMany(entries: Record<string, string>): Promise<void>
     removeMany(keys: string[]): Promise<void>
 }
+
+/** One query takes at most 999 keys in the SQLite of Android 11 and older. */
+const KEYS_PER_QUERY = 900
+
+/** Splits keys for `getMany` and `removeMany`. */
+export const inBatches = (keys: string[]): string[][] =>
+    Array.from({ length: Math.ceil(keys.length / KEYS_PER_QUERY) }, (_, at) =>
+        keys.slice(at * KEYS_PER_QUERY, (at + 1) * KEYS_PER_QUERY),
+    )

@@ -1,0 +1,221 @@
+import { LIMITS } from '@handball/types/limits'
+import { backupOf } from '../../../fixtures/backups'
+import { randomUUID } from 'node:crypto'
+import { readBackup } from '@handball/services/backup/read-backup'
+import { FINISHED, addAction, gameOf, idOf } from '../../../fixtures/factories'
+
+const game = gameOf(FINISHED)
+addAction(game, 'home', 7, {
+    type: 'goal',
+    goalkeeperId: idOf(game, 'away', 1),
+    clockSec: 10,
+})
+addAction(game, 'home', 1, {
+    type: 'save',
+    shooterId: idOf(game, 'away', 4),
+    clockSec: 20,
+})
+game.squads.home.players[0].name = 'Łukasz Győr 김'
+const link = {
+    matchId: game.record.match.id,
+    kind: 'stream',
+    uri: 'https://example.org/a.m3u8',
+    offsetSec: 0,
+}
+const clean = JSON.stringify(backupOf([game]))
+
+function edited(edit) {
+    const file = JSON.parse(clean)
+    edit(file)
+    return JSON.stringify(file)
+}
+const withFields = (list, position, fields) =>
+    edited(file => Object.assign(file[list][position], fields))
+const copies = (entry, length) =>
+    Array.from({ length }, () => ({ ...entry, id: randomUUID() }))
+const stranger = randomUUID()
+const homePlayer = idOf(game, 'home', 2)
+const awayPlayer = idOf(game, 'away', 2)
+
+const FAULTS = [
+    ['', 'The file is empty'],
+    [clean.slice(0, -40), 'cut off'],
+    ['match,period,clock', 'it is not JSON'],
+    ['{"name":"other app"}', 'no schemaVersion'],
+    ['null', 'no schemaVersion'],
+    ['[]', 'no schemaVersion'],
+    [Buffer.from(clean, 'utf16le').toString(), 'not UTF-8'],
+    [
+        Buffer.from(clean.replace('Nord', 'Nörd'), 'latin1').toString(),
+        'not UTF-8',
+    ],
+    ['{"schemaVersion":2}', 'newer version of this app (schemaVersion 2)'],
+    [edited(file => (file.schemaVersion = 0)), 'schemaVersion is 0'],
+    [edited(file => delete file.actions), 'actions is missing'],
+    [edited(file => (file.teams = {})), 'teams is {} (expected a list)'],
+    [
+        edited(file => (file.players[1] = null)),
+        'In player 2, the entry is null',
+    ],
+    [withFields('actions', 1, { type: 'gaol' }), 'In action 2, type is "gaol"'],
+    [
+        withFields('actions', 0, { deleted: undefined }),
+        'In action 1, deleted is missing',
+    ],
+    [withFields('players', 2, { number: 100 }), 'In player 3, number is 100'],
+    [
+        withFields('teams', 1, { name: 'x'.repeat(999) }),
+        `In team 2, name is "${'x'.repeat(39)}…`,
+    ],
+    [
+        withFields('matches', 0, { date: '2027-02-30' }),
+        'In match 1, date is "2027-02-30"',
+    ],
+    [
+        withFields('teams', 1, { id: game.squads.home.team.id }),
+        'Two teams have the id',
+    ],
+    [withFields('players', 0, { id: awayPlayer }), 'Two players have the id'],
+    [
+        edited(file => file.matches.push(file.matches[0])),
+        'Two matches have the id',
+    ],
+    [
+        edited(file => file.actions.push(file.actions[0])),
+        'two of its actions have the id',
+    ],
+    [
+        withFields('players', 0, { number: 7 }),
+        'In team 1 (HC Nordstadt), two active players wear number 7',
+    ],
+    [
+        withFields('players', 1, { teamId: stranger }),
+        'In player 2 (#2), teamId is a team that is not in the file',
+    ],
+    [
+        withFields('matches', 0, { awayTeamId: stranger }),
+        'In match 1 (9 Jan 2027), awayTeamId is a team that is not',
+    ],
+    [
+        withFields('matches', 0, { awayTeamId: game.squads.home.team.id }),
+        'two different teams',
+    ],
+    [withFields('matches', 0, { isSample: true }), 'marked as the sample'],
+    [withFields('teams', 0, { isSample: true }), 'marked as the sample'],
+    [withFields('matches', 0, { clockSec: 3601 }), '60:01 is outside half 2'],
+    [
+        withFields('matches', 0, {
+            clockLog: [{ at: 0, period: 2, clockMs: 0, running: true }],
+        }),
+        '00:00 is outside half 2',
+    ],
+    [
+        withFields('matches', 0, {
+            keepers: { home: { playerId: awayPlayer, empty: false } },
+        }),
+        'keepers.home is a player who is not in the home team',
+    ],
+    [
+        withFields('actions', 1, { matchId: stranger }),
+        'In action 2, matchId is a match that is not in the file',
+    ],
+    [
+        withFields('actions', 0, { teamId: stranger }),
+        'teamId is not one of the two teams',
+    ],
+    [withFields('actions', 0, { clockSec: 1801 }), '30:01 is outside half 1'],
+    [withFields('actions', 0, { period: 2 }), '00:10 is outside half 2'],
+    [
+        withFields('actions', 0, { playerId: stranger }),
+        'playerId is a player who is not in the file',
+    ],
+    [
+        withFields('actions', 0, { playerId: awayPlayer }),
+        'playerId is a player who is not in the home team',
+    ],
+    [
+        withFields('actions', 0, { goalkeeperId: homePlayer }),
+        'goalkeeperId is a player who is not in the away team',
+    ],
+    [
+        withFields('actions', 1, { shooterId: homePlayer }),
+        'shooterId is a player who is not in the away team',
+    ],
+    [
+        edited(file => file.videoLinks.push({ ...link, matchId: stranger })),
+        'In video link 1, matchId',
+    ],
+    [
+        edited(file => file.videoLinks.push(link, link)),
+        'In video link 2, its match has a link already',
+    ],
+    [
+        edited(file => file.videoLinks.push({ ...link, uri: 'ftp://a/b' })),
+        'In video link 1, uri is "ftp://a/b"',
+    ],
+    [
+        edited(
+            file =>
+                (file.matches = copies(file.matches[0], LIMITS.matches + 1)),
+        ),
+        '2001 matches, and the limit is 2000',
+    ],
+    [
+        edited(file => (file.teams = copies(file.teams[0], 4001))),
+        '4001 teams, and the limit is 4000',
+    ],
+    [
+        edited(
+            file =>
+                (file.actions = copies(
+                    file.actions[0],
+                    LIMITS.actionsPerMatch + 1,
+                )),
+        ),
+        '3001 actions, and the limit is 3000',
+    ],
+    [
+        edited(file =>
+            file.players.push(
+                ...copies({ ...file.players[0], active: false }, 3000),
+            ),
+        ),
+        'too much to store',
+    ],
+].map(([text, cause]) => ({ text, cause }))
+
+it.each(FAULTS)('refuses a file with: $cause', async ({ text, cause }) => {
+    expect((await readBackup(text)).problem).toContain(cause)
+})
+
+it('reads a file the same after another tool has saved it', async () => {
+    const reversed = (_, value) =>
+        value?.constructor === Object
+            ? Object.fromEntries([
+                  ...Object.entries(value).reverse(),
+                  ['note', 1],
+              ])
+            : value
+    const file = JSON.parse(clean)
+    file.matches[0].competition = null
+    Object.assign(file.actions[0], { originZone: null, shooterId: null })
+    file.actions.reverse()
+    const resaved = JSON.stringify(file, reversed, 2).replaceAll('\n', '\r\n')
+
+    const { value } = await readBackup(resaved)
+    expect(value.records).toEqual([game.record])
+    expect(value.squads).toEqual([game.squads.home, game.squads.away])
+})
+
+it('orders actions by the instant of logging, then as in the file', async () => {
+    const times = ['18:00:00Z', '19:00:00+02:00', '18:00:00.000Z']
+    const text = edited(file => {
+        file.actions = copies(file.actions[0], 3).map((action, clockSec) => ({
+            ...action,
+            clockSec,
+            createdAt: `2027-01-09T${times[clockSec]}`,
+        }))
+    })
+    const { actions } = (await readBackup(text)).value.records[0]
+    expect(actions.map(action => action.clockSec)).toEqual([1, 0, 2])
+})

@@ -1,0 +1,224 @@
+import 'fake-indexeddb/auto'
+import { DEFAULT_SETTINGS } from '@handball/types/settings'
+import { KeyValueStorage } from '@handball/services/storage/repository'
+import { createRepository } from '@handball/services/storage/create-repository'
+import { memoryStorage } from '../../../fixtures/memory-storage'
+import { pastGames } from '../../../fixtures/played-game'
+import { randomUUID } from 'node:crypto'
+import { squadWith } from '../../../fixtures/factories'
+import { storedGames } from '../../../fixtures/stored-games'
+import { undone } from '@handball/rules/undo'
+
+// By its full name, since Jest would otherwise pick the phones' twin.
+const {
+    createAsyncStorage,
+} = require('../../../node_modules/@react-native-async-storage/async-storage/src/createAsyncStorage.ts')
+
+const games = pastGames(2, 12)
+const [first, second] = games.map(game => game.record)
+const [firstId, secondId] = [first.match.id, second.match.id]
+const squad = games[0].squads.home
+const teamKey = `team:${squad.team.id}`
+const LIGHT = { ...DEFAULT_SETTINGS, theme: 'light' }
+
+const DAMAGE = [
+    ['cut off', text => text.slice(0, -9), /damaged/],
+    ['empty', () => '', /damaged/],
+    ['of another shape', () => '{"formatVersion":1,"value":7}', /damaged/],
+    [
+        'of a newer format',
+        text => text.replace('"formatVersion":1', '"formatVersion":2'),
+        /newer version/,
+    ],
+]
+
+describe.each([
+    ['the in-memory twin', () => memoryStorage()],
+    ['async-storage on IndexedDB', () => createAsyncStorage(randomUUID())],
+])('Repository on %s', (_, newStorage) => {
+    let storage: KeyValueStorage
+    const textAt = async key => (await storage.getMany([key]))[key]
+    async function restart() {
+        const repository = createRepository(storage)
+        return { repository, library: await repository.loadLibrary() }
+    }
+    beforeEach(async () => {
+        storage = newStorage()
+        await storage.setMany(
+            Object.fromEntries(await storedGames(games, LIGHT)),
+        )
+    })
+
+    it('starts empty on a new device', async () => {
+        storage = newStorage()
+        expect((await restart()).library).toEqual({
+            squads: {},
+            cards: {},
+            settings: DEFAULT_SETTINGS,
+            damage: [],
+        })
+    })
+
+    it('gives back what was saved, with the undo and redo stacks', async () => {
+        const changed = undone(first)
+        await (
+            await restart()
+        ).repository.save({ records: { [firstId]: changed } })
+        const { repository, library } = await restart()
+        expect(await repository.loadMatch(firstId)).toEqual(changed)
+        expect(library.squads[squad.team.id]).toEqual(squad)
+        expect(library.settings).toEqual(LIGHT)
+        expect(Object.keys(library.cards)).toEqual([firstId, secondId])
+    })
+
+    it('reads no match to start', async () => {
+        const getMany = jest.spyOn(storage, 'getMany')
+        await restart()
+        expect(getMany.mock.calls.flat(2)).toContain('index')
+        expect(getMany.mock.calls.join()).not.toContain('match:')
+    })
+
+    it('removes a match and a team without a trace', async () => {
+        const { repository, library } = await restart()
+        await repository.save({
+            records: { [firstId]: null },
+            squads: { [squad.team.id]: null },
+            cards: { [secondId]: library.cards[secondId] },
+        })
+        const keys = (await storage.getAllKeys()).join()
+        expect(keys).not.toContain(firstId)
+        expect(keys).not.toContain(squad.team.id)
+        await expect(repository.loadMatch(firstId)).rejects.toThrow('missing')
+    })
+
+    it('wipes all but the settings, damaged values too', async () => {
+        await storage.setMany({ [`match:${firstId}`]: '{', [teamKey]: '{' })
+        await (await restart()).repository.save({ wipe: true, cards: {} })
+        expect((await storage.getAllKeys()).sort()).toEqual([
+            'index',
+            'settings',
+            'spare:settings',
+        ])
+        expect((await restart()).library.settings).toEqual(LIGHT)
+    })
+
+    it("keeps each query within the 999 keys of older Androids' SQLite", async () => {
+        const many = Array.from({ length: 520 }, () => squadWith([]))
+        const queries = [
+            jest.spyOn(storage, 'getMany'),
+            jest.spyOn(storage, 'removeMany'),
+        ]
+        await createRepository(storage).save({
+            squads: Object.fromEntries(many.map(one => [one.team.id, one])),
+        })
+        const { repository, library } = await restart()
+        expect(Object.keys(library.squads)).toHaveLength(524)
+        await repository.save({ wipe: true, cards: {} })
+        expect(await storage.getAllKeys()).toHaveLength(3)
+        const sizes = queries.flatMap(spy =>
+            spy.mock.calls.map(([keys]) => keys.length),
+        )
+        expect(Math.max(...sizes)).toBeLessThanOrEqual(999)
+    })
+
+    describe.each(DAMAGE)('with a value that is %s', (__, spoil, cause) => {
+        async function spoilt(key) {
+            const text = spoil(await textAt(key))
+            await storage.setMany({ [key]: text })
+            return text
+        }
+
+        it('loses only that match, and never overwrites it', async () => {
+            const text = await spoilt(`match:${firstId}`)
+            const { repository, library } = await restart()
+            expect(Object.keys(library.cards)).toHaveLength(2)
+            await expect(repository.loadMatch(firstId)).rejects.toThrow(cause)
+            await expect(
+                repository.save({ records: { [firstId]: first } }),
+            ).rejects.toThrow('cannot be read')
+            expect(await textAt(`match:${firstId}`)).toBe(text)
+            expect(await repository.loadMatch(secondId)).toEqual(second)
+            expect(repository.unreadableIds().matches).toEqual([firstId])
+        })
+
+        it.each(['', 'spare:'])(
+            'uses the other copy of "%steam" and of the settings',
+            async copy => {
+                const texts = [
+                    await spoilt(copy + teamKey),
+                    await spoilt(`${copy}settings`),
+                ]
+                const { repository, library } = await restart()
+                expect(library.squads[squad.team.id]).toEqual(squad)
+                expect(library.settings).toEqual(LIGHT)
+                expect(library.damage).toHaveLength(2)
+
+                const changed = { ...squad, players: [] }
+                await repository.save({
+                    squads: { [squad.team.id]: changed },
+                    settings: DEFAULT_SETTINGS,
+                })
+                const later = (await restart()).library
+                expect(later.squads[squad.team.id]).toEqual(changed)
+                expect(later.settings).toEqual(DEFAULT_SETTINGS)
+                expect([
+                    await textAt(copy + teamKey),
+                    await textAt(`${copy}settings`),
+                ]).toEqual(texts)
+            },
+        )
+
+        it('reports a team with no good copy, and leaves it alone', async () => {
+            await spoilt(`spare:${teamKey}`)
+            const text = await spoilt(teamKey)
+            const { repository, library } = await restart()
+            expect(library.damage).toEqual([expect.stringMatching(cause)])
+            expect(Object.keys(library.squads)).toHaveLength(3)
+            await expect(
+                repository.save({ squads: { [squad.team.id]: squad } }),
+            ).rejects.toThrow('cannot be read')
+            expect(await textAt(teamKey)).toBe(text)
+            expect(await repository.loadMatch(firstId)).toEqual(first)
+        })
+
+        it('rebuilds the index once', async () => {
+            const { cards } = (await restart()).library
+            await spoilt('index')
+            expect((await restart()).library).toMatchObject({
+                cards,
+                damage: [expect.stringContaining('rebuilt')],
+            })
+            expect((await restart()).library).toMatchObject({
+                cards,
+                damage: [],
+            })
+        })
+
+        it('rebuilds the index around a match that cannot be read', async () => {
+            await spoilt('index')
+            const text = await spoilt(`match:${firstId}`)
+            const { library } = await restart()
+            expect(Object.keys(library.cards)).toEqual([secondId])
+            expect(library.damage[0]).toMatch(cause)
+            expect(await textAt(`match:${firstId}`)).toBe(text)
+        })
+    })
+
+    it('writes a match while it is being read', async () => {
+        const { repository } = await restart()
+        const reading = repository.loadMatch(firstId)
+        await repository.save({ records: { [firstId]: undone(first) } })
+        await reading
+        expect((await repository.loadMatch(firstId)).redo).toHaveLength(1)
+    })
+
+    it('guards a match whose read failed, until a read succeeds', async () => {
+        const { repository } = await restart()
+        const change = { records: { [firstId]: first } }
+        jest.spyOn(storage, 'getMany').mockRejectedValueOnce(new Error('busy'))
+        await expect(repository.loadMatch(firstId)).rejects.toThrow('busy')
+        await expect(repository.save(change)).rejects.toThrow('cannot be read')
+        await repository.loadMatch(firstId)
+        await expect(repository.save(change)).resolves.toBeUndefined()
+    })
+})
