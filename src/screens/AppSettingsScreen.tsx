@@ -70,7 +70,9 @@ export function AppSettingsScreen(): ReactElement {
                             danger
                             label="Delete all data"
                             testID="delete-all"
-                            onPress={deleteAll}
+                            onPress={() => {
+                                void deleteAll()
+                            }}
                         />
                     </WrapRow>
                 </Column>

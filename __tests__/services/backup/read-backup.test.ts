@@ -219,3 +219,18 @@ it('orders actions by the instant of logging, then as in the file', async () => 
     const { actions } = (await readBackup(text)).value.records[0]
     expect(actions.map(action => action.clockSec)).toEqual([1, 0, 2])
 })
+
+it.each([
+    '2027-01-09T23:30:00+05:30',
+    '2027-01-09T19:00:00.000+0100',
+    '2027-01-09 18:00:00.000Z',
+    '2027-01-09T18:00:00Z',
+])('reads the time %s as the app spells it', async finishedAt => {
+    const { value } = await readBackup(withFields('matches', 0, { finishedAt }))
+    expect(value.records[0].match.finishedAt).toBe('2027-01-09T18:00:00.000Z')
+})
+
+it('refuses a time that names no zone', async () => {
+    const text = withFields('matches', 0, { finishedAt: '2027-01-09 18:00:00' })
+    expect((await readBackup(text)).problem).toContain('In match 1, finishedAt')
+})

@@ -6,6 +6,7 @@ import { useStoreValue } from '@handball/hooks/use-store'
 import { DialogCard, Overlay } from '@handball/components/atoms/DialogCard'
 import { countsText, holdingsText } from '@handball/rules/backup/wording'
 import { dateText, isoDateOf } from '@handball/utils/date-text'
+import { selectCards, selectOwnSquads } from '@handball/store/selectors'
 
 interface Props {
     backup: CheckedBackup
@@ -21,10 +22,10 @@ export function ImportDialog({
     onReplace,
     onCancel,
 }: Props): ReactElement {
-    const onDevice = useStoreValue(({ data }) =>
+    const onDevice = useStoreValue(state =>
         countsText({
-            teams: Object.keys(data.squads).length,
-            matches: Object.keys(data.cards).length,
+            teams: selectOwnSquads(state).length,
+            matches: selectCards(state).filter(card => !card.isSample).length,
         }),
     )
     const made = dateText(isoDateOf(Date.parse(backup.exportedAt)))

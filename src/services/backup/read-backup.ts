@@ -3,6 +3,7 @@ import { Parsed } from '@handball/types/parsed'
 import { ReportProgress } from '@handball/types/library'
 import { causeText } from '@handball/utils/text'
 import { letScreenDraw } from '@handball/utils/let-screen-draw'
+import { respellInstants } from './plain-instants'
 import { z } from 'zod'
 import {
     BACKUP_LIMITS,
@@ -84,10 +85,11 @@ function outlineOf(json: unknown): Parsed<Outline> {
             problem: `The file is from a newer version of this app (schemaVersion ${version}). Update the app first.`,
         }
     }
+    respellInstants(json)
     const { data, error } = outlineSchema.safeParse(json)
     if (error) {
         return {
-            problem: `The file is not a backup of this app: ${issueText(error, json)}.`,
+            problem: `The file is not a valid backup of this app: ${issueText(error, json)}.`,
         }
     }
     for (const [list, limit] of [
@@ -122,6 +124,7 @@ async function checkEntries(
         const schema: z.ZodType = backupSchema.shape[list].element
         const entries = outline[list]
         for (const [position, entry] of entries.entries()) {
+            respellInstants(entry)
             const { data, error } = schema.safeParse(entry)
             if (error) {
                 return {
