@@ -13,7 +13,10 @@ export class Fingers {
     ) {}
 
     static async on(app: Driver) {
-        return new Fingers(app, await app.page.context().newCDPSession(app.page))
+        return new Fingers(
+            app,
+            await app.page.context().newCDPSession(app.page),
+        )
     }
 
     /** The middle of a control that is on screen now. */
@@ -23,13 +26,22 @@ export class Fingers {
     }
 
     /** Each point is a finger that is down after this event. */
-    touch(type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel', ...points: Point[]) {
+    touch(
+        type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+        ...points: Point[]
+    ) {
         const touchPoints = points.map((point, id) => ({ ...point, id }))
-        return this.session.send('Input.dispatchTouchEvent', { type, touchPoints })
+        return this.session.send('Input.dispatchTouchEvent', {
+            type,
+            touchPoints,
+        })
     }
 
     async tap(point: Point) {
-        await Promise.all([this.touch('touchStart', point), this.touch('touchEnd')])
+        await Promise.all([
+            this.touch('touchStart', point),
+            this.touch('touchEnd'),
+        ])
     }
 
     /** Presses and moves, and leaves the finger down. */

@@ -9,12 +9,22 @@ import { expect, test } from './fixture'
 const previewOf = (app: Driver) =>
     app.byId('pdf-preview').frameLocator('iframe')
 
-test('acceptance 6: a goal given to another player shows in the table and the PDF', async ({ app }) => {
+test('acceptance 6: a goal given to another player shows in the table and the PDF', async ({
+    app,
+}) => {
     const game = gameOf(FINISHED)
-    game.squads.home.players.forEach(player => (player.name = `Shirt ${player.number}`))
+    game.squads.home.players.forEach(
+        player => (player.name = `Shirt ${player.number}`),
+    )
     addAction(game, 'home', 7, { type: 'goal', clockSec: 300 })
     await app.startWith([game])
-    await app.tap('match-row', 'open-editor', 'editor-row', 'correction-player-9', 'correction-save')
+    await app.tap(
+        'match-row',
+        'open-editor',
+        'editor-row',
+        'correction-player-9',
+        'correction-save',
+    )
     await expect(app.byId('editor-row')).toContainText('#9 Shirt 9')
     await app.tap('nav-back')
     await expect(app.byId(/^stat-home-[79]-goals$/)).toHaveText(['0', '1'])

@@ -1,4 +1,5 @@
 import { Repository } from '@handball/services/storage/repository'
+import { unwritten } from '@handball/services/storage/unwritten'
 import { Change, ReportProgress } from '@handball/types/library'
 
 export interface Write {
@@ -24,6 +25,9 @@ const merged = (earlier: Change, later: Change): Change => ({
     records: { ...(later.wipe ? {} : earlier.records), ...later.records },
 })
 
+const changeOf = (writes: Write[]): Change =>
+    writes.map(write => write.change).reduce(merged)
+
 /**
  * Stores changes in order. Those made during a write go together in the next
  * one, so fast tapping never builds a backlog. When a write fails, the changes
@@ -34,16 +38,25 @@ export function createWriteQueue(
     onLost: (writes: Write[], error: unknown) => void,
 ): WriteQueue {
     const waiting: (Write & { resolve: (stored: boolean) => void })[] = []
+    let batch: typeof waiting = []
     let draining: Promise<void> | undefined
+
+    unwritten.keepOnClose(() => {
+        // A change in bulk has not been shown yet, and is too large to carry over.
+        const shown = [...batch, ...waiting].filter(write => write.rollback)
+        return shown.length > 0 ? changeOf(shown) : undefined
+    })
 
     async function drain(): Promise<void> {
         while (waiting.length > 0) {
-            const batch = waiting.splice(0)
+            batch = waiting.splice(0)
             try {
                 await repository.save(
-                    batch.map(write => write.change).reduce(merged),
+                    changeOf(batch),
                     batch.find(write => write.onProgress)?.onProgress,
                 )
+                // What was carried over is older than what is stored now.
+                unwritten.forget()
                 batch.forEach(write => write.resolve(true))
             } catch (error) {
                 const lost = [...batch, ...waiting.splice(0)]
@@ -51,6 +64,7 @@ export function createWriteQueue(
                 lost.forEach(write => write.resolve(false))
             }
         }
+        batch = []
         draining = undefined
     }
 

@@ -19,6 +19,15 @@ function preventClick(event: TouchEvent): void {
     }
 }
 
+// Otherwise a quick slide counts as a fling, and Chromium swallows the next click to stop it.
+function preventFling(element: HTMLElement | null): void {
+    element?.addEventListener(
+        'touchmove',
+        event => event.cancelable && event.preventDefault(),
+        { passive: false },
+    )
+}
+
 export function TouchSurface({
     label,
     testID,
@@ -41,6 +50,7 @@ export function TouchSurface({
         onLift?.(point)
     }
     const browserProps: object = {
+        ref: preventFling,
         dataSet: dims ? DATA_SETS.dims : DATA_SETS.plain,
         'aria-pressed': selected,
         onPointerDown(event: PointerEvent) {
