@@ -114,8 +114,11 @@ export const nudgeClock = (match: Match, now: number, bySec: number): Match =>
 const standing = (match: Match, now: number): Match =>
     lastMark(match).running ? pauseClock(match, now) : match
 
-export const startSecondHalf = (match: Match, now: number): Match =>
-    moved(standing(match, now), now, { period: 2, clockMs: 0, running: true })
+export function startSecondHalf(match: Match, now: number): Match {
+    // Taking this back needs a mark of the first half, even if it never ran.
+    const left = match.clockLog ? standing(match, now) : pauseClock(match, now)
+    return moved(left, now, { period: 2, clockMs: 0, running: true })
+}
 
 /** Returns to where the first half was left, with the clock stopped. */
 export function backToFirstHalf(match: Match, now: number): Match {

@@ -1,0 +1,280 @@
+import { SIDES } from '@handball/types/match'
+import { chooseKeeper } from '@handball/store/operations/choose-keeper'
+import { clockText } from '@handball/utils/clock-text'
+import fc from 'fast-check'
+import { sidelineOn } from '../../fixtures/sideline'
+import { storedGames } from '../../fixtures/stored-games'
+import { takeStep } from '@handball/store/operations/undo-redo'
+import { ACTION_KINDS, ZONES } from '@handball/types/action'
+import { Entry, MatchModel, SHOTS, rivalOf } from '../../fixtures/match-model'
+import {
+    answerOrigin,
+    answerOverride,
+} from '@handball/store/operations/tag-action'
+import {
+    beginSecondHalf,
+    moveClockBy,
+    putClockAt,
+    returnToFirstHalf,
+    toggleClock,
+} from '@handball/store/operations/run-clock'
+import {
+    checkTypedTime,
+    removeAction,
+    saveCorrection,
+} from '@handball/store/operations/correct-action'
+import { gameOf, idOf, twoSquads } from '../../fixtures/factories'
+import { selectCover, selectScore } from '@handball/store/live-selectors'
+
+const HALF_SEC = 600
+const NUMBERS = [1, 7, 9, 12]
+const game = gameOf({ halfLengthSec: HALF_SEC }, twoSquads(NUMBERS))
+const matchId = game.record.match.id
+const id = (side: Entry['side'], number?: number) =>
+    number === undefined ? undefined : idOf(game, side, number)
+
+const anybody = fc.constantFrom(...NUMBERS, undefined)
+const anySide = fc.constantFrom(...SIDES)
+const deed = {
+    side: anySide,
+    player: anybody,
+    // Suspensions count three times, so that runs reach the third.
+    kind: fc.constantFrom(...ACTION_KINDS, 'suspension', 'suspension'),
+    origin: fc.constantFrom(...ZONES, '7m', undefined, undefined),
+}
+const correction = {
+    ...deed,
+    other: anybody,
+    sec: fc.nat(2 * HALF_SEC),
+    row: fc.nat(),
+}
+const move = <const Name, Fields>(
+    name: Name,
+    weight: number,
+    fields: { [Key in keyof Fields]: fc.Arbitrary<Fields[Key]> },
+) => ({
+    weight,
+    arbitrary: fc
+        .record<Fields>(fields)
+        .map(values => ({ name, ...(values as Fields) })),
+})
+const anyMove = fc.oneof(
+    move('tag', 10, { ...deed, anyway: fc.boolean() }),
+    move('keeper', 2, { side: anySide, player: anybody }),
+    move('insert', 2, correction),
+    move('edit', 3, correction),
+    move('delete', 2, { row: fc.nat() }),
+    move('undo', 4, {}),
+    move('redo', 3, {}),
+    move('toggle', 3, {}),
+    move('half', 1, {}),
+    move('set', 1, { sec: fc.nat(2 * HALF_SEC) }),
+    move('nudge', 1, { sec: fc.constantFrom(-10, -1, 1, 10) }),
+    move('wait', 4, { ms: fc.integer({ min: -30_000, max: 200_000 }) }),
+    move('restart', 2, { ms: fc.nat(400_000) }),
+)
+type Move = typeof anyMove extends fc.Arbitrary<infer Value> ? Value : never
+
+function storedAs({
+    side,
+    kind,
+    player,
+    origin,
+    keeper,
+    shooter,
+    sec,
+    period,
+}: Entry) {
+    const penalty = { goal: 'sevenMeterGoal', miss: 'sevenMeterMiss' }[
+        kind as string
+    ]
+    return {
+        teamId: game.squads[side].team.id,
+        playerId: id(side, player),
+        type: (origin === '7m' && penalty) || kind,
+        originZone: origin,
+        goalkeeperId: id(kind === 'save' ? side : rivalOf(side), keeper),
+        shooterId: id(rivalOf(side), shooter),
+        clockSec: sec,
+        period,
+    }
+}
+
+async function play(moves: Move[]) {
+    const values = await storedGames([game])
+    const model = new MatchModel(HALF_SEC)
+    let app = await sidelineOn(values, game)
+    const counting = () =>
+        app.record().actions.filter(action => !action.deleted)
+    const identities = new Map<number, { id: string; createdAt: string }>()
+
+    function tag({
+        side,
+        player,
+        kind,
+        origin,
+        anyway,
+    }: Move & { name: 'tag' }) {
+        const objected = kind !== 'foul' && model.isBanned(side, player)
+        app.tap(side, id(side, player), kind)
+        expect(app.getState().live.tag.step === 'override').toBe(objected)
+        app.dispatch(answerOverride(matchId, anyway))
+        if (origin) {
+            app.dispatch(answerOrigin(matchId, origin))
+        }
+        if (anyway || !objected) {
+            model.tap(side, player, kind, origin)
+        }
+    }
+
+    function correct({
+        name,
+        side,
+        kind,
+        player,
+        origin,
+        other,
+        sec,
+        row,
+    }: Move & { name: 'edit' | 'insert' }) {
+        const at = name === 'edit' ? row % model.rows.length : NaN
+        const [old, action] = [model.rows[at], counting()[at]]
+        const { value: moment } = app.dispatch(
+            checkTypedTime(matchId, clockText(sec), action),
+        )
+        expect(moment !== undefined).toBe(sec <= model.sec || sec === old?.sec)
+        if (!moment) {
+            return
+        }
+        const rival = id(rivalOf(side), other)
+        const draft = {
+            ...moment,
+            side,
+            kind,
+            origin,
+            playerId: id(side, player),
+            goalkeeperId: rival,
+            shooterId: rival,
+        }
+        void app.dispatch(saveCorrection(matchId, draft, action?.id))
+        const keepsHalf = old && (sec === old.sec || sec === HALF_SEC)
+        const entry: Entry = {
+            side,
+            kind,
+            player,
+            sec,
+            period: keepsHalf ? old.period : 1 + Number(sec > HALF_SEC),
+            ...(SHOTS.includes(kind) && { origin, keeper: other }),
+            ...(kind === 'save' && { keeper: player, shooter: other }),
+        }
+        return old ? model.edit(old, entry) : model.insert(entry)
+    }
+
+    async function make(next: Move) {
+        switch (next.name) {
+            case 'tag':
+                return tag(next)
+            case 'insert':
+            case 'edit':
+                return correct(next)
+            case 'delete': {
+                const at = next.row % model.rows.length
+                app.dispatch(
+                    removeAction(matchId, counting()[at]?.id ?? 'none'),
+                )
+                return model.rows[at] && model.remove(model.rows[at])
+            }
+            case 'keeper':
+                app.dispatch(
+                    chooseKeeper(
+                        matchId,
+                        next.side,
+                        id(next.side, next.player),
+                    ),
+                )
+                return model.chooseKeeper(next.side, next.player)
+            case 'undo':
+            case 'redo':
+                app.dispatch(takeStep(matchId, next.name))
+                return model.step(next.name)
+            case 'toggle':
+                app.dispatch(toggleClock(matchId))
+                return model.toggle()
+            case 'half':
+                void app.dispatch(
+                    (model.period === 1 ? beginSecondHalf : returnToFirstHalf)(
+                        matchId,
+                    ),
+                )
+                return model.otherHalf()
+            case 'set':
+                void app.dispatch(putClockAt(matchId, next.sec))
+                return model.setClock(next.sec * 1000)
+            case 'nudge':
+                void app.dispatch(moveClockBy(matchId, next.sec))
+                return model.setClock(model.ms + next.sec * 1000)
+            case 'wait':
+                app.wait(next.ms)
+                return model.pass(next.ms)
+            case 'restart':
+                await app.settled()
+                app = await sidelineOn(values, game, {
+                    now: app.time.now + next.ms,
+                })
+                return model.pass(next.ms)
+        }
+    }
+
+    for (const next of moves) {
+        await make(next)
+        const actions = counting()
+        model.rows.forEach(({ serial }, at) => {
+            if (!identities.has(serial)) {
+                identities.set(serial, {
+                    id: actions[at]!.id,
+                    createdAt: actions[at]!.createdAt,
+                })
+            }
+        })
+        const [state, record] = [app.getState(), app.record()]
+        expect({
+            actions,
+            clock: [
+                record.match.period,
+                state.live.clock.sec,
+                state.live.clock.phase === 'running',
+            ],
+            steps: [record.undo.length, record.redo.length],
+            score: SIDES.map(side => selectScore(state, matchId)[side]),
+            goals: SIDES.map(side => selectCover(state, matchId, side)),
+        }).toEqual({
+            actions: model.rows.map(row => ({
+                ...storedAs(row),
+                ...identities.get(row.serial),
+                matchId,
+                deleted: false,
+            })),
+            clock: [model.period, model.sec, model.running],
+            steps: [model.steps.undo.length, model.steps.redo.length],
+            score: SIDES.map(
+                side =>
+                    model.rows.filter(
+                        row => row.side === side && row.kind === 'goal',
+                    ).length,
+            ),
+            goals: SIDES.map(side => ({
+                playerId: id(side, model.goals[side].keeper),
+                empty: model.goals[side].empty,
+            })),
+        })
+    }
+}
+
+test('any run of tags, corrections, undo, clock changes and restarts agrees with the model', () =>
+    fc.assert(
+        fc.asyncProperty(
+            fc.noBias(fc.array(anyMove, { maxLength: 80, size: 'max' })),
+            play,
+        ),
+        { seed: 3, numRuns: 200 },
+    ))
