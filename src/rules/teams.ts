@@ -18,24 +18,39 @@ export const TEAM_COLORS = {
 
 const SHORT_NAME_LETTERS = 3
 
+const lettersOf = (text: string): string[] => [...text.toUpperCase()]
+
 const abbreviated = (word: string): string =>
-    [...word.toUpperCase()].slice(0, SHORT_NAME_LETTERS).join('')
+    lettersOf(word).slice(0, SHORT_NAME_LETTERS).join('')
+
+const longestWordsFirst = (text: string): string[] =>
+    text.split(' ').sort((one, other) => other.length - one.length)
+
+/** The first letter, past the shared start, in which `word` is not `rival`. */
+function tellingLetter(word: string, rival = ''): string {
+    const theirs = lettersOf(rival)
+    return lettersOf(word).find((letter, at) => letter !== theirs[at]) ?? ''
+}
 
 /**
  * The start of the longest word: `HC Nordstadt` is `NOR`. Where the rival's
- * would be the same, a word that tells them apart: `Team A` is `A`.
+ * would be the same, a word that tells them apart (`Team A` is `A`), or else
+ * a letter (against `Nordheim`, `NORS`).
  */
 export function shortNameFor(name: string, rival = ''): string {
-    const startsOf = (text: string): string[] =>
-        text
-            .split(' ')
-            .sort((one, other) => other.length - one.length)
-            .map(abbreviated)
-    const [own, taken] = [startsOf(name), startsOf(rival)]
-    const telling = own[0] === taken[0] && own.find(one => !taken.includes(one))
-    const short = telling || (own[0] ?? name)
-    // Three letters from beyond the basic plane pass the stored length.
-    return short.length > LIMITS.shortNameLength ? short.slice(0, 4) : short
+    const [own, theirs] = [longestWordsFirst(name), longestWordsFirst(rival)]
+    const [word = name] = own
+    const taken = theirs.map(abbreviated)
+    const start = abbreviated(word)
+    const short =
+        start === taken[0]
+            ? (own.map(abbreviated).find(one => !taken.includes(one)) ??
+              start + tellingLetter(word, theirs[0]))
+            : start
+    // A letter from beyond the basic plane takes two places of the stored length.
+    return short.length > LIMITS.shortNameLength
+        ? lettersOf(short).slice(0, 2).join('')
+        : short
 }
 
 export const newSquad = (

@@ -31,11 +31,11 @@ export const inkOn = (color: string): string =>
 function paintOf(color: string, { name, colors }: AppTheme): TeamPaint {
     const ground = name === 'dark' ? colors.surface : colors.background
     const tile = colord(ground).mix(color, TILE_STRENGTH[name]).toHex()
-    let mark = colord(color)
-    while (mark.contrast(colors.background) < MIN_MARK_CONTRAST) {
-        mark = mark.mix(colors.text, 0.1)
+    let mark = colord(color).toHex()
+    while (colord(mark).contrast(colors.background) < MIN_MARK_CONTRAST) {
+        mark = colord(mark).mix(colors.text, 0.1).toHex()
     }
-    return { mark: mark.toHex(), tile, onTile: inkOn(tile) }
+    return { mark, tile, onTile: inkOn(tile) }
 }
 
 /** As on court, the away team changes its colour when both are alike. */
@@ -46,7 +46,10 @@ export function teamPaints(
     const home = paintOf(teamColors.home, theme)
     const own = paintOf(teamColors.away, theme)
     const differs = (paint: TeamPaint): boolean =>
-        colord(paint.tile).delta(home.tile) >= MIN_TILE_DIFFERENCE
+        (['tile', 'mark'] as const).every(
+            part =>
+                colord(home[part]).delta(paint[part]) >= MIN_TILE_DIFFERENCE,
+        )
     const spare = (): TeamPaint | undefined =>
         SPARE_COLORS.map(color => paintOf(color, theme)).find(differs)
     return { home, away: differs(own) ? own : (spare() ?? own) }

@@ -22,6 +22,8 @@ export function parseDateText(typed: string): Parsed<string> {
         .toLowerCase()
         .replace(/[\s.,/-]+/g, ' ')
         .trim()
+        .replace(/(\d)(?:st|nd|rd|th)\b/, '$1')
+        .replace(/\bsept\b/, 'sep')
         .replace(/\b0(\d)\b/g, '$1')
         .replace(/\b[a-z]/g, initial => initial.toUpperCase())
     // Nobody writes the month first with dots.
