@@ -27,8 +27,8 @@ body,
     -webkit-touch-callout: none;
 }
 
-[data-touch='dims']:active {
-    opacity: 0.6;
+[data-touch] * {
+    pointer-events: none;
 }
 
 /* A browser, unlike a phone, takes no touches in a key's rounded-off corners. */
@@ -36,4 +36,25 @@ body,
     content: '';
     position: absolute;
     inset: -2px;
+}
+
+.key-text {
+    max-width: 100%;
+    overflow: hidden;
+    flex-shrink: 0;
+    font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+    font-weight: 700;
+    font-variant-numeric: tabular-nums;
+    line-height: 1.17;
+    text-align: center;
+}
+
+.key-text.lines-1 {
+    white-space: nowrap;
+    text-overflow: ellipsis;
+}
+
+.key-text.lines-2 {
+    max-height: 2.34em;
+    white-space: pre-line;
 }

@@ -4,10 +4,20 @@ import { dataReducer } from './data-state'
 import { liveReducer } from './live-state'
 import { noticeReducer } from './notice-state'
 import { rollBack } from './commit'
-import { Store, configureStore } from '@reduxjs/toolkit'
+import {
+    Middleware,
+    SHOULD_AUTOBATCH,
+    Store,
+    UnknownAction,
+    configureStore,
+} from '@reduxjs/toolkit'
 import { StoreDispatch, StoreState, Tools } from './types'
 
 export type HandballStore = Store<StoreState> & { dispatch: StoreDispatch }
+
+/** A tap dispatches several actions. This has the screen ask for its values once, after the last. */
+const notifyOncePerTap: Middleware = () => next => action =>
+    next({ ...(action as UnknownAction), meta: { [SHOULD_AUTOBATCH]: true } })
 
 export function createHandballStore(
     repository: Repository,
@@ -29,7 +39,8 @@ export function createHandballStore(
                 thunk: { extraArgument },
                 immutableCheck: false,
                 serializableCheck: false,
-            }),
+            }).concat(notifyOncePerTap),
+        enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
         devTools: false,
     })
     return store

@@ -1,7 +1,7 @@
 import { ClockReading } from '@handball/rules/clock'
 import { Zone } from '@handball/types/action'
 import { Actor, Draft, Objection } from '@handball/rules/drafts'
-import { PayloadAction, createSlice } from '@reduxjs/toolkit'
+import { UnknownAction, createAction } from '@reduxjs/toolkit'
 
 /** The tag being made. It lives here so that turning the device keeps it. */
 export type TagProgress =
@@ -27,29 +27,27 @@ const NO_MATCH: LiveState = {
     tag: IDLE,
 }
 
-const liveSlice = createSlice({
-    name: 'live',
-    initialState: NO_MATCH,
-    reducers: {
-        taggingEntered: (
-            _,
-            { payload }: PayloadAction<Omit<LiveState, 'tag'>>,
-        ) => ({
-            ...payload,
-            tag: IDLE,
-        }),
-        taggingLeft: () => NO_MATCH,
-        clockSeen: (
-            state,
-            { payload }: PayloadAction<{ clock: ClockReading; seenAt: number }>,
-        ) => ({ ...state, ...payload }),
-        tagProgressed: (state, { payload }: PayloadAction<TagProgress>) => ({
-            ...state,
-            tag: payload,
-        }),
-    },
-})
+export const taggingEntered = createAction<Omit<LiveState, 'tag'>>(
+    'live/taggingEntered',
+)
+export const taggingLeft = createAction('live/taggingLeft')
+export const clockSeen =
+    createAction<Pick<LiveState, 'clock' | 'seenAt'>>('live/clockSeen')
+export const tagProgressed = createAction<TagProgress>('live/tagProgressed')
 
-export const { taggingEntered, taggingLeft, clockSeen, tagProgressed } =
-    liveSlice.actions
-export const liveReducer = liveSlice.reducer
+// Not a slice: on every tap Immer would cost more than the change itself.
+export function liveReducer(
+    state: LiveState = NO_MATCH,
+    action: UnknownAction,
+): LiveState {
+    if (tagProgressed.match(action)) {
+        return { ...state, tag: action.payload }
+    }
+    if (clockSeen.match(action)) {
+        return { ...state, ...action.payload }
+    }
+    if (taggingEntered.match(action)) {
+        return { ...action.payload, tag: IDLE }
+    }
+    return taggingLeft.match(action) ? NO_MATCH : state
+}

@@ -1,5 +1,6 @@
+import { KeyTextProps } from './key-text-props'
+import { ReactElement } from 'react'
 import { useTaggingLayout } from '@handball/hooks/use-tagging-layout'
-import { ReactElement, ReactNode } from 'react'
 import { StyleSheet, Text } from 'react-native'
 
 const styles = StyleSheet.create({
@@ -11,23 +12,14 @@ const styles = StyleSheet.create({
     },
 })
 
-interface Props {
-    /** On a phone. It grows on a tablet. */
-    size: number
-    color: string
-    lines?: number
-    testID?: string
-    children: ReactNode
-}
-
-/** Text in a place of fixed size: large system text grows only as far as it fits. */
+/** Large system text grows only as far as it fits. */
 export function KeyText({
     size,
     color,
     lines = 1,
     testID,
     children,
-}: Props): ReactElement {
+}: KeyTextProps): ReactElement {
     const fontSize = Math.round(size * useTaggingLayout().textScale)
     return (
         <Text

@@ -1,10 +1,7 @@
-import { PRESSED_OPACITY } from '@handball/theme/tokens'
+import { ReactElement } from 'react'
 import { TouchSurfaceProps } from './touch-surface-props'
+import { View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
-import { ReactElement, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
-
-const styles = StyleSheet.create({ touched: { opacity: PRESSED_OPACITY } })
 
 const SCREEN_READER_ACTIONS = [{ name: 'activate' }]
 
@@ -12,27 +9,20 @@ export function TouchSurface({
     label,
     testID,
     selected,
-    dims = false,
     style,
     children,
     onPress,
     onSlide,
     onLift,
 }: TouchSurfaceProps): ReactElement {
-    const [touched, setTouched] = useState(false)
     // A pan begins when the finger lands, and follows it beyond the key.
     const gesture = usePanGesture({
         testID,
         disableReanimated: true,
-        onBegin: ({ x, y }) => {
-            setTouched(dims)
-            onPress({ x, y })
-        },
+        onBegin: ({ x, y }) => onPress({ x, y }),
         onUpdate: ({ x, y }) => onSlide?.({ x, y }),
-        onFinalize: ({ x, y, canceled }) => {
-            setTouched(false)
-            onLift?.(canceled ? undefined : { x, y })
-        },
+        onFinalize: ({ x, y, canceled }) =>
+            onLift?.(canceled ? undefined : { x, y }),
     })
     return (
         <GestureDetector gesture={gesture}>
@@ -45,7 +35,7 @@ export function TouchSurface({
                 accessibilityActions={SCREEN_READER_ACTIONS}
                 onAccessibilityAction={() => onPress()}
                 testID={testID}
-                style={[style, touched && styles.touched]}>
+                style={style}>
                 {children}
             </View>
         </GestureDetector>

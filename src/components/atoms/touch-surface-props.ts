@@ -5,14 +5,13 @@ import { StyleProp, ViewStyle } from 'react-native'
 /**
  * A key that acts when a finger lands on it. Each follows its own finger, so
  * two thumbs that overlap in time both count, which `Pressable` cannot do.
+ * What it does is its feedback, so it has no pressed look of its own.
  * Points are measured from the key's top left corner.
  */
 export interface TouchSurfaceProps {
     label: string
     testID: string
     selected?: boolean
-    /** Dims while touched, for a key whose touch may change nothing else. */
-    dims?: boolean
     style: StyleProp<ViewStyle>
     children: ReactNode
     /** With no point, the key was worked by a screen reader or a keyboard. */

@@ -56,7 +56,6 @@ export function ActionKey({ kind }: { kind: ActionKind }): ReactElement {
     const text = savedBy ?? KIND_NAMES[kind]
     return (
         <TouchSurface
-            dims
             testID={`action-${kind}`}
             label={text}
             onPress={point => {
