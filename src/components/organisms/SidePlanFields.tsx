@@ -1,7 +1,6 @@
 import { AppText } from '@handball/components/atoms/AppText'
 import { ChoiceChip } from '@handball/components/atoms/ChoiceChip'
 import { FormTextField } from '@handball/components/atoms/FormTextField'
-import { ReactElement } from 'react'
 import { Side } from '@handball/types/match'
 import { otherSide } from '@handball/rules/sides'
 import { rosterOf } from '@handball/rules/roster'
@@ -10,6 +9,7 @@ import { squadNamed } from '@handball/rules/teams'
 import { useStoreValue } from '@handball/hooks/use-store'
 import { Column, WrapRow } from '@handball/components/atoms/Stacks'
 import { MatchPlan, TypedMatchPlan } from '@handball/rules/forms'
+import { ReactElement, useEffect } from 'react'
 import { UseFormReturn, useWatch } from 'react-hook-form'
 import { sameText, tidyText } from '@handball/utils/text'
 
@@ -24,13 +24,19 @@ interface Props {
 /** Picks a known team, or names a new one. Typing narrows the offered teams. */
 export function SidePlanFields({
     side,
-    form: { control, setValue },
+    form: { control, getFieldState, setValue, trigger },
 }: Props): ReactElement {
     const squads = useStoreValue(selectRecentSquads)
     const [name, rival] = useWatch({
         control,
         name: [`${side}.name`, `${otherSide(side)}.name`],
     })
+    // Two equal names can be put right in either field.
+    useEffect(() => {
+        if (getFieldState(`${side}.name`).invalid) {
+            void trigger(`${side}.name`)
+        }
+    }, [getFieldState, rival, side, trigger])
     const known = squadNamed(squads, name)
     const sought = known ? '' : tidyText(name).toLowerCase()
     const offered = squads
