@@ -12,7 +12,7 @@ const rows = () =>
 const choose = (...ids: string[]) => press(...ids.map(id => `correction-${id}`))
 
 // Lists update on timers, which would otherwise fire between the steps.
-jest.useFakeTimers()
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] })
 
 async function openEditor(match: Parameters<typeof gameOf>[0] = FINISHED) {
     const game = gameOf(match)
