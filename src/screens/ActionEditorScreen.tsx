@@ -1,23 +1,15 @@
 import { AppText } from '@handball/components/atoms/AppText'
 import { CorrectionForm } from '@handball/components/organisms/CorrectionForm'
 import { Direction } from '@handball/store/operations/undo-redo'
-import { Explanation } from '@handball/components/molecules/Explanation'
-import { FlatList } from 'react-native'
+import { EditableActions } from '@handball/components/organisms/EditableActions'
 import { GlyphButton } from '@handball/components/atoms/GlyphButton'
-import { ListRow } from '@handball/components/molecules/ListRow'
 import { MatchAction } from '@handball/types/action'
 import { Overlay } from '@handball/components/atoms/DialogCard'
 import { PillButton } from '@handball/components/atoms/PillButton'
-import { actionText } from '@handball/rules/wording'
-import { clockText } from '@handball/utils/clock-text'
-import { inMatchOrder } from '@handball/rules/actions'
+import { ScreenFrame } from '@handball/components/molecules/ScreenFrame'
+import { useMatchRecord } from '@handball/hooks/use-match'
 import { useStep } from '@handball/hooks/use-step'
-import { ReactElement, useMemo, useState } from 'react'
-import {
-    ScreenFrame,
-    listContentStyle,
-} from '@handball/components/molecules/ScreenFrame'
-import { useMatchRecord, useMatchSquads } from '@handball/hooks/use-match'
+import { ReactElement, useState } from 'react'
 
 function StepButton({ direction }: { direction: Direction }): ReactElement {
     return <GlyphButton icon={direction} {...useStep(direction).button} />
@@ -33,10 +25,8 @@ function NextSteps(): ReactElement | null {
 }
 
 export function ActionEditorScreen(): ReactElement {
-    const { match, actions } = useMatchRecord()
-    const squads = useMatchSquads()
+    const { match } = useMatchRecord()
     const [editing, setEditing] = useState<{ action?: MatchAction }>()
-    const ordered = useMemo(() => inMatchOrder(actions), [actions])
     const editable = !match.isSample
     return (
         <ScreenFrame
@@ -68,38 +58,8 @@ export function ActionEditorScreen(): ReactElement {
                     </AppText>
                 )
             }>
-            <FlatList
-                data={ordered}
-                initialNumToRender={14}
-                windowSize={7}
-                contentContainerStyle={listContentStyle}
-                renderItem={({ item: action }) => {
-                    const [time, text] = [
-                        clockText(action.clockSec),
-                        actionText(match, squads, action),
-                    ]
-                    return (
-                        <ListRow
-                            testID="editor-row"
-                            lead={<AppText variant="lead">{time}</AppText>}
-                            title={text}
-                            label={`${time} ${text}. Correct`}
-                            icon="pencil"
-                            onPress={
-                                editable
-                                    ? () => setEditing({ action })
-                                    : undefined
-                            }
-                        />
-                    )
-                }}
-                ListEmptyComponent={
-                    <Explanation
-                        icon="format-list-bulleted"
-                        title="No actions yet"
-                        message="Log them during play, or add one below."
-                    />
-                }
+            <EditableActions
+                onEdit={editable ? action => setEditing({ action }) : undefined}
             />
             {editing && (
                 <Overlay>

@@ -17,6 +17,7 @@ const useStyles = themedStyles(colors => ({
         backgroundColor: colors.surface,
         borderRadius: RADIUS.md,
     },
+    marked: { borderWidth: 2, borderColor: colors.accent },
     texts: { flex: 1 },
 }))
 
@@ -28,6 +29,9 @@ interface Props {
     /** For a screen reader, where `lead` says something too. */
     label?: string
     icon?: GlyphName
+    /** With a fixed height, the title is cut after two lines. */
+    height?: number
+    marked?: boolean
     testID: string
     /** Without it the row is only read. */
     onPress?: () => void
@@ -39,16 +43,23 @@ export function ListRow({
     detail,
     label = [title, detail].filter(Boolean).join(', '),
     icon = 'chevron-right',
+    height,
+    marked,
     testID,
     onPress,
 }: Props): ReactElement {
     const styles = useStyles()
     const { colors } = useAppTheme()
+    const style = [styles.row, { height }, marked && styles.marked]
     const content = (
         <>
             {lead}
             <View style={styles.texts}>
-                <AppText variant="strong">{title}</AppText>
+                <AppText
+                    variant="strong"
+                    numberOfLines={height ? 2 : undefined}>
+                    {title}
+                </AppText>
                 {detail !== undefined && (
                     <AppText variant="caption">{detail}</AppText>
                 )}
@@ -56,16 +67,12 @@ export function ListRow({
         </>
     )
     return onPress ? (
-        <Tappable
-            label={label}
-            testID={testID}
-            onPress={onPress}
-            style={styles.row}>
+        <Tappable label={label} testID={testID} onPress={onPress} style={style}>
             {content}
             <Glyph name={icon} color={colors.accent} />
         </Tappable>
     ) : (
-        <View testID={testID} style={styles.row}>
+        <View testID={testID} style={style}>
             {content}
         </View>
     )
