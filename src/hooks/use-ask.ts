@@ -26,3 +26,16 @@ export const DISCARD_QUESTION: Question = {
     no: 'Keep editing',
     danger: true,
 }
+
+/** Closes a form, asking first if that would lose something. */
+export function useCloseOrAsk(
+    changed: boolean,
+    onClose: () => void,
+): () => Promise<void> {
+    const ask = useAsk()
+    return async () => {
+        if (!changed || (await ask(DISCARD_QUESTION))) {
+            onClose()
+        }
+    }
+}

@@ -5,6 +5,7 @@ import { HandballStore } from '@handball/store/create-store'
 import { PaperProvider } from 'react-native-paper'
 import { Provider } from 'react-redux'
 import { QuestionHost } from '@handball/components/molecules/QuestionHost'
+import { SecondTapGuard } from '@handball/components/molecules/SecondTapGuard'
 import { Startup } from '@handball/components/organisms/Startup'
 import { THEMES } from '@handball/theme/themes'
 import { paperThemeOf } from '@handball/theme/library-themes'
@@ -34,9 +35,11 @@ function ThemedApp(): ReactElement {
                 <AppThemeContext value={theme}>
                     <PaperProvider theme={paperTheme}>
                         <Startup>
-                            <QuestionHost>
-                                <GuardedNavigation />
-                            </QuestionHost>
+                            <SecondTapGuard>
+                                <QuestionHost>
+                                    <GuardedNavigation />
+                                </QuestionHost>
+                            </SecondTapGuard>
                         </Startup>
                     </PaperProvider>
                 </AppThemeContext>

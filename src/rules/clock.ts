@@ -114,18 +114,22 @@ export const nudgeClock = (match: Match, now: number, bySec: number): Match =>
 const standing = (match: Match, now: number): Match =>
     lastMark(match).running ? pauseClock(match, now) : match
 
-export function startSecondHalf(match: Match, now: number): Match {
+const leftAtMs = (match: Match, period: Period): number | undefined =>
+    match.clockLog?.filter(mark => mark.period === period).at(-1)?.clockMs
+
+/** With `resume`, a second half that was taken back goes on where it was left. */
+export function startSecondHalf(match: Match, now: number, resume = false): Match {
     // Taking this back needs a mark of the first half, even if it never ran.
     const left = match.clockLog ? standing(match, now) : pauseClock(match, now)
-    return moved(left, now, { period: 2, clockMs: 0, running: true })
+    const fromMs = resume ? leftAtMs(match, 2) : undefined
+    return moved(left, now, { period: 2, clockMs: fromMs ?? 0, running: true })
 }
 
 /** Returns to where the first half was left, with the clock stopped. */
 export function backToFirstHalf(match: Match, now: number): Match {
-    const left = match.clockLog?.filter(mark => mark.period === 1).at(-1)
-    return moved(match, now, {
+    return moved(standing(match, now), now, {
         period: 1,
-        clockMs: left?.clockMs ?? match.halfLengthSec * 1000,
+        clockMs: leftAtMs(match, 1) ?? match.halfLengthSec * 1000,
         running: false,
     })
 }

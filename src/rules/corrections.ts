@@ -163,9 +163,7 @@ export function objectionToCorrection(
             )
         }),
     )
-    const actors =
-        draft.kind === 'save' ? [draft, shooterOfSave(draft)] : [draft]
-    return actors.map(actor => objectionTo(draft, actor, earlier)).find(Boolean)
+    return objectionTo(draft, earlier)
 }
 
 export function withInserted(

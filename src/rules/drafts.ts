@@ -75,15 +75,20 @@ export interface Objection extends Actor {
     ban: Ban
 }
 
+/** A save names two players, and either may be off court. */
 export function objectionTo(
-    draft: Pick<Draft, 'kind' | 'clockSec'>,
-    actor: Actor,
+    draft: Draft,
     suspensions: Suspension[],
 ): Objection | undefined {
-    const ban = banOf(suspensions, actor.playerId, draft.clockSec)
-    return ban && draft.kind !== 'foul'
-        ? { side: actor.side, playerId: actor.playerId, ban }
-        : undefined
+    const actors =
+        draft.kind === 'save' ? [shooterOfSave(draft), draft] : [draft]
+    for (const { side, playerId } of draft.kind === 'foul' ? [] : actors) {
+        const ban = banOf(suspensions, playerId, draft.clockSec)
+        if (ban) {
+            return { side, playerId, ban }
+        }
+    }
+    return undefined
 }
 
 export const shooterOfSave = (save: Draft): Actor => ({

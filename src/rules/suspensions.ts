@@ -69,3 +69,25 @@ export function banOf(
     }
     return ban
 }
+
+/** With the clock set back to before it was given, a suspension waits at its full length. */
+export function secondsToServe(
+    suspensions: Suspension[],
+    last: Suspension,
+    clockSec: number,
+): number {
+    const own = suspensions.filter(
+        one =>
+            one.actionId === last.actionId ||
+            (last.playerId !== undefined && one.playerId === last.playerId),
+    )
+    return own.reduce(
+        (sum, one) =>
+            sum +
+            Math.max(
+                0,
+                one.endClockSec - Math.max(clockSec, one.startClockSec),
+            ),
+        0,
+    )
+}

@@ -42,11 +42,13 @@ export function shortNameFor(name: string, rival = ''): string {
     const [word = name] = own
     const taken = theirs.map(abbreviated)
     const start = abbreviated(word)
-    const short =
+    const telling =
         start === taken[0]
             ? (own.map(abbreviated).find(one => !taken.includes(one)) ??
               start + tellingLetter(word, theirs[0]))
             : start
+    // A bare number would read as a score.
+    const short = /^\d\d?$/.test(telling) && telling !== start ? start + telling : telling
     // A letter from beyond the basic plane takes two places of the stored length.
     return short.length > LIMITS.shortNameLength
         ? lettersOf(short).slice(0, 2).join('')

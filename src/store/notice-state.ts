@@ -22,10 +22,12 @@ const noticeSlice = createSlice({
             text: payload,
             tone: 'error',
         }),
+        /** The user has moved on; only an error waits out its time. */
+        infoCleared: shown => (shown?.tone === 'info' ? null : shown),
         noticeCleared: () => null,
     },
 })
 
-export const { infoShown, newsShown, errorShown, noticeCleared } =
+export const { infoShown, newsShown, errorShown, infoCleared, noticeCleared } =
     noticeSlice.actions
 export const noticeReducer = noticeSlice.reducer

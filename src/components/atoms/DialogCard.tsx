@@ -3,6 +3,7 @@ import { WrapRow } from './Stacks'
 import { themedStyles } from '@handball/hooks/use-app-theme'
 import { useDismissKey } from '@handball/hooks/use-dismiss-key'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSecondTapGuard } from '@handball/hooks/use-second-tap-guard'
 import {
     KeyboardAvoidingView,
     Pressable,
@@ -50,6 +51,8 @@ interface Props {
     /** Called by Android's back button, Escape and a tap beside the card. */
     onDismiss: () => void
     low?: boolean
+    /** A tap beside the card does nothing: it may be the rest of a double tap. */
+    insistent?: boolean
     testID?: string
 }
 
@@ -60,6 +63,7 @@ export function DialogCard({
     buttons,
     onDismiss,
     low,
+    insistent,
     testID,
 }: Props): ReactElement {
     const styles = useStyles()
@@ -77,6 +81,7 @@ export function DialogCard({
         [paper],
     )
     useDismissKey(onDismiss)
+    useSecondTapGuard(!insistent)
     const safe = {
         paddingTop: top,
         paddingRight: right,
@@ -91,7 +96,7 @@ export function DialogCard({
                 aria-hidden
                 tabIndex={-1}
                 style={styles.backdrop}
-                onPress={onDismiss}
+                onPress={insistent ? undefined : onDismiss}
             />
             <View style={[styles.room, low && styles.low, safe]}>
                 <View

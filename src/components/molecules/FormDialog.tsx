@@ -1,7 +1,7 @@
 import { DialogCard } from '@handball/components/atoms/DialogCard'
 import { PillButton } from '@handball/components/atoms/PillButton'
+import { useCloseOrAsk } from '@handball/hooks/use-ask'
 import { useOneAtATime } from '@handball/hooks/use-one-at-a-time'
-import { DISCARD_QUESTION, useAsk } from '@handball/hooks/use-ask'
 import { ReactElement, ReactNode } from 'react'
 
 interface Props {
@@ -27,13 +27,8 @@ export function FormDialog({
     onClose,
     testID,
 }: Props): ReactElement {
-    const ask = useAsk()
     const save = useOneAtATime(onSave)
-    const dismiss = async (): Promise<void> => {
-        if (!changed || (await ask(DISCARD_QUESTION))) {
-            onClose()
-        }
-    }
+    const dismiss = useCloseOrAsk(changed, onClose)
     return (
         <DialogCard
             title={title}

@@ -17,6 +17,7 @@ export const QuestionCard = ({
     onAnswer,
 }: Props): ReactElement => (
     <DialogCard
+        insistent
         title={title}
         onDismiss={() => onAnswer(false)}
         buttons={

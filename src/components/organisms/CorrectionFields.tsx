@@ -31,12 +31,18 @@ const ORIGIN_CHOICES: Choice<Zone | undefined>[] = [
 
 interface Props {
     draft: Draft
+    /** Otherwise the usual fixes, player and origin, come first. */
+    inserting: boolean
     /** `keeper` is given where the change settles who was in goal. */
     onChange: (draft: Draft, keeper?: { playerId?: string }) => void
 }
 
 /** Everything of an action but its time. */
-export function CorrectionFields({ draft, onChange }: Props): ReactElement {
+export function CorrectionFields({
+    draft,
+    inserting,
+    onChange,
+}: Props): ReactElement {
     const record = useMatchRecord()
     const squads = useMatchSquads()
     const isSave = draft.kind === 'save'
@@ -70,7 +76,7 @@ export function CorrectionFields({ draft, onChange }: Props): ReactElement {
             })
         }
     }
-    return (
+    const kindAndTeam = (
         <>
             <ChipChoice
                 title="Action"
@@ -89,6 +95,11 @@ export function CorrectionFields({ draft, onChange }: Props): ReactElement {
                 value={draft.side}
                 onChange={changeSide}
             />
+        </>
+    )
+    return (
+        <>
+            {inserting && kindAndTeam}
             <ChipChoice
                 title={isSave ? 'Saved by' : 'Player'}
                 testID="correction-player"
@@ -109,6 +120,7 @@ export function CorrectionFields({ draft, onChange }: Props): ReactElement {
                     onChange={origin => onChange({ ...draft, origin })}
                 />
             )}
+            {!inserting && kindAndTeam}
             {isSave && (
                 <ChipChoice
                     title={`Shot by (${squads[rivals].team.name})`}

@@ -105,7 +105,11 @@ export function CorrectionForm({ action, onClose }: Props): ReactElement {
                 selectTextOnFocus
                 onSubmitEditing={() => save()}
             />
-            <CorrectionFields draft={draft} onChange={change} />
+            <CorrectionFields
+                inserting={!action}
+                draft={draft}
+                onChange={change}
+            />
         </FormDialog>
     )
 }

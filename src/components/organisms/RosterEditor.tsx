@@ -13,7 +13,7 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { Column, WrapRow } from '@handball/components/atoms/Stacks'
 import { POSITION_NAMES, playerText } from '@handball/rules/wording'
 import { Player, Squad } from '@handball/types/team'
-import { ReactElement, useState } from 'react'
+import { ReactElement, useEffect, useState } from 'react'
 import { hasOwnName, rosterOf } from '@handball/rules/roster'
 
 const styles = StyleSheet.create({
@@ -26,6 +26,8 @@ const styles = StyleSheet.create({
 interface Props {
     squad: Squad
     autoFocus?: boolean
+    /** Told whether numbers are typed but not added yet. */
+    onTyping?: (typed: boolean) => void
     onNumbersAdded?: () => void
 }
 
@@ -33,14 +35,17 @@ interface Props {
 export function RosterEditor({
     squad,
     autoFocus,
+    onTyping,
     onNumbersAdded,
 }: Props): ReactElement {
     const dispatch = useStoreDispatch()
     const [editing, setEditing] = useState<{ player?: Player }>()
-    const { control, handleSubmit, reset } = useForm({
+    const { control, handleSubmit, reset, formState } = useForm({
         resolver: zodResolver(numbersForm),
         defaultValues: { numbers: '' },
     })
+    const { isDirty } = formState
+    useEffect(() => onTyping?.(isDirty), [onTyping, isDirty])
     const add = handleSubmit(async ({ numbers }) => {
         if (await dispatch(addShirtNumbers(squad.team.id, numbers))) {
             reset()

@@ -1,6 +1,7 @@
 import { Operation } from '@handball/store/types'
 import { Side } from '@handball/types/match'
 import { changeMatch } from './change-match'
+import { infoCleared } from '@handball/store/notice-state'
 import { selectCover } from '@handball/store/live-selectors'
 import { vibrate } from '@handball/services/device/haptics'
 import { withCover } from '@handball/rules/keepers'
@@ -18,5 +19,6 @@ export const chooseKeeper =
                 match: withCover(record.match, side, cover),
             })),
         )
+        dispatch(infoCleared())
         vibrate('tick')
     }

@@ -47,7 +47,13 @@ export const toggleClock =
 type ClockOperation = Operation<Promise<boolean>>
 
 export const beginSecondHalf = (matchId: string): ClockOperation =>
-    changeClock(matchId, 'starting the second half', startSecondHalf)
+    changeMatch(matchId, 'starting the second half', (record, now) => {
+        // With nothing logged in it, an earlier start was a slip and does not count.
+        const played = record.actions.some(
+            action => action.period === 2 && !action.deleted,
+        )
+        return { ...record, match: startSecondHalf(record.match, now, played) }
+    })
 
 export const returnToFirstHalf = (matchId: string): ClockOperation =>
     changeClock(matchId, 'returning to the first half', backToFirstHalf)

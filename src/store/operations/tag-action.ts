@@ -1,6 +1,5 @@
 import { Operation } from '@handball/store/types'
 import { announceBans } from './announce-bans'
-import { errorShown } from '@handball/store/notice-state'
 import { isShot } from '@handball/rules/actions'
 import { selectSuspensions } from '@handball/store/live-selectors'
 import { v4 as uuid } from 'uuid'
@@ -10,6 +9,7 @@ import { Actor, Draft, objectionTo, roomProblem } from '@handball/rules/drafts'
 import { IDLE, tagProgressed } from '@handball/store/live-state'
 import { KIND_NAMES, actorText, numberText } from '@handball/rules/wording'
 import { changeMatch, matchAt } from './change-match'
+import { errorShown, infoCleared } from '@handball/store/notice-state'
 import { selectRecord, selectSquads } from '@handball/store/selectors'
 import {
     tappedDraft,
@@ -24,6 +24,7 @@ export const chooseActor =
     (actor: Actor): Operation =>
     dispatch => {
         dispatch(tagProgressed({ step: 'action', actor }))
+        dispatch(infoCleared())
         vibrate('tick')
     }
 
@@ -62,9 +63,8 @@ export const tagAction =
             const sinceLastChange =
                 now - (selectRecord(state, matchId).seenAt ?? 0)
             if (tag.step !== 'override' && sinceLastChange > DOUBLE_TAP_MS) {
-                if (tag.step === 'idle') {
-                    dispatch(tagProgressed({ step: 'playerMissing' }))
-                }
+                dispatch(tagProgressed({ step: 'playerMissing' }))
+                dispatch(infoCleared())
                 vibrate('warning')
             }
             return
@@ -75,7 +75,7 @@ export const tagAction =
             { actor: tag.actor, kind, now },
         )
         const suspensions = selectSuspensions(state, matchId)
-        const objection = objectionTo(draft, tag.actor, suspensions)
+        const objection = objectionTo(draft, suspensions)
         if (objection) {
             dispatch(tagProgressed({ step: 'override', draft, objection }))
             vibrate('warning')

@@ -36,7 +36,7 @@ export function KeeperTile({ side, rect, onPress }: Props): ReactElement {
 
     const nobody = cover.empty ? 'Empty' : 'None'
     const who = keeper ? numberText(keeper) : nobody
-    const urgent = ban !== undefined || cover.empty
+    const urgent = ban !== undefined || !keeper
     const ink = urgent ? colors.onFill : colors.secondAccent
     return (
         <Tappable

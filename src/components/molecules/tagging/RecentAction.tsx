@@ -18,6 +18,11 @@ import { ReactElement, memo } from 'react'
 import { kindOf, originOf } from '@handball/rules/actions'
 import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
 
+// A wide card is low: it takes two lines instead of three.
+const WIDE_CARD = 110
+const LETTER_WIDTH = 0.56
+const LONGEST_LINE = 10
+
 const useStyles = themedStyles(colors => ({
     card: {
         width: '20%',
@@ -36,12 +41,12 @@ interface Props extends OpensDialog {
     action: MatchAction
     squads: MatchSquads
     paints: BySide<TeamPaint>
-    /** The card is wide and low: two lines instead of three. */
-    wide: boolean
+    /** Of the card, at a phone's text size. */
+    width: number
 }
 
 export const RecentAction = memo(
-    ({ action, squads, paints, wide, onOpen }: Props): ReactElement => {
+    ({ action, squads, paints, width, onOpen }: Props): ReactElement => {
         const styles = useStyles()
         const { colors } = useAppTheme()
         const pairing = {
@@ -65,12 +70,18 @@ export const RecentAction = memo(
                     { borderBottomColor: paints[actor.side].mark },
                 ]}>
                 <KeyText
-                    size={wide || KIND_NAMES[kind].length < 9 ? 14 : 12}
+                    size={Math.min(
+                        14,
+                        width / KIND_NAMES[kind].length / LETTER_WIDTH,
+                    )}
                     color={colors[KIND_COLORS[kind]]}>
                     {KIND_NAMES[kind]}
                 </KeyText>
-                <KeyText size={12} color={colors.text} lines={2}>
-                    {`${actorText(squads, actor, numberText)}${wide ? ' · ' : '\n'}${when}`}
+                <KeyText
+                    size={Math.min(12, width / LONGEST_LINE / LETTER_WIDTH)}
+                    color={colors.text}
+                    lines={2}>
+                    {`${actorText(squads, actor, numberText)}${width >= WIDE_CARD ? ' · ' : '\n'}${when}`}
                 </KeyText>
             </Tappable>
         )

@@ -11,7 +11,11 @@ import { useStoreValue } from '@handball/hooks/use-store'
 import { useTaggingLayout } from '@handball/hooks/use-tagging-layout'
 import { RADIUS, SPACE } from '@handball/theme/tokens'
 import { ScrollView, View } from 'react-native'
-import { Suspension, runningSuspensions } from '@handball/rules/suspensions'
+import {
+    Suspension,
+    runningSuspensions,
+    secondsToServe,
+} from '@handball/rules/suspensions'
 import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
 import { useMatchId, useMatchSquads } from '@handball/hooks/use-match'
 
@@ -23,7 +27,7 @@ const useStyles = themedStyles(colors => ({
         gap: 2,
     },
     entry: {
-        paddingHorizontal: SPACE.xs,
+        paddingHorizontal: SPACE.xs - 1,
         paddingVertical: 2,
         borderRadius: RADIUS.sm,
         backgroundColor: colors.error,
@@ -39,10 +43,15 @@ interface EntryProps {
 function Countdown({ side, suspension, size }: EntryProps): ReactElement {
     const styles = useStyles()
     const { colors } = useAppTheme()
+    const matchId = useMatchId()
     const player = playerOf(useMatchSquads()[side], suspension.playerId)
     const left = useStoreValue(state =>
         countdownText(
-            Math.max(0, suspension.endClockSec - state.live.clock.sec),
+            secondsToServe(
+                selectSuspensions(state, matchId),
+                suspension,
+                state.live.clock.sec,
+            ),
         ),
     )
     return (
@@ -89,7 +98,7 @@ export function SuspensionStrip({ side }: { side: Side }): ReactElement {
                     key={suspension.actionId}
                     side={side}
                     suspension={suspension}
-                    size={running.length > 2 ? 12 : 15}
+                    size={[15, 15, 15, 12][running.length] ?? 10}
                 />
             ))}
         </ScrollView>

@@ -1,3 +1,4 @@
+import { AppText } from '@handball/components/atoms/AppText'
 import { ChipChoice } from '@handball/components/molecules/ChipChoice'
 import { DialogCard } from '@handball/components/atoms/DialogCard'
 import { PillButton } from '@handball/components/atoms/PillButton'
@@ -71,8 +72,14 @@ export function KeeperDialog({
                     />
                 </>
             }>
-            {group('Goalkeepers', true)}
+            {rosterOf(squad).length === 0 && (
+                <AppText>
+                    This team has no players yet. Add shirt numbers with the key
+                    beside “In goal”.
+                </AppText>
+            )}
             {group('Court players', false)}
+            {group('Goalkeepers', true)}
         </DialogCard>
     )
 }

@@ -16,7 +16,6 @@ import {
 } from '@handball/hooks/use-match'
 
 const SHOWN = 5
-const WIDE_CARD = 120
 
 const styles = StyleSheet.create({
     cards: { position: 'absolute', flexDirection: 'row' },
@@ -29,7 +28,7 @@ export function RecentActions({ onOpen }: OpensDialog): ReactElement {
     const matchId = useMatchId()
     const squads = useMatchSquads()
     const paints = useTeamPaints()
-    const { recent } = useTaggingLayout()
+    const { recent, textScale } = useTaggingLayout()
     const actions = useStoreValue(
         state => lastLogged(selectRecord(state, matchId).actions, SHOWN),
         shallowEqual,
@@ -52,7 +51,7 @@ export function RecentActions({ onOpen }: OpensDialog): ReactElement {
                     action={action}
                     squads={squads}
                     paints={paints}
-                    wide={recent.width / SHOWN >= WIDE_CARD}
+                    width={recent.width / SHOWN / textScale}
                     onOpen={onOpen}
                 />
             ))}

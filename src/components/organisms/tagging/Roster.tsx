@@ -33,7 +33,10 @@ export function Roster({
         width,
         height,
     })
-    const lastCell = rows * columns - 1
+    // Where the roster scrolls, the three keys come first, so that they are in view.
+    const keeperCell = scrolls ? 1 : rows * columns - 2
+    const cellOf = (at: number): number =>
+        scrolls ? (at + 3) % (players.length + 2) : at
     const tiles = (
         <>
             {players.map((player, at) => (
@@ -43,13 +46,13 @@ export function Roster({
                     teamName={squad.team.name}
                     player={player}
                     paint={paint}
-                    rect={cell(at)}
+                    rect={cell(cellOf(at))}
                     waitsForLift={scrolls}
                 />
             ))}
             <KeeperTile
                 side={side}
-                rect={cell(lastCell - 1)}
+                rect={cell(keeperCell)}
                 onPress={() => onOpen({ name: 'keeper', side })}
             />
             <GlyphButton
@@ -57,7 +60,7 @@ export function Roster({
                 label={`Add or edit players of ${squad.team.name}`}
                 testID={`roster-${side}`}
                 onPress={() => onOpen({ name: 'roster', side })}
-                style={[keys.key, cell(lastCell)]}
+                style={[keys.key, cell(keeperCell + 1)]}
             />
         </>
     )

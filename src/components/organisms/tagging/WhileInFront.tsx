@@ -1,4 +1,5 @@
 import { dropTag } from '@handball/store/operations/tag-action'
+import { infoCleared } from '@handball/store/notice-state'
 import { keepScreenAwake } from '@handball/services/device/keep-awake'
 import { useAsk } from '@handball/hooks/use-ask'
 import { useDismissKey } from '@handball/hooks/use-dismiss-key'
@@ -12,6 +13,12 @@ export function WhileInFront(): null {
     const dispatch = useStoreDispatch()
     const navigator = useNavigator()
     useEffect(keepScreenAwake, [])
+    useEffect(
+        () => () => {
+            dispatch(infoCleared())
+        },
+        [dispatch],
+    )
     useDismissKey(async () => {
         const leave =
             !dispatch(dropTag()) &&
