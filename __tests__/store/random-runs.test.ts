@@ -121,7 +121,9 @@ async function play(moves: Move[]) {
         origin,
         anyway,
     }: Move & { name: 'tag' }) {
-        const objected = kind !== 'foul' && model.isBanned(side, player)
+        const objected =
+            (kind !== 'foul' && model.isBanned(side, player)) ||
+            (kind === 'save' && model.isBanned(...model.saver(side, player)))
         app.tap(side, id(side, player), kind)
         expect(app.getState().live.tag.step === 'override').toBe(objected)
         app.dispatch(answerOverride(matchId, anyway))

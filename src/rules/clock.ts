@@ -118,7 +118,11 @@ const leftAtMs = (match: Match, period: Period): number | undefined =>
     match.clockLog?.filter(mark => mark.period === period).at(-1)?.clockMs
 
 /** With `resume`, a second half that was taken back goes on where it was left. */
-export function startSecondHalf(match: Match, now: number, resume = false): Match {
+export function startSecondHalf(
+    match: Match,
+    now: number,
+    resume = false,
+): Match {
     // Taking this back needs a mark of the first half, even if it never ran.
     const left = match.clockLog ? standing(match, now) : pauseClock(match, now)
     const fromMs = resume ? leftAtMs(match, 2) : undefined

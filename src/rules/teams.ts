@@ -48,7 +48,8 @@ export function shortNameFor(name: string, rival = ''): string {
               start + tellingLetter(word, theirs[0]))
             : start
     // A bare number would read as a score.
-    const short = /^\d\d?$/.test(telling) && telling !== start ? start + telling : telling
+    const short =
+        /^\d\d?$/.test(telling) && telling !== start ? start + telling : telling
     // A letter from beyond the basic plane takes two places of the stored length.
     return short.length > LIMITS.shortNameLength
         ? lettersOf(short).slice(0, 2).join('')

@@ -64,7 +64,7 @@ const POINTER_EVENTS: Record<string, (key: Key, event: PointerEvent) => void> =
         touchstart: ignore,
     }
 
-// A touch is ten events. Taken at the window, none costs a pass through React and its responders.
+// A touch is ten events. Taken at the document, none costs a pass through React and its responders.
 for (const [type, handle] of Object.entries(POINTER_EVENTS)) {
     const listener = (event: Event): void => {
         const key = event.target && keys.get(event.target)
@@ -73,7 +73,7 @@ for (const [type, handle] of Object.entries(POINTER_EVENTS)) {
             handle(key, event as PointerEvent)
         }
     }
-    addEventListener(type, listener, { capture: true, passive: true })
+    document.addEventListener(type, listener, { capture: true, passive: true })
 }
 
 // Left to the browser, a touch ends in a click on whatever it has just opened,

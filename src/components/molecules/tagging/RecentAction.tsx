@@ -20,7 +20,7 @@ import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
 
 // A wide card is low: it takes two lines instead of three.
 const WIDE_CARD = 110
-const LETTER_WIDTH = 0.56
+const LETTER_WIDTH = 0.6
 const LONGEST_LINE = 10
 
 const useStyles = themedStyles(colors => ({

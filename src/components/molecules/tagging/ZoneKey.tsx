@@ -15,8 +15,8 @@ const useStyles = themedStyles(colors => ({
         position: 'absolute',
         alignItems: 'center',
         justifyContent: 'center',
-        borderWidth: 2,
-        borderColor: colors.background,
+        borderWidth: 1,
+        borderColor: `${colors.line}55`,
     },
     lit: { backgroundColor: colors.accent },
 }))
