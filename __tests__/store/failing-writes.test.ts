@@ -11,7 +11,7 @@ import { takeStep } from '@handball/store/operations/undo-redo'
 import { Sideline, sidelineOn } from '../../fixtures/sideline'
 import {
     addShirtNumbers,
-    removePlayer,
+    retirePlayer,
 } from '@handball/store/operations/keep-teams'
 import {
     beginSecondHalf,
@@ -74,7 +74,7 @@ const SCRIPT: [string, (app: Sideline) => unknown][] = [
     ['reopening the match', app => app.dispatch(resumeMatch(matchId))],
     [
         'deleting the player',
-        app => app.dispatch(removePlayer(game.squads.home.team.id, home7)),
+        app => app.dispatch(retirePlayer(game.squads.home.team.id, home7)),
     ],
     ['the new match', app => app.dispatch(setUpMatch(nextMatch))],
     ['deleting the match', app => app.dispatch(removeMatch(matchId))],

@@ -1,7 +1,7 @@
 import { MatchAction } from '@handball/types/action'
 import { inMatchOrder } from './actions'
 
-export const SUSPENSION_SEC = 120
+const SUSPENSION_SEC = 120
 const DISQUALIFYING_COUNT = 3
 
 export interface Suspension {

@@ -14,7 +14,7 @@ import { ACTION_KINDS, ZONES } from '@handball/types/action'
 import {
     addShirtNumbers,
     editTeam,
-    removePlayer,
+    retirePlayer,
     savePlayer,
 } from '@handball/store/operations/keep-teams'
 import {
@@ -97,7 +97,7 @@ function stepsFor({ store, time }, id, roll) {
         () => action && correct(action.id),
         () => action && correct(),
         () => action && dispatch(removeAction(id, action.id)),
-        () => player && dispatch(removePlayer(teamId, player.id)),
+        () => player && dispatch(retirePlayer(teamId, player.id)),
         () => dispatch(addShirtNumbers(teamId, [roll % 13])),
         () => {
             const own = pick(rosterOf(store.getState().data.squads[teamId]))

@@ -37,10 +37,10 @@ const useStyles = themedStyles(colors => ({
         borderColor: colors.accent,
         borderRadius: RADIUS.md,
     },
-    inset: { paddingHorizontal: SPACE.lg },
+    inset: { paddingHorizontal: SPACE.md },
     scroll: { flexGrow: 0 },
-    body: { paddingHorizontal: SPACE.lg, gap: SPACE.md },
-    buttons: { paddingHorizontal: SPACE.lg, justifyContent: 'flex-end' },
+    body: { paddingHorizontal: SPACE.md, gap: SPACE.md },
+    buttons: { paddingHorizontal: SPACE.md, justifyContent: 'flex-end' },
 }))
 
 interface Props {

@@ -9,7 +9,7 @@ import { useStoreDispatch } from '@handball/hooks/use-store'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { POSITIONS, Player, Squad } from '@handball/types/team'
 import { POSITION_NAMES, playerText } from '@handball/rules/wording'
-import { removePlayer, savePlayer } from '@handball/store/operations/keep-teams'
+import { retirePlayer, savePlayer } from '@handball/store/operations/keep-teams'
 import { useController, useForm } from 'react-hook-form'
 
 const POSITION_CHOICES = POSITIONS.map(value => ({
@@ -51,7 +51,7 @@ export function PlayerDialog({ squad, player, onClose }: Props): ReactElement {
             yes: 'Delete',
             danger: true,
         })
-        if (sure && (await dispatch(removePlayer(teamId, leaving.id)))) {
+        if (sure && (await dispatch(retirePlayer(teamId, leaving.id)))) {
             onClose()
         }
     }

@@ -2,7 +2,7 @@ import { MatchRecord } from '@handball/types/record'
 import { Parsed } from '@handball/types/parsed'
 import { z } from 'zod'
 
-export const FORMAT_VERSION = 1
+const FORMAT_VERSION = 1
 
 export const INDEX_KEY = 'index'
 export const SETTINGS_KEY = 'settings'

@@ -97,7 +97,7 @@ export const savePlayer = (
     }))
 
 /** In a team with matches the player stays, inactive, for the actions they have. */
-export const removePlayer =
+export const retirePlayer =
     (teamId: string, playerId: string): Stored =>
     (dispatch, getState) => {
         const hasMatches = selectHasMatches(getState(), teamId)
