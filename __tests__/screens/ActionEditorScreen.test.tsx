@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { FINISHED, addAction, gameOf, idOf } from '../../fixtures/factories'
 import { press, renderApp, typeInto } from '../../fixtures/render-app'
 
-const GOAL = '05:00 Goal · NOR #7 · L9'
+const GOAL = '05:00 Goal · NOR #7 · L9 1–0'
 const SUSPENSION = '08:00 Suspension · SUD #9'
 
 const rows = () =>
@@ -35,7 +35,7 @@ test('acceptance 6: a goal given to another player moves in the player table', a
     await openEditor()
     await press('editor-row')
     await choose('player-4', 'save')
-    expect(rows()).toEqual(['05:00 Goal · NOR #4 · L9', SUSPENSION])
+    expect(rows()).toEqual(['05:00 Goal · NOR #4 · L9 1–0', SUSPENSION])
     await press('nav-back')
     expect(screen.getByTestId('stat-home-4-goals')).toHaveTextContent('1')
     expect(screen.getByTestId('stat-home-7-goals')).toHaveTextContent('0')
@@ -63,7 +63,7 @@ test('a missed action takes its place in time, and counts', async () => {
     await press('editor-insert')
     await typeInto('correction-time', '600')
     await choose('team-away', 'player-3', 'save')
-    expect(rows()).toEqual([GOAL, '06:00 Goal · SUD #3', SUSPENSION])
+    expect(rows()).toEqual([GOAL, '06:00 Goal · SUD #3 1–1', SUSPENSION])
     await press('nav-back')
     expect(screen.getByTestId('score-away')).toHaveTextContent('1')
 })
@@ -103,7 +103,7 @@ test('a goal during its scorer’s suspension is logged only after a yes', async
     await press('confirm-no')
     expect(storage.writeCount).toBe(0)
     await press('correction-save', 'confirm-yes')
-    expect(rows()).toEqual([GOAL, SUSPENSION, '09:59 Goal · SUD #9'])
+    expect(rows()).toEqual([GOAL, SUSPENSION, '09:59 Goal · SUD #9 1–1'])
 })
 
 test('a correction that was not stored stays in its form, to be saved again', async () => {
@@ -115,5 +115,5 @@ test('a correction that was not stored stays in its form, to be saved again', as
         /Not saved: the correction/,
     )
     await choose('save')
-    expect(rows()).toEqual(['05:00 Miss · NOR #7 · L9', SUSPENSION])
+    expect(rows()).toEqual(['05:00 Miss · NOR #7 · L9 1–0', SUSPENSION])
 })
