@@ -10,5 +10,7 @@ module.exports = {
     transformIgnorePatterns: [
         'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|immer|react-redux|react-error-boundary|uuid|standard-navigation))',
     ],
+    // The store notifies the screens in a microtask.
+    fakeTimers: { doNotFake: ['queueMicrotask'] },
     testTimeout: 90_000,
 }

@@ -41,7 +41,9 @@ beforeEach(() => {
 
 test('without Pro the screen shows no video and leads to the Paywall', async () => {
     const { store } = await openVideo(linked(shortGame()))
-    act(() => store.dispatch(dataChanged({ settings: DEFAULT_SETTINGS })))
+    await act(async () =>
+        store.dispatch(dataChanged({ settings: DEFAULT_SETTINGS })),
+    )
     expect(screen.queryByTestId('cue')).toBeNull()
     await press('video-unlock')
     expect(screen.getByTestId('paywall')).toBeOnTheScreen()
