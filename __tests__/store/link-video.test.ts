@@ -81,6 +81,18 @@ describe('on iOS', () => {
         expect(onDisk()).toEqual([])
     })
 
+    test('the copy outlives a damaged match that the index has lost', async () => {
+        const { storage, matchId } = await withLinkedFile()
+        storage.values.forEach(
+            (text, key) =>
+                text.includes(matchId) && storage.values.set(key, '{'),
+        )
+        const { store } = await storeOn(storage.values)
+        expect(store.getState().data.cards[matchId]).toBeUndefined()
+        await store.dispatch(discardUnlinkedVideos())
+        expect(onDisk()).toEqual(['first'])
+    })
+
     test("a link from a backup reaches none of the app's other files", async () => {
         fakeDisk.put('/app/files/other.mp4', 'other')
         expect(await localVideos.addressOf('other.mp4')).toBeUndefined()

@@ -48,6 +48,13 @@ export const discardUnlinkedVideos =
         await Promise.allSettled(
             kept.map(async ({ matchId, uri }) => {
                 const { cards, records } = getState().data
+                // An unreadable match may be missing from the index without being deleted.
+                if (
+                    !cards[matchId] &&
+                    repository.unreadableIds().matches.includes(matchId)
+                ) {
+                    return
+                }
                 const record =
                     cards[matchId] &&
                     (records[matchId] ?? (await repository.loadMatch(matchId)))
