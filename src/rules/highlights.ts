@@ -13,16 +13,16 @@ export interface CueFilter {
     kinds: ActionKind[]
 }
 
-/** A player's actions include their shots that the other team's keeper saved. */
+/** A player's actions include their saved shots, and a keeper's the shots faced. */
 export function filteredCues(
     cues: Cue[],
     { teamId, playerId, kinds }: CueFilter,
 ): Cue[] {
     return cues.filter(({ action }) => {
         const actorId =
-            action.type === 'save' ? keeperOf(action) : action.playerId
+            action.type === 'save' ? action.shooterId : action.playerId
         const byThem = playerId
-            ? playerId === actorId || playerId === action.shooterId
+            ? playerId === actorId || playerId === keeperOf(action)
             : !teamId || teamId === action.teamId
         return byThem && (kinds.length === 0 || kinds.includes(kindOf(action)))
     })
