@@ -63,7 +63,7 @@ export const commit =
 
 /**
  * For changes of many matches, which are not kept in memory: stores first and
- * then reads the library again. The screen must block other changes meanwhile.
+ * then shows the result. The screen must block other changes meanwhile.
  */
 export const commitInBulk =
     (
@@ -71,14 +71,24 @@ export const commitInBulk =
         subject: string,
         onProgress?: ReportProgress,
     ): Operation<Promise<boolean>> =>
-    async (dispatch, getState, { repository, writes }) => {
+    async (dispatch, getState, { writes }) => {
         await writes.settled()
         const kept = edit.wipe ? {} : getState().data.cards
         const cards = changedCards(kept, edit.records) ?? kept
         const change = { ...edit, cards }
         const stored = await writes.add({ change, subject, onProgress })
         if (stored) {
-            dispatch(libraryLoaded(await repository.loadLibrary()))
+            // Not read back: a failed read would leave memory behind the storage.
+            const { squads, settings, damage } = getState().data
+            dispatch(
+                libraryLoaded({
+                    squads: edit.wipe ? {} : squads,
+                    cards,
+                    settings: edit.settings ?? settings,
+                    damage: edit.wipe ? [] : damage,
+                }),
+            )
+            dispatch(dataChanged({ squads: edit.squads }))
         }
         return stored
     }

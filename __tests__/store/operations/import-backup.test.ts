@@ -72,7 +72,7 @@ describe('Merge', () => {
         const { store, storage } = await storeWith([game])
         const before = await foundIn(storage.values)
         expect(await importInto(store, 'merge', file)).toBe(
-            "Merged: added nothing. Kept this device's version of 3 teams or matches.",
+            "Nothing was new, so the merge added nothing. Kept this device's version of 3 teams or matches.",
         )
         expect(await foundIn(storage.values)).toEqual(before)
     })
@@ -202,6 +202,26 @@ describe('Merge', () => {
         },
     )
 })
+
+it.each(['merge', 'replace'])(
+    'shows what %s stored, even if reads then fail',
+    async mode => {
+        const [old, fresh] = pastGames(2, 5)
+        const { store, storage } = await storeWith([old])
+        const { setMany } = storage
+        storage.setMany = entries => {
+            storage.getAllKeys = storage.getMany = () =>
+                Promise.reject(new Error('no reads'))
+            return setMany.call(storage, entries)
+        }
+        expect(await importInto(store, mode, backupOf([fresh]))).toMatch(
+            /^(Merged|Replaced)/,
+        )
+        const { cards, squads } = await foundIn(storage.values)
+        expect(store.getState().data.cards).toEqual(cards)
+        expect(store.getState().data.squads).toEqual(squads)
+    },
+)
 
 describe('cut off at each write', () => {
     const [gone, kept, ...fresh] = pastGames(30, 3)

@@ -51,7 +51,9 @@ const teamsOrMatches = (count: number): string =>
 
 export const mergeText = (tally: MergeTally): string =>
     sentences(
-        `Merged: added ${countsText(tally)}.`,
+        countsText(tally) === countsText({}) && tally.unreadable === 0
+            ? 'Nothing was new, so the merge added nothing.'
+            : `Merged: added ${countsText(tally)}.`,
         tally.inBoth > 0 &&
             `Kept this device's version of ${teamsOrMatches(tally.inBoth)}.`,
         tally.madeInactive > 0 &&

@@ -1,7 +1,6 @@
 import { LIMITS } from '@handball/types/limits'
 import { Parsed } from '@handball/types/parsed'
 import { ReportProgress } from '@handball/types/library'
-import { causeText } from '@handball/utils/text'
 import { letScreenDraw } from '@handball/utils/let-screen-draw'
 import { respellInstants } from './plain-instants'
 import { z } from 'zod'
@@ -63,10 +62,10 @@ function parseJson(text: string): Parsed<unknown> {
     }
     try {
         return { value: JSON.parse(text) }
-    } catch (error) {
+    } catch {
         return {
             problem: /^\s*\{/.test(text)
-                ? `The file is cut off or damaged (${causeText(error)}).`
+                ? 'The file is cut off or damaged. Copy or export it again.'
                 : 'The file is not a backup of this app: it is not JSON.',
         }
     }
