@@ -181,18 +181,24 @@ export function originsGrid(
             testID: `${id}-${origin}`,
         }
     }
-    const shown = [...lines, total]
+    // Keepers who faced no shot come last, where a phone may hide them.
+    const shown = [
+        ...lines.filter(line => line.from.all.faced > 0),
+        total,
+        ...lines.filter(line => line.from.all.faced === 0),
+    ]
     return {
         id: `origins-${side}`,
         corner: 'Saves by origin',
-        columns: [
-            ...lines.map(({ player }) => ({
-                key: player?.id ?? 'empty',
-                head: player ? numberText(player) : 'None',
-                name: keeperName(player),
-            })),
-            { key: 'total', head: 'All', name: 'All' },
-        ],
+        columns: shown.map(line =>
+            line === total
+                ? { key: 'total', head: 'All', name: 'All' }
+                : {
+                      key: line.player?.id ?? 'empty',
+                      head: line.player ? numberText(line.player) : 'None',
+                      name: keeperName(line.player),
+                  },
+        ),
         rows: ORIGINS.map(origin => ({
             key: origin,
             name: origin === 'unknown' ? 'Unknown origin' : ZONE_NAMES[origin],

@@ -4,6 +4,7 @@ import { PdfSection } from '@handball/types/record'
 import { Peak } from './score-flow'
 import { clockText } from '@handball/utils/clock-text'
 import { dateText } from '@handball/utils/date-text'
+import { readClock } from './clock'
 
 const NO_FIGURE = '–'
 
@@ -39,12 +40,13 @@ export const firstHalfName = ({ period, status }: Match): string =>
         ? 'Half-time'
         : 'First half'
 
-/** `9 Jan 2027 · League · Not finished` */
-export const occasionText = (match: Match): string =>
+/** `9 Jan 2027 · League · Not finished, at 12:05` */
+export const occasionText = (match: Match, now: number): string =>
     [
         dateText(match.date),
         match.competition,
-        match.status !== 'finished' && 'Not finished',
+        match.status !== 'finished' &&
+            `Not finished, at ${clockText(readClock(match, now).sec)}`,
     ]
         .filter(Boolean)
         .join(' · ')

@@ -83,8 +83,7 @@ export function PdfOptionsScreen({
                         <ChoiceChip
                             key={section}
                             role="checkbox"
-                            text={`${sections.includes(section) ? '✓' : '+'} ${SECTION_NAMES[section]}`}
-                            label={SECTION_NAMES[section]}
+                            text={SECTION_NAMES[section]}
                             chosen={sections.includes(section)}
                             testID={`pdf-section-${section}`}
                             onPress={() =>

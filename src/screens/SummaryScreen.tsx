@@ -1,4 +1,5 @@
 import { AppText } from '@handball/components/atoms/AppText'
+import { CsvSeparatorChoice } from '@handball/components/organisms/CsvSeparatorChoice'
 import { ExportBar } from '@handball/components/organisms/ExportBar'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { ReactElement } from 'react'
@@ -8,6 +9,7 @@ import { StyleSheet } from 'react-native'
 import { SummaryFigures } from '@handball/components/organisms/SummaryFigures'
 import { SummaryScore } from '@handball/components/organisms/SummaryScore'
 import { WrapRow } from '@handball/components/atoms/Stacks'
+import { infoShown } from '@handball/store/notice-state'
 import { resumeMatch } from '@handball/store/operations/run-clock'
 import { selectIsPro } from '@handball/store/selectors'
 import { useDeleteMatch } from '@handball/hooks/use-delete-match'
@@ -26,6 +28,19 @@ export function SummaryScreen({
     const deleteMatch = useDeleteMatch(matchId)
     const report = useMatchReport()
     const { isSample, status } = report.match
+    function openVideo(): void {
+        if (isPro) {
+            navigation.navigate('Video', { matchId })
+        } else if (isSample) {
+            dispatch(
+                infoShown(
+                    'The sample has no video. With Pro, you can link one to a match that you tagged.',
+                ),
+            )
+        } else {
+            navigation.navigate('Paywall')
+        }
+    }
     async function reopen(): Promise<void> {
         if (await dispatch(resumeMatch(matchId))) {
             navigation.replace('Tagging', { matchId })
@@ -47,32 +62,11 @@ export function SummaryScreen({
                     }
                 />
                 <PillButton
-                    label={isPro ? 'Video' : 'Video (Pro)'}
+                    label={isPro || isSample ? 'Video' : 'Video (Pro)'}
                     testID="open-video"
                     style={styles.button}
-                    onPress={() =>
-                        isPro
-                            ? navigation.navigate('Video', { matchId })
-                            : navigation.navigate('Paywall')
-                    }
+                    onPress={openVideo}
                 />
-                {status === 'finished' && !isSample && (
-                    <>
-                        <PillButton
-                            label="Reopen match"
-                            testID="summary-reopen"
-                            style={styles.button}
-                            onPress={reopen}
-                        />
-                        <PillButton
-                            danger
-                            label="Delete match"
-                            testID="summary-delete"
-                            style={styles.button}
-                            onPress={deleteMatch}
-                        />
-                    </>
-                )}
             </WrapRow>
             {report.actions.length === 0 && (
                 <AppText testID="summary-empty">
@@ -81,6 +75,24 @@ export function SummaryScreen({
                 </AppText>
             )}
             <SummaryFigures report={report} />
+            <CsvSeparatorChoice />
+            {status === 'finished' && !isSample && (
+                <WrapRow>
+                    <PillButton
+                        label="Reopen match"
+                        testID="summary-reopen"
+                        style={styles.button}
+                        onPress={reopen}
+                    />
+                    <PillButton
+                        danger
+                        label="Delete match"
+                        testID="summary-delete"
+                        style={styles.button}
+                        onPress={deleteMatch}
+                    />
+                </WrapRow>
+            )}
         </ScreenFrame>
     )
 }

@@ -1,4 +1,5 @@
 import { ColorDot } from './ColorDot'
+import { Glyph } from './Glyph'
 import { ReactElement } from 'react'
 import { Tappable } from './Tappable'
 import { Text } from 'react-native'
@@ -58,6 +59,12 @@ export function ChoiceChip({
             label={label}
             aria-checked={chosen}
             style={[styles.chip, chosen && styles.chosen]}>
+            {role === 'checkbox' && (
+                <Glyph
+                    name={chosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                    color={(chosen ? styles.chosenText : styles.text).color}
+                />
+            )}
             {dot !== undefined && <ColorDot color={dot} />}
             <Text
                 numberOfLines={1}

@@ -1,11 +1,11 @@
 import { AppText } from '@handball/components/atoms/AppText'
 import { MatchReport } from '@handball/rules/report'
-import { ReactElement } from 'react'
 import { SIDES } from '@handball/types/match'
 import { SideName } from '@handball/components/molecules/SideName'
 import { View } from 'react-native'
 import { themedStyles } from '@handball/hooks/use-app-theme'
 import { FONT_SIZE, RADIUS, SPACE } from '@handball/theme/tokens'
+import { ReactElement, useState } from 'react'
 import { firstHalfName, occasionText } from '@handball/rules/report-wording'
 
 const useStyles = themedStyles(colors => ({
@@ -27,11 +27,12 @@ export function SummaryScore({
     report: MatchReport
 }): ReactElement {
     const styles = useStyles()
+    const [openedAt] = useState(Date.now)
     const { match, score, firstHalf } = report
     return (
         <View style={styles.card}>
             <AppText variant="caption">
-                {occasionText(match)}
+                {occasionText(match, openedAt)}
                 {match.isSample && ' · Sample, read-only'}
             </AppText>
             {SIDES.map(side => (

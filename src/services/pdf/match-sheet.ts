@@ -60,7 +60,7 @@ function frontPage({ report, names }: Sheet): Markup {
                 : markup`<p class="note">No goals by a known player.</p>`
         }</div>`
     })
-    return markup`<section class="front"><h1>Match sheet</h1><p>${occasionText(report.match)}</p>
+    return markup`<section class="front"><h1>Match sheet</h1><p>${occasionText(report.match, Date.now())}</p>
 <table class="score"><tr><td>${names.home}</td>
 <td><b>${scoreText(report.score)}</b><small>${firstHalfName(report.match)} ${scoreText(report.firstHalf)}</small></td>
 <td>${names.away}</td></tr></table>

@@ -13,7 +13,7 @@ const { accent, background, line, mutedText, surface, text } =
 // iOS may leave backgrounds out, so lines and borders carry all meaning. It may
 // also cut a table's row at a page's end, so tables are kept on one page.
 export const PAPER_STYLE = markup`<style>
-@page { size: A4; margin: ${PAPER.margin}pt }
+@page { size: A4; margin: ${PAPER.margin}pt; @bottom-center { content: counter(page) ' / ' counter(pages); color: ${mutedText}; font: 8.5pt system-ui, sans-serif } }
 body { margin: 0; color: ${text}; font: 9.5pt/1.3 system-ui, sans-serif; font-variant-numeric: tabular-nums; overflow-wrap: break-word; -webkit-text-size-adjust: none }
 h1, h2, h3, p { margin: 0 }
 h1 { color: ${accent}; font-size: 20pt }
