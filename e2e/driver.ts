@@ -1,5 +1,5 @@
-import { Game } from '../fixtures/factories'
 import { Settings } from '@handball/types/settings'
+import { StagedMatch } from '../fixtures/factories'
 import { storedGames } from '../fixtures/stored-games'
 import { Locator, Page } from '@playwright/test'
 
@@ -35,7 +35,7 @@ export class Driver {
     }
 
     /** Starts at Home on a device that holds these games. */
-    async startWith(games: Game[], settings?: Partial<Settings>) {
+    async startWith(games: StagedMatch[], settings?: Partial<Settings>) {
         await this.start()
         await this.putStored(await storedGames(games, settings))
         await this.start()

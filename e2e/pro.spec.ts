@@ -18,6 +18,7 @@ test('acceptance 10: the eleventh finished match is locked and leads to the Payw
     await app.tap('paywall-outcome-unreachable', 'paywall-buy')
     await expect(app.byId('notice')).toContainText('cannot be reached')
     await app.tap('paywall-outcome-success', 'paywall-buy', 'paywall-done')
+    await expect(app.byId('score-flow')).toBeVisible()
     await app.start()
     await oldest.tap()
     await expect(app.byId('score-flow')).toBeVisible()

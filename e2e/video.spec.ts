@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises'
 import { serveFolder } from '../bin/static-server.mjs'
 import { Driver, SIZES } from './driver'
 import { FAKE_YOUTUBE_SCRIPT, YOUTUBE_ID } from '../fixtures/fake-youtube'
-import { FINISHED, Game, addAction, gameOf } from '../fixtures/factories'
+import { FINISHED, StagedMatch, addAction, gameOf } from '../fixtures/factories'
 import { FOLLOW_SEC, LEAD_IN_SEC } from '@handball/rules/highlights'
 import { PRO, linked, shortGame } from '../fixtures/video-games'
 import { expect, test } from './fixture'
@@ -19,7 +19,7 @@ function clipGame() {
     return game
 }
 
-async function openVideo(app: Driver, game: Game) {
+async function openVideo(app: Driver, game: StagedMatch) {
     await app.startWith([game], PRO)
     await app.tap('match-row', 'open-video')
 }

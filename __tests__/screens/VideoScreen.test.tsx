@@ -146,3 +146,13 @@ test('another video keeps the sync only if it is the same recording', async () =
     await press('confirm-yes')
     expect(link()).toBeUndefined()
 })
+
+test('kick-offs too close for the first half are asked about', async () => {
+    const { link } = await openVideo(linked(shortGame(), STREAM))
+    await press('video-sync')
+    await typeInto('sync-kick-off-2', '10:00')
+    await press('sync-save', 'confirm-no')
+    expect(link().period2OffsetSec).toBe(2700)
+    await press('sync-save', 'confirm-yes')
+    expect(link().period2OffsetSec).toBe(600)
+})

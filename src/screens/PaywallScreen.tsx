@@ -19,7 +19,7 @@ const FEATURES: { icon: GlyphName; title: string; detail: string }[] = [
     {
         icon: 'video-outline',
         title: 'Synced video',
-        detail: 'Jump to any action in a file, a stream or on YouTube.',
+        detail: 'Link your matches to a file, a stream or YouTube, and jump to any action.',
     },
     {
         icon: 'playlist-play',
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({ grow: { flexGrow: 1 } })
 
 export function PaywallScreen({
     navigation,
+    route,
 }: RouteProps<'Paywall'>): ReactElement {
     const { colors } = useAppTheme()
     const isPro = useStoreValue(selectIsPro)
@@ -51,7 +52,13 @@ export function PaywallScreen({
             filled
             label="Continue"
             testID="paywall-done"
-            onPress={() => navigation.goBack()}
+            onPress={() =>
+                route.params
+                    ? navigation.replace('Summary', {
+                          matchId: route.params.lockedId,
+                      })
+                    : navigation.goBack()
+            }
         />
     ) : (
         <WrapRow>

@@ -9,7 +9,6 @@ import { StyleSheet } from 'react-native'
 import { SummaryFigures } from '@handball/components/organisms/SummaryFigures'
 import { SummaryScore } from '@handball/components/organisms/SummaryScore'
 import { WrapRow } from '@handball/components/atoms/Stacks'
-import { infoShown } from '@handball/store/notice-state'
 import { resumeMatch } from '@handball/store/operations/run-clock'
 import { selectIsPro } from '@handball/store/selectors'
 import { useDeleteMatch } from '@handball/hooks/use-delete-match'
@@ -31,12 +30,6 @@ export function SummaryScreen({
     function openVideo(): void {
         if (isPro) {
             navigation.navigate('Video', { matchId })
-        } else if (isSample) {
-            dispatch(
-                infoShown(
-                    'The sample has no video. With Pro, you can link one to a match that you tagged.',
-                ),
-            )
         } else {
             navigation.navigate('Paywall')
         }
@@ -62,7 +55,7 @@ export function SummaryScreen({
                     }
                 />
                 <PillButton
-                    label={isPro || isSample ? 'Video' : 'Video (Pro)'}
+                    label={isPro ? 'Video' : 'Video (Pro)'}
                     testID="open-video"
                     style={styles.button}
                     onPress={openVideo}

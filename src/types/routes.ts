@@ -13,7 +13,8 @@ export type Routes = {
     PdfOptions: OfMatch
     Video: OfMatch
     Settings: undefined
-    Paywall: undefined
+    /** `lockedId` is the match to open once Pro is there. */
+    Paywall: { lockedId: string } | undefined
 }
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<

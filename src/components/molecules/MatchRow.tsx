@@ -91,7 +91,7 @@ export const MatchRow = memo(({ card }: { card: MatchCard }): ReactElement => {
     )
     const open = (): void =>
         locked
-            ? navigator.navigate('Paywall')
+            ? navigator.navigate('Paywall', { lockedId: card.id })
             : navigator.navigate(card.finalScore ? 'Summary' : 'Tagging', {
                   matchId: card.id,
               })

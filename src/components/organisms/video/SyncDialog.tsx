@@ -12,6 +12,7 @@ import { VideoLink } from '@handball/types/video-link'
 import { countText } from '@handball/utils/text'
 import { saveVideoLink } from '@handball/store/operations/link-video'
 import { useForm } from 'react-hook-form'
+import { useKickOffCheck } from '@handball/hooks/use-kick-off-check'
 import { useStoreDispatch } from '@handball/hooks/use-store'
 import { KickOffs, kickOffsOf, withKickOffs } from '@handball/rules/video-sync'
 import { StyleSheet, View } from 'react-native'
@@ -45,6 +46,7 @@ export function SyncDialog({
     onClose,
 }: Props): ReactElement {
     const dispatch = useStoreDispatch()
+    const accepted = useKickOffCheck(link)
     const stored = kickOffsOf(link)
     const corrections = link.syncPoints?.length ?? 0
     const { control, handleSubmit, setError, setValue, watch, formState } =
@@ -83,7 +85,10 @@ export function SyncDialog({
             runsThroughStoppages: runsThrough,
             syncPoints: dropCorrections ? undefined : link.syncPoints,
         }
-        if (await dispatch(saveVideoLink(link.matchId, next))) {
+        if (
+            (await accepted(next)) &&
+            (await dispatch(saveVideoLink(link.matchId, next)))
+        ) {
             onClose()
         }
     })

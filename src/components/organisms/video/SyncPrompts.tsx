@@ -6,6 +6,7 @@ import { Playback } from '@handball/hooks/use-playback'
 import { VideoLink } from '@handball/types/video-link'
 import { saveSync } from '@handball/store/operations/link-video'
 import { themedStyles } from '@handball/hooks/use-app-theme'
+import { useKickOffCheck } from '@handball/hooks/use-kick-off-check'
 import { useStoreDispatch } from '@handball/hooks/use-store'
 import { videoTimeText } from '@handball/utils/video-time-text'
 import { Column, WrapRow } from '@handball/components/atoms/Stacks'
@@ -78,10 +79,14 @@ export function KickOffPrompt({
     onType,
 }: KickOffProps): ReactElement {
     const dispatch = useStoreDispatch()
-    const mark = (): void => {
+    const accepted = useKickOffCheck(link)
+    const mark = async (): Promise<void> => {
         const sec = Math.floor(playback.position.current.sec)
         const kickOffs = { ...kickOffsOf(link), [period]: sec }
-        void dispatch(saveSync(withKickOffs(link, kickOffs)))
+        const marked = withKickOffs(link, kickOffs)
+        if (!marked.value || (await accepted(marked.value))) {
+            await dispatch(saveSync(marked))
+        }
     }
     return (
         <Prompt
