@@ -31,7 +31,7 @@ async function openEditor(match: Parameters<typeof gameOf>[0] = FINISHED) {
     return app
 }
 
-test('acceptance 6: a goal given to another player moves in the player table', async () => {
+test('a goal given to another player moves in the player table', async () => {
     await openEditor()
     await press('editor-row')
     await choose('player-4', 'save')
