@@ -2,11 +2,15 @@ import { Actor } from '@handball/rules/drafts'
 import { Operation } from '@handball/store/types'
 import { keeperInGoal } from '@handball/rules/keepers'
 import { newsShown } from '@handball/store/notice-state'
+import { runningSuspensions } from '@handball/rules/suspensions'
 import { sideOf } from '@handball/rules/sides'
 import { vibrate } from '@handball/services/device/haptics'
 import { actorText, numberText } from '@handball/rules/wording'
-import { banOf, runningSuspensions } from '@handball/rules/suspensions'
-import { selectCover, selectSuspensions } from '@handball/store/live-selectors'
+import {
+    selectBan,
+    selectCover,
+    selectSuspensions,
+} from '@handball/store/live-selectors'
 import { selectRecord, selectSquads } from '@handball/store/selectors'
 
 /** After a suspension: says if it disqualifies, or leaves the goal without its keeper. */
@@ -14,16 +18,11 @@ export const announceBans =
     (matchId: string, actor: Actor): Operation =>
     (dispatch, getState) => {
         const state = getState()
-        const { live } = state
         const { side, playerId } = actor
-        const ban = banOf(
-            selectSuspensions(state, matchId),
-            playerId,
-            live.clock.sec,
-        )
+        const ban = selectBan(state, matchId, playerId)
         const who = actorText(selectSquads(state, matchId), actor, numberText)
         const inGoal =
-            live.matchId === matchId &&
+            state.live.matchId === matchId &&
             keeperInGoal(selectCover(state, matchId, side)) === playerId
         const sentences = [
             ban === 'disqualified' &&
