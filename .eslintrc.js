@@ -1,9 +1,12 @@
 // A layer may import from those before it, never from those after it.
 const LAYERS = [
-    'types',
     'utils',
+    'types',
     'rules',
+    'wording',
+    'forms',
     'theme',
+    'layout',
     'services',
     'store',
     'hooks',
@@ -13,7 +16,7 @@ const LAYERS = [
     'screens',
     'navigation',
 ]
-const PURE_LAYERS = ['utils', 'rules']
+const PURE_LAYERS = ['utils', 'rules', 'wording', 'forms', 'layout']
 const ABOVE_THE_STORE = LAYERS.slice(LAYERS.indexOf('store') + 1)
 
 const importRules = (layer, position) => ({

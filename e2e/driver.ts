@@ -1,6 +1,6 @@
-import { Settings } from '@handball/types/settings'
+import { Settings } from '@handball/types/settings/settings'
 import { StagedMatch } from '../fixtures/factories'
-import { storedGames } from '../fixtures/stored-games'
+import { storedMatches } from '../fixtures/stored-matches'
 import { Locator, Page } from '@playwright/test'
 
 export const SIZES = {
@@ -34,10 +34,13 @@ export class Driver {
         await this.byId('home-new-match').waitFor()
     }
 
-    /** Starts at Home on a device that holds these games. */
-    async startWith(games: StagedMatch[], settings?: Partial<Settings>) {
+    /** Starts at Home on a device that holds these matches. */
+    async startWith(
+        stagedMatches: StagedMatch[],
+        settings?: Partial<Settings>,
+    ) {
         await this.start()
-        await this.putStored(await storedGames(games, settings))
+        await this.putStored(await storedMatches(stagedMatches, settings))
         await this.start()
     }
 

@@ -1,10 +1,10 @@
-import { playedGame } from '../fixtures/played-game'
+import { playedMatch } from '../fixtures/played-match'
 import { expect, test } from './fixture'
 
 test('the list follows an action that is moved far down it, and goals show the score', async ({
     app,
 }) => {
-    await app.startWith([playedGame(150)])
+    await app.startWith([playedMatch(150)])
     await app.tap(
         'match-row',
         'open-editor',

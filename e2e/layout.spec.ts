@@ -1,5 +1,5 @@
 import { Driver, SIZES } from './driver'
-import { SEVEN, SIXTEEN, gameOf, twoSquads } from '../fixtures/factories'
+import { SEVEN, SIXTEEN, stagedMatch, twoRosters } from '../fixtures/factories'
 import { expect, test } from './fixture'
 
 const LEAST_TARGET = {
@@ -34,7 +34,7 @@ const controls = (app: Driver, ids: string) =>
     )
 
 async function openWith(app: Driver, numbers: number[]) {
-    await app.startWith([gameOf({}, twoSquads(numbers))])
+    await app.startWith([stagedMatch({}, twoRosters(numbers))])
     await app.tap(
         'match-row',
         'player-home-7',
@@ -103,9 +103,9 @@ for (const [name, viewport] of Object.entries(SIZES)) {
                 Array.from({ length: 60 }, (_, at) => at),
             ]) {
                 await app.startWith([
-                    gameOf(
+                    stagedMatch(
                         { date: `2027-02-0${areas.length + 1}` },
-                        twoSquads(numbers),
+                        twoRosters(numbers),
                     ),
                 ])
                 await app.tap(

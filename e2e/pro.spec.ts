@@ -1,11 +1,11 @@
-import { pastGames } from '../fixtures/played-game'
-import { FINISHED, gameOf } from '../fixtures/factories'
+import { pastMatches } from '../fixtures/played-match'
+import { FINISHED, stagedMatch } from '../fixtures/factories'
 import { expect, test } from './fixture'
 
 test('acceptance 10: the eleventh finished match is locked and leads to the Paywall', async ({
     app,
 }) => {
-    await app.startWith(pastGames(11, 5))
+    await app.startWith(pastMatches(11, 5))
     const oldest = app.byId('match-row').nth(10)
     await expect(oldest.getByTestId('match-lock')).toBeVisible()
     await expect(app.byId('match-lock')).toHaveCount(1)
@@ -28,10 +28,10 @@ test('the sample and unfinished matches are never locked and lock no other', asy
     app,
 }) => {
     await app.startWith([
-        gameOf({ ...FINISHED, isSample: true }),
-        gameOf({ status: 'paused', clockSec: 60 }),
-        ...pastGames(10, 5),
-        gameOf({ status: 'paused', clockSec: 60, date: '2020-01-01' }),
+        stagedMatch({ ...FINISHED, isSample: true }),
+        stagedMatch({ status: 'paused', clockSec: 60 }),
+        ...pastMatches(10, 5),
+        stagedMatch({ status: 'paused', clockSec: 60, date: '2020-01-01' }),
     ])
     await expect(app.byId('match-row')).toHaveCount(13)
     await expect(app.byId('match-lock')).toHaveCount(0)
@@ -40,7 +40,7 @@ test('the sample and unfinished matches are never locked and lock no other', asy
 test('Video leads a free user to the Paywall, where Restore unlocks it', async ({
     app,
 }) => {
-    await app.startWith(pastGames(1, 5))
+    await app.startWith(pastMatches(1, 5))
     await app.tap('match-row', 'open-video', 'paywall-restore', 'paywall-done')
     await app.tap('open-video')
     await expect(app.byId('video-address')).toBeVisible()

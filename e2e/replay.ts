@@ -2,14 +2,14 @@
 // Usage: npm run replay -- FOLDER    (docs/development.md gives the format)
 import { Driver } from './driver'
 import { Fingers } from './fingers'
-import { MatchAction } from '@handball/types/action'
+import { MatchAction } from '@handball/types/match/action'
 import { clockText } from '@handball/utils/clock-text'
 import { join } from 'node:path'
-import { kindOf } from '@handball/rules/actions'
-import { otherSide } from '@handball/rules/sides'
-import { usualPosition } from '@handball/rules/roster'
+import { otherSide } from '@handball/rules/match/sides'
+import { tappedTypeOf } from '@handball/rules/match/actions'
+import { usualPosition } from '@handball/rules/teams/roster'
 import { withApp } from './standalone'
-import { BySide, SIDES, Side } from '@handball/types/match'
+import { BySide, SIDES, Side } from '@handball/types/match/match'
 import { readFileSync, readdirSync } from 'node:fs'
 
 interface Event extends Pick<MatchAction, 'type' | 'period' | 'clockSec'> {
@@ -69,9 +69,9 @@ async function setUp(app: Driver, { teams, date, halfLengthSec }: Recording) {
 async function tapEvent(app: Driver, fingers: Fingers, event: Event) {
     const touch = async (testId: string) =>
         fingers.tap(await fingers.find(testId))
-    const kind = kindOf(event)
+    const type = tappedTypeOf(event)
     if (event.keeper !== undefined) {
-        const side = kind === 'save' ? event.team : otherSide(event.team)
+        const side = type === 'save' ? event.team : otherSide(event.team)
         const shown = await app.byId(`keeper-${side}`).textContent()
         if (
             !shown?.endsWith(
@@ -85,11 +85,11 @@ async function tapEvent(app: Driver, fingers: Fingers, event: Event) {
         }
     }
     await touch(
-        kind === 'save' && typeof event.shooter === 'number'
+        type === 'save' && typeof event.shooter === 'number'
             ? `player-${otherSide(event.team)}-${event.shooter}`
             : `player-${event.team}-${event.number ?? 'team'}`,
     )
-    await touch(`action-${kind}`)
+    await touch(`action-${type}`)
     if (await app.byId('confirm-yes').count()) {
         await app.tap('confirm-yes')
     }

@@ -1,36 +1,33 @@
 import { HandballStore } from '@handball/store/create-store'
-import { answerOrigin } from '@handball/store/operations/tag-action'
-import { chooseKeeper } from '@handball/store/operations/choose-keeper'
-import { openMatch } from '@handball/store/operations/open-match'
-import { pastGames } from '../../fixtures/played-game'
-import { removeMatch } from '@handball/store/operations/remove-match'
-import { setUpMatch } from '@handball/store/operations/set-up-match'
+import { answerOrigin } from '@handball/store/tagging/tag-action'
+import { chooseKeeper } from '@handball/store/tagging/choose-keeper'
+import { openMatch } from '@handball/store/match/open-match'
+import { pastMatches } from '../../fixtures/played-match'
+import { removeMatch } from '@handball/store/match/remove-match'
+import { setUpMatch } from '@handball/store/match/set-up-match'
 import { storeOn } from '../../fixtures/test-store'
-import { storedGames } from '../../fixtures/stored-games'
-import { takeStep } from '@handball/store/operations/undo-redo'
+import { storedMatches } from '../../fixtures/stored-matches'
+import { undoOrRedo } from '@handball/store/match/undo-redo'
 import { Sideline, sidelineOn } from '../../fixtures/sideline'
-import {
-    addShirtNumbers,
-    retirePlayer,
-} from '@handball/store/operations/keep-teams'
+import { addShirtNumbers, retirePlayer } from '@handball/store/teams/keep-teams'
 import {
     beginSecondHalf,
     endMatch,
     moveClockBy,
     resumeMatch,
     toggleClock,
-} from '@handball/store/operations/run-clock'
-import { gameOf, idOf } from '../../fixtures/factories'
+} from '@handball/store/tagging/run-clock'
+import { idOf, stagedMatch } from '../../fixtures/factories'
 import {
     removeAction,
     saveCorrection,
-} from '@handball/store/operations/correct-action'
+} from '@handball/store/match/correct-action'
 
-const game = gameOf()
-const matchId = game.record.match.id
-const [home7, away9] = [idOf(game, 'home', 7), idOf(game, 'away', 9)]
-const foul = { side: 'home', kind: 'foul', period: 1, clockSec: 3 } as const
-const firstId = (app: Sideline) => app.record().actions[0]!.id
+const staged = stagedMatch()
+const matchId = staged.matchLog.match.id
+const [home7, away9] = [idOf(staged, 'home', 7), idOf(staged, 'away', 9)]
+const foul = { side: 'home', type: 'foul', period: 1, clockSec: 3 } as const
+const firstId = (app: Sideline) => app.matchLog().actions[0]!.id
 const nextMatch = {
     home: { name: 'HC Nordstadt', numbers: [30] },
     away: { name: 'SG Westtal', numbers: [1] },
@@ -43,7 +40,7 @@ const nextMatch = {
 const SCRIPT: [string, (app: Sideline) => unknown][] = [
     [
         'the new numbers',
-        app => app.dispatch(addShirtNumbers(game.squads.away.team.id, [23])),
+        app => app.dispatch(addShirtNumbers(staged.rosters.away.team.id, [23])),
     ],
     ['starting the clock', app => app.dispatch(toggleClock(matchId))],
     ['Goal NOR #7', app => app.tap('home', home7, 'goal')],
@@ -56,11 +53,11 @@ const SCRIPT: [string, (app: Sideline) => unknown][] = [
     ['Suspension SUD Team', app => app.tap('away', undefined, 'suspension')],
     [
         'undo of Suspension SUD Team',
-        app => app.dispatch(takeStep(matchId, 'undo')),
+        app => app.dispatch(undoOrRedo(matchId, 'undo')),
     ],
     [
         'redo of Suspension SUD Team',
-        app => app.dispatch(takeStep(matchId, 'redo')),
+        app => app.dispatch(undoOrRedo(matchId, 'redo')),
     ],
     ['the correction', app => app.dispatch(saveCorrection(matchId, foul))],
     [
@@ -74,7 +71,7 @@ const SCRIPT: [string, (app: Sideline) => unknown][] = [
     ['reopening the match', app => app.dispatch(resumeMatch(matchId))],
     [
         'deleting the player',
-        app => app.dispatch(retirePlayer(game.squads.home.team.id, home7)),
+        app => app.dispatch(retirePlayer(staged.rosters.home.team.id, home7)),
     ],
     ['the new match', app => app.dispatch(setUpMatch(nextMatch))],
     ['deleting the match', app => app.dispatch(removeMatch(matchId))],
@@ -85,7 +82,7 @@ const dataOf = (store: HandballStore) => store.getState().data
 
 async function reopened(values: Map<string, string>) {
     const { store } = await storeOn(new Map(values))
-    for (const id of Object.keys(dataOf(store).cards)) {
+    for (const id of Object.keys(dataOf(store).listings)) {
         await store.dispatch(openMatch(id))
     }
     return dataOf(store)
@@ -97,7 +94,7 @@ async function playedUntil(
     fault: 'fail' | 'killed-before' | 'killed-after',
     laterWrite = 0,
 ) {
-    const app = await sidelineOn(await storedGames([game]), game)
+    const app = await sidelineOn(await storedMatches([staged]), staged)
     app.storage.faults.set(at + laterWrite, fault)
     let [before, shown] = [dataOf(app.store), dataOf(app.store)]
     for (const [, step] of SCRIPT.slice(0, at + 1)) {
@@ -124,7 +121,7 @@ describe.each(STEPS)('write $at, $subject', ({ at, subject }) => {
 
         app.tap('away', undefined, 'turnover')
         await app.settled()
-        expect(app.record().actions.at(-1)?.type).toBe('turnover')
+        expect(app.matchLog().actions.at(-1)?.type).toBe('turnover')
         expect(await reopened(app.storage.values)).toEqual(dataOf(app.store))
     })
 
@@ -144,14 +141,14 @@ test.each(['fail', 'killed-before', 'killed-after'] as const)(
     async fault => {
         const { app, shown } = await playedUntil(SCRIPT.length - 1, fault, 1)
         expect(app.getState().notice?.tone).not.toBe('error')
-        expect(shown.cards[matchId]).toBeUndefined()
+        expect(shown.listings[matchId]).toBeUndefined()
         expect(await reopened(app.storage.values)).toEqual(shown)
     },
 )
 
 describe('taps that come faster than the storage writes', () => {
     async function burst(failingWrite?: number) {
-        const app = await sidelineOn(await storedGames([game]), game)
+        const app = await sidelineOn(await storedMatches([staged]), staged)
         app.storage.faults.set(failingWrite ?? -1, 'fail')
         app.tap('home', home7, 'goal', 'L9')
         app.tap('away', away9, 'turnover')
@@ -159,7 +156,7 @@ describe('taps that come faster than the storage writes', () => {
         app.tap('home', home7, 'miss')
         await app.settled()
         expect(await reopened(app.storage.values)).toEqual(dataOf(app.store))
-        return { app, types: app.record().actions.map(action => action.type) }
+        return { app, types: app.matchLog().actions.map(action => action.type) }
     }
 
     test('are all stored, in order', async () => {
@@ -183,15 +180,15 @@ describe('taps that come faster than the storage writes', () => {
         const { app, types } = await burst(1)
         app.dispatch(answerOrigin(matchId, '7m'))
         expect(types).toEqual(['goal'])
-        expect(app.record().actions[0]?.originZone).toBeUndefined()
+        expect(app.matchLog().actions[0]?.originZone).toBeUndefined()
     })
 })
 
 test('a tap writes the same bytes with 100 matches stored as with none', async () => {
-    async function bytesPerWrite(history: (typeof game)[]) {
+    async function bytesPerWrite(history: (typeof staged)[]) {
         const app = await sidelineOn(
-            await storedGames([game, ...history]),
-            game,
+            await storedMatches([staged, ...history]),
+            staged,
         )
         const writes = jest.spyOn(app.storage, 'setMany')
         for (const [, step] of SCRIPT.slice(1, 13)) {
@@ -204,5 +201,5 @@ test('a tap writes the same bytes with 100 matches stored as with none', async (
     }
     const alone = await bytesPerWrite([])
     expect(alone).toHaveLength(12)
-    expect(await bytesPerWrite(pastGames(100, 10))).toEqual(alone)
+    expect(await bytesPerWrite(pastMatches(100, 10))).toEqual(alone)
 })

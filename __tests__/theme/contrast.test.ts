@@ -1,4 +1,4 @@
-import { TEAM_COLORS } from '@handball/rules/teams'
+import { TEAM_COLORS } from '@handball/rules/teams/teams'
 import { THEMES } from '@handball/theme/themes'
 import { colord } from 'colord'
 import fc from 'fast-check'

@@ -1,5 +1,5 @@
 import { Operation } from '@handball/store/types'
-import { ReportProgress } from '@handball/types/library'
+import { ReportProgress } from '@handball/types/stored-data'
 import { causeText } from '@handball/utils/text'
 import { letScreenDraw } from '@handball/utils/let-screen-draw'
 import { usePreventRemove } from '@react-navigation/native'

@@ -6,7 +6,7 @@ import { Screens } from './Screens'
 import { causeText } from '@handball/utils/text'
 import { navigationThemeOf } from '@handball/theme/library-themes'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
-import { useVideoTidying } from '@handball/hooks/use-video-tidying'
+import { useVideoTidying } from '@handball/hooks/video/use-video-tidying'
 import {
     InitialState,
     NavigationContainer,

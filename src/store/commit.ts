@@ -1,31 +1,31 @@
-import { MatchCard } from '@handball/types/match'
+import { MatchListing } from '@handball/types/match/match'
 import { Operation } from './types'
 import { Write } from './write-queue'
-import { cardOf } from '@handball/rules/match-list'
 import { causeText } from '@handball/utils/text'
 import { errorShown } from './notice-state'
+import { listingOf } from '@handball/rules/match/match-list'
 import { vibrate } from '@handball/services/device/haptics'
-import { ById, Change, ReportProgress } from '@handball/types/library'
-import { IDLE, tagProgressed } from './live-state'
-import { dataChanged, libraryLoaded } from './data-state'
+import { ById, Change, ReportProgress } from '@handball/types/stored-data'
+import { IDLE, tagProgressed } from '@handball/store/tagging/live-state'
+import { dataChanged, startupDataLoaded } from './data-state'
 
 const SUBJECTS_NAMED = 3
 
-const sameCard = (one?: MatchCard, other?: MatchCard): boolean =>
+const sameListing = (one?: MatchListing, other?: MatchListing): boolean =>
     JSON.stringify(one) === JSON.stringify(other)
 
 /** The index after a change, or nothing if the change leaves it as it is. */
-function changedCards(
-    cards: ById<MatchCard>,
-    records: Change['records'] = {},
-): ById<MatchCard> | undefined {
-    let result: ById<MatchCard> | undefined
-    for (const [id, record] of Object.entries(records)) {
-        const card = record ? cardOf(record) : undefined
-        if (!sameCard(card, cards[id])) {
-            result ??= { ...cards }
-            if (card) {
-                result[id] = card
+function changedListings(
+    listings: ById<MatchListing>,
+    matchLogs: Change['matchLogs'] = {},
+): ById<MatchListing> | undefined {
+    let result: ById<MatchListing> | undefined
+    for (const [id, matchLog] of Object.entries(matchLogs)) {
+        const listing = matchLog ? listingOf(matchLog) : undefined
+        if (!sameListing(listing, listings[id])) {
+            result ??= { ...listings }
+            if (listing) {
+                result[id] = listing
             } else {
                 delete result[id]
             }
@@ -44,17 +44,17 @@ const presentValues = <Value>(
 /** Shows a change at once and stores it. Resolves to whether it was stored. */
 export const commit =
     (
-        edit: Omit<Change, 'wipe' | 'cards'>,
+        edit: Omit<Change, 'wipe' | 'listings'>,
         subject: string,
     ): Operation<Promise<boolean>> =>
     (dispatch, getState, { writes }) => {
         const { data } = getState()
-        const cards = changedCards(data.cards, edit.records)
-        const change = cards ? { ...edit, cards } : edit
+        const listings = changedListings(data.listings, edit.matchLogs)
+        const change = listings ? { ...edit, listings } : edit
         const rollback: Change = {
-            squads: presentValues(data.squads, edit.squads),
-            records: presentValues(data.records, edit.records),
-            cards: cards && data.cards,
+            rosters: presentValues(data.rosters, edit.rosters),
+            matchLogs: presentValues(data.matchLogs, edit.matchLogs),
+            listings: listings && data.listings,
             settings: edit.settings && data.settings,
         }
         dispatch(dataChanged(change))
@@ -67,28 +67,28 @@ export const commit =
  */
 export const commitInBulk =
     (
-        edit: Omit<Change, 'cards'>,
+        edit: Omit<Change, 'listings'>,
         subject: string,
         onProgress?: ReportProgress,
     ): Operation<Promise<boolean>> =>
     async (dispatch, getState, { writes }) => {
         await writes.settled()
-        const kept = edit.wipe ? {} : getState().data.cards
-        const cards = changedCards(kept, edit.records) ?? kept
-        const change = { ...edit, cards }
+        const kept = edit.wipe ? {} : getState().data.listings
+        const listings = changedListings(kept, edit.matchLogs) ?? kept
+        const change = { ...edit, listings }
         const stored = await writes.add({ change, subject, onProgress })
         if (stored) {
             // Not read back: a failed read would leave memory behind the storage.
-            const { squads, settings, damage } = getState().data
+            const { rosters, settings, damage } = getState().data
             dispatch(
-                libraryLoaded({
-                    squads: edit.wipe ? {} : squads,
-                    cards,
+                startupDataLoaded({
+                    rosters: edit.wipe ? {} : rosters,
+                    listings,
                     settings: edit.settings ?? settings,
                     damage: edit.wipe ? [] : damage,
                 }),
             )
-            dispatch(dataChanged({ squads: edit.squads }))
+            dispatch(dataChanged({ rosters: edit.rosters }))
         }
         return stored
     }

@@ -1,7 +1,7 @@
 import { Repository } from '@handball/services/storage/repository'
 import { createWriteQueue } from './write-queue'
 import { dataReducer } from './data-state'
-import { liveReducer } from './live-state'
+import { liveReducer } from '@handball/store/tagging/live-state'
 import { noticeReducer } from './notice-state'
 import { rollBack } from './commit'
 import {

@@ -1,25 +1,25 @@
-import { DEFAULT_SETTINGS } from '@handball/types/settings'
-import { MatchRecord } from '@handball/types/record'
-import { ById, Change, Library } from '@handball/types/library'
+import { DEFAULT_SETTINGS } from '@handball/types/settings/settings'
+import { MatchLog } from '@handball/types/match/match-log'
+import { ById, Change, StartupData } from '@handball/types/stored-data'
 import { UnknownAction, createAction } from '@reduxjs/toolkit'
 
-export interface DataState extends Library {
+export interface DataState extends StartupData {
     /** The matches that have been opened. */
-    records: ById<MatchRecord>
+    matchLogs: ById<MatchLog>
     /** Why a match would not open. */
     unreadable: ById<string>
 }
 
 const EMPTY: DataState = {
-    squads: {},
-    cards: {},
+    rosters: {},
+    listings: {},
     settings: DEFAULT_SETTINGS,
     damage: [],
-    records: {},
+    matchLogs: {},
     unreadable: {},
 }
 
-export const libraryLoaded = createAction<Library>('data/libraryLoaded')
+export const startupDataLoaded = createAction<StartupData>('data/libraryLoaded')
 export const dataChanged = createAction<Omit<Change, 'wipe'>>('data/changed')
 export const matchUnreadable = createAction<{ matchId: string; cause: string }>(
     'data/matchUnreadable',
@@ -49,12 +49,12 @@ export function dataReducer(
     action: UnknownAction,
 ): DataState {
     if (dataChanged.match(action)) {
-        const { squads, records, cards, settings } = action.payload
+        const { rosters, matchLogs, listings, settings } = action.payload
         return {
             ...state,
-            squads: patched(state.squads, squads),
-            records: patched(state.records, records),
-            cards: cards ?? state.cards,
+            rosters: patched(state.rosters, rosters),
+            matchLogs: patched(state.matchLogs, matchLogs),
+            listings: listings ?? state.listings,
             settings: settings ?? state.settings,
         }
     }
@@ -65,5 +65,7 @@ export function dataReducer(
             unreadable: { ...state.unreadable, [matchId]: cause },
         }
     }
-    return libraryLoaded.match(action) ? { ...EMPTY, ...action.payload } : state
+    return startupDataLoaded.match(action)
+        ? { ...EMPTY, ...action.payload }
+        : state
 }

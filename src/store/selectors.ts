@@ -1,12 +1,15 @@
-import { MatchRecord } from '@handball/types/record'
-import { Settings } from '@handball/types/settings'
-import { Squad } from '@handball/types/team'
+import { MatchLog } from '@handball/types/match/match-log'
+import { Roster } from '@handball/types/teams/team'
+import { Settings } from '@handball/types/settings/settings'
 import { StoreState } from './types'
-import { squadAsPlayed } from '@handball/rules/roster'
-import { unreadableSquad } from '@handball/rules/teams'
-import { MatchCard, MatchSquads } from '@handball/types/match'
-import { beyondFreeHistory, newestFirst } from '@handball/rules/match-list'
-import { bySide, teamIdOf } from '@handball/rules/sides'
+import { squadAsPlayed } from '@handball/rules/teams/roster'
+import { unreadableRoster } from '@handball/rules/teams/teams'
+import { LineUps, MatchListing } from '@handball/types/match/match'
+import {
+    beyondFreeHistory,
+    newestFirst,
+} from '@handball/rules/match/match-list'
+import { bySide, teamIdOf } from '@handball/rules/match/sides'
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 
 export const selectSettings = (state: StoreState): Settings =>
@@ -15,26 +18,30 @@ export const selectSettings = (state: StoreState): Settings =>
 export const selectIsPro = (state: StoreState): boolean =>
     state.data.settings.entitlement?.isPro ?? false
 
-const standInSquad = weakMapMemoize(unreadableSquad)
+const standInRoster = weakMapMemoize(unreadableRoster)
 
-export const selectSquadOf = (state: StoreState, teamId: string): Squad =>
-    state.data.squads[teamId] ?? standInSquad(teamId)
+export const selectRoster = (state: StoreState, teamId: string): Roster =>
+    state.data.rosters[teamId] ?? standInRoster(teamId)
 
 /** The user's own teams by name: not the sample's. */
-export const selectOwnSquads: (state: StoreState) => Squad[] = createSelector(
-    (state: StoreState) => state.data.squads,
-    squads =>
-        Object.values(squads)
-            .filter(squad => !squad.team.isSample)
+export const selectOwnRosters: (state: StoreState) => Roster[] = createSelector(
+    (state: StoreState) => state.data.rosters,
+    rosters =>
+        Object.values(rosters)
+            .filter(roster => !roster.team.isSample)
             .sort((one, other) => one.team.name.localeCompare(other.team.name)),
 )
 
-export const selectCards: (state: StoreState) => MatchCard[] = createSelector(
-    (state: StoreState) => state.data.cards,
-    cards => newestFirst(Object.values(cards)),
-)
+export const selectListings: (state: StoreState) => MatchListing[] =
+    createSelector(
+        (state: StoreState) => state.data.listings,
+        listings => newestFirst(Object.values(listings)),
+    )
 
-const selectBeyondFreeHistory = createSelector(selectCards, beyondFreeHistory)
+const selectBeyondFreeHistory = createSelector(
+    selectListings,
+    beyondFreeHistory,
+)
 
 export const selectIsLocked = (state: StoreState, matchId: string): boolean =>
     !selectIsPro(state) && selectBeyondFreeHistory(state).has(matchId)
@@ -47,29 +54,29 @@ function opened<Value>(value: Value | undefined): Value {
 }
 
 /** For an open match: one behind `MatchGate`, or after `openMatch`. */
-export const selectRecord = (state: StoreState, matchId: string): MatchRecord =>
-    opened(state.data.records[matchId])
+export const selectMatchLog = (state: StoreState, matchId: string): MatchLog =>
+    opened(state.data.matchLogs[matchId])
 
 /** Both teams, with the names and numbers that the match was played with. */
-export const selectSquads: (state: StoreState, matchId: string) => MatchSquads =
+export const selectLineUps: (state: StoreState, matchId: string) => LineUps =
     createSelector(
         (state: StoreState, matchId: string) =>
-            opened(state.data.cards[matchId]),
-        (state: StoreState) => state.data.squads,
-        (card, squads) =>
+            opened(state.data.listings[matchId]),
+        (state: StoreState) => state.data.rosters,
+        (listing, rosters) =>
             bySide(side => {
-                const teamId = teamIdOf(card, side)
-                const squad = squads[teamId] ?? standInSquad(teamId)
-                return squadAsPlayed(squad, card)
+                const teamId = teamIdOf(listing, side)
+                const roster = rosters[teamId] ?? standInRoster(teamId)
+                return squadAsPlayed(roster, listing)
             }),
     )
 
 /** The user's own teams, those who played last first. */
-export const selectRecentSquads: (state: StoreState) => Squad[] =
-    createSelector(selectOwnSquads, selectCards, (squads, cards) => {
-        const byId = new Map(squads.map(squad => [squad.team.id, squad]))
-        const played = cards
-            .flatMap(card => [card.homeTeamId, card.awayTeamId])
+export const selectRecentRosters: (state: StoreState) => Roster[] =
+    createSelector(selectOwnRosters, selectListings, (rosters, listings) => {
+        const byId = new Map(rosters.map(roster => [roster.team.id, roster]))
+        const played = listings
+            .flatMap(listing => [listing.homeTeamId, listing.awayTeamId])
             .flatMap(teamId => byId.get(teamId) ?? [])
-        return [...new Set([...played, ...squads])]
+        return [...new Set([...played, ...rosters])]
     })

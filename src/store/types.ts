@@ -1,5 +1,5 @@
 import type { DataState } from './data-state'
-import type { LiveState } from './live-state'
+import type { LiveState } from '@handball/store/tagging/live-state'
 import type { NoticeState } from './notice-state'
 import type { Repository } from '@handball/services/storage/repository'
 import type { WriteQueue } from './write-queue'

@@ -1,6 +1,6 @@
 import { Repository } from '@handball/services/storage/repository'
 import { unwritten } from '@handball/services/storage/unwritten'
-import { Change, ReportProgress } from '@handball/types/library'
+import { Change, ReportProgress } from '@handball/types/stored-data'
 
 export interface Write {
     change: Change
@@ -21,8 +21,8 @@ export interface WriteQueue {
 const merged = (earlier: Change, later: Change): Change => ({
     ...earlier,
     ...later,
-    squads: { ...(later.wipe ? {} : earlier.squads), ...later.squads },
-    records: { ...(later.wipe ? {} : earlier.records), ...later.records },
+    rosters: { ...(later.wipe ? {} : earlier.rosters), ...later.rosters },
+    matchLogs: { ...(later.wipe ? {} : earlier.matchLogs), ...later.matchLogs },
 })
 
 const changeOf = (writes: Write[]): Change =>

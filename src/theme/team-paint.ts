@@ -2,7 +2,7 @@ import { AppTheme } from './themes'
 import a11yPlugin from 'colord/plugins/a11y'
 import labPlugin from 'colord/plugins/lab'
 import mixPlugin from 'colord/plugins/mix'
-import { BySide, Side } from '@handball/types/match'
+import { BySide, Side } from '@handball/types/match/match'
 import { colord, extend } from 'colord'
 
 extend([a11yPlugin, labPlugin, mixPlugin])

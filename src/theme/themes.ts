@@ -1,4 +1,4 @@
-import { Settings } from '@handball/types/settings'
+import { Settings } from '@handball/types/settings/settings'
 
 export interface Colors {
     background: string

@@ -5,7 +5,7 @@
 export const LIMITS = {
     matches: 2000,
     actionsPerMatch: 3000,
-    undoSteps: 200,
+    undoEntries: 200,
     shirtNumber: 99,
     nameLength: 40,
     shortNameLength: 5,

@@ -1,4 +1,4 @@
-import { Parsed } from '@handball/types/parsed'
+import { Parsed } from './parsed'
 
 const twoDigits = (count: number): string => String(count).padStart(2, '0')
 

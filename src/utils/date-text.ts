@@ -1,4 +1,4 @@
-import { Parsed } from '@handball/types/parsed'
+import { Parsed } from './parsed'
 import customParseFormat from 'dayjs/plugin/customParseFormat'
 import dayjs from 'dayjs'
 

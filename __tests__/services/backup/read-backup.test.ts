@@ -2,27 +2,32 @@ import { LIMITS } from '@handball/types/limits'
 import { backupOf } from '../../../fixtures/backups'
 import { randomUUID } from 'node:crypto'
 import { readBackup } from '@handball/services/backup/read-backup'
-import { FINISHED, addAction, gameOf, idOf } from '../../../fixtures/factories'
+import {
+    FINISHED,
+    addAction,
+    idOf,
+    stagedMatch,
+} from '../../../fixtures/factories'
 
-const game = gameOf(FINISHED)
-addAction(game, 'home', 7, {
+const staged = stagedMatch(FINISHED)
+addAction(staged, 'home', 7, {
     type: 'goal',
-    goalkeeperId: idOf(game, 'away', 1),
+    goalkeeperId: idOf(staged, 'away', 1),
     clockSec: 10,
 })
-addAction(game, 'home', 1, {
+addAction(staged, 'home', 1, {
     type: 'save',
-    shooterId: idOf(game, 'away', 4),
+    shooterId: idOf(staged, 'away', 4),
     clockSec: 20,
 })
-game.squads.home.players[0].name = 'Łukasz Győr 김'
+staged.rosters.home.players[0].name = 'Łukasz Győr 김'
 const link = {
-    matchId: game.record.match.id,
+    matchId: staged.matchLog.match.id,
     kind: 'stream',
     uri: 'https://example.org/a.m3u8',
     offsetSec: 0,
 }
-const clean = JSON.stringify(backupOf([game]))
+const clean = JSON.stringify(backupOf([staged]))
 
 function edited(edit) {
     const file = JSON.parse(clean)
@@ -34,8 +39,8 @@ const withFields = (list, position, fields) =>
 const copies = (entry, length) =>
     Array.from({ length }, () => ({ ...entry, id: randomUUID() }))
 const stranger = randomUUID()
-const homePlayer = idOf(game, 'home', 2)
-const awayPlayer = idOf(game, 'away', 2)
+const homePlayer = idOf(staged, 'home', 2)
+const awayPlayer = idOf(staged, 'away', 2)
 
 const FAULTS = [
     ['', 'The file is empty'],
@@ -72,7 +77,7 @@ const FAULTS = [
         'In match 1, date is "2027-02-30"',
     ],
     [
-        withFields('teams', 1, { id: game.squads.home.team.id }),
+        withFields('teams', 1, { id: staged.rosters.home.team.id }),
         'Two teams have the id',
     ],
     [withFields('players', 0, { id: awayPlayer }), 'Two players have the id'],
@@ -97,7 +102,7 @@ const FAULTS = [
         'In match 1 (9 Jan 2027), awayTeamId is a team that is not',
     ],
     [
-        withFields('matches', 0, { awayTeamId: game.squads.home.team.id }),
+        withFields('matches', 0, { awayTeamId: staged.rosters.home.team.id }),
         'two different teams',
     ],
     [withFields('matches', 0, { isSample: true }), 'marked as the sample'],
@@ -203,8 +208,8 @@ it('reads a file the same after another tool has saved it', async () => {
     const resaved = JSON.stringify(file, reversed, 2).replaceAll('\n', '\r\n')
 
     const { value } = await readBackup(resaved)
-    expect(value.records).toEqual([game.record])
-    expect(value.squads).toEqual([game.squads.home, game.squads.away])
+    expect(value.matchLogs).toEqual([staged.matchLog])
+    expect(value.rosters).toEqual([staged.rosters.home, staged.rosters.away])
 })
 
 it('orders actions by the instant of logging, then as in the file', async () => {
@@ -216,7 +221,7 @@ it('orders actions by the instant of logging, then as in the file', async () => 
             createdAt: `2027-01-09T${times[clockSec]}`,
         }))
     })
-    const { actions } = (await readBackup(text)).value.records[0]
+    const { actions } = (await readBackup(text)).value.matchLogs[0]
     expect(actions.map(action => action.clockSec)).toEqual([1, 0, 2])
 })
 
@@ -227,7 +232,7 @@ it.each([
     '2027-01-09T18:00:00Z',
 ])('reads the time %s as the app spells it', async finishedAt => {
     const { value } = await readBackup(withFields('matches', 0, { finishedAt }))
-    expect(value.records[0].match.finishedAt).toBe('2027-01-09T18:00:00.000Z')
+    expect(value.matchLogs[0].match.finishedAt).toBe('2027-01-09T18:00:00.000Z')
 })
 
 it('refuses a time that names no zone', async () => {

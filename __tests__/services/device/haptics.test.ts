@@ -5,8 +5,8 @@ it.each([
     ['tick', 'impactLight'],
     ['success', 'notificationSuccess'],
     ['warning', 'notificationWarning'],
-])("plays %s as %s, within the phone's settings", (kind, feedback) => {
-    vibrate(kind)
+])("plays %s as %s, within the phone's settings", (type, feedback) => {
+    vibrate(type)
     expect(fakeMotor.trigger).toHaveBeenLastCalledWith(
         feedback,
         expect.objectContaining({ ignoreAndroidSystemSettings: false }),

@@ -1,24 +1,24 @@
 import 'fake-indexeddb/auto'
-import { DEFAULT_SETTINGS } from '@handball/types/settings'
+import { DEFAULT_SETTINGS } from '@handball/types/settings/settings'
 import { KeyValueStorage } from '@handball/services/storage/repository'
 import { createRepository } from '@handball/services/storage/create-repository'
 import { memoryStorage } from '../../../fixtures/memory-storage'
-import { pastGames } from '../../../fixtures/played-game'
+import { pastMatches } from '../../../fixtures/played-match'
 import { randomUUID } from 'node:crypto'
-import { squadWith } from '../../../fixtures/factories'
-import { storedGames } from '../../../fixtures/stored-games'
-import { undone } from '@handball/rules/undo'
+import { rosterWith } from '../../../fixtures/factories'
+import { storedMatches } from '../../../fixtures/stored-matches'
+import { undone } from '@handball/rules/match/undo'
 
 // By its full name, since Jest would otherwise pick the phones' twin.
 const {
     createAsyncStorage,
 } = require('../../../node_modules/@react-native-async-storage/async-storage/src/createAsyncStorage.ts')
 
-const games = pastGames(2, 12)
-const [first, second] = games.map(game => game.record)
+const stagedMatches = pastMatches(2, 12)
+const [first, second] = stagedMatches.map(staged => staged.matchLog)
 const [firstId, secondId] = [first.match.id, second.match.id]
-const squad = games[0].squads.home
-const teamKey = `team:${squad.team.id}`
+const roster = stagedMatches[0].rosters.home
+const teamKey = `team:${roster.team.id}`
 const LIGHT = { ...DEFAULT_SETTINGS, theme: 'light' }
 
 const DAMAGE = [
@@ -40,20 +40,20 @@ describe.each([
     const textAt = async key => (await storage.getMany([key]))[key]
     async function restart() {
         const repository = createRepository(storage)
-        return { repository, library: await repository.loadLibrary() }
+        return { repository, startupData: await repository.loadStartupData() }
     }
     beforeEach(async () => {
         storage = newStorage()
         await storage.setMany(
-            Object.fromEntries(await storedGames(games, LIGHT)),
+            Object.fromEntries(await storedMatches(stagedMatches, LIGHT)),
         )
     })
 
     it('starts empty on a new device', async () => {
         storage = newStorage()
-        expect((await restart()).library).toEqual({
-            squads: {},
-            cards: {},
+        expect((await restart()).startupData).toEqual({
+            rosters: {},
+            listings: {},
             settings: DEFAULT_SETTINGS,
             damage: [],
         })
@@ -63,12 +63,12 @@ describe.each([
         const changed = undone(first)
         await (
             await restart()
-        ).repository.save({ records: { [firstId]: changed } })
-        const { repository, library } = await restart()
+        ).repository.save({ matchLogs: { [firstId]: changed } })
+        const { repository, startupData } = await restart()
         expect(await repository.loadMatch(firstId)).toEqual(changed)
-        expect(library.squads[squad.team.id]).toEqual(squad)
-        expect(library.settings).toEqual(LIGHT)
-        expect(Object.keys(library.cards)).toEqual([firstId, secondId])
+        expect(startupData.rosters[roster.team.id]).toEqual(roster)
+        expect(startupData.settings).toEqual(LIGHT)
+        expect(Object.keys(startupData.listings)).toEqual([firstId, secondId])
     })
 
     it('reads no match to start', async () => {
@@ -79,41 +79,41 @@ describe.each([
     })
 
     it('removes a match and a team without a trace', async () => {
-        const { repository, library } = await restart()
+        const { repository, startupData } = await restart()
         await repository.save({
-            records: { [firstId]: null },
-            squads: { [squad.team.id]: null },
-            cards: { [secondId]: library.cards[secondId] },
+            matchLogs: { [firstId]: null },
+            rosters: { [roster.team.id]: null },
+            listings: { [secondId]: startupData.listings[secondId] },
         })
         const keys = (await storage.getAllKeys()).join()
         expect(keys).not.toContain(firstId)
-        expect(keys).not.toContain(squad.team.id)
+        expect(keys).not.toContain(roster.team.id)
         await expect(repository.loadMatch(firstId)).rejects.toThrow('missing')
     })
 
     it('wipes all but the settings, damaged values too', async () => {
         await storage.setMany({ [`match:${firstId}`]: '{', [teamKey]: '{' })
-        await (await restart()).repository.save({ wipe: true, cards: {} })
+        await (await restart()).repository.save({ wipe: true, listings: {} })
         expect((await storage.getAllKeys()).sort()).toEqual([
             'index',
             'settings',
             'spare:settings',
         ])
-        expect((await restart()).library.settings).toEqual(LIGHT)
+        expect((await restart()).startupData.settings).toEqual(LIGHT)
     })
 
     it("keeps each query within the 999 keys of older Androids' SQLite", async () => {
-        const many = Array.from({ length: 520 }, () => squadWith([]))
+        const many = Array.from({ length: 520 }, () => rosterWith([]))
         const queries = [
             jest.spyOn(storage, 'getMany'),
             jest.spyOn(storage, 'removeMany'),
         ]
         await createRepository(storage).save({
-            squads: Object.fromEntries(many.map(one => [one.team.id, one])),
+            rosters: Object.fromEntries(many.map(one => [one.team.id, one])),
         })
-        const { repository, library } = await restart()
-        expect(Object.keys(library.squads)).toHaveLength(524)
-        await repository.save({ wipe: true, cards: {} })
+        const { repository, startupData } = await restart()
+        expect(Object.keys(startupData.rosters)).toHaveLength(524)
+        await repository.save({ wipe: true, listings: {} })
         expect(await storage.getAllKeys()).toHaveLength(3)
         const sizes = queries.flatMap(spy =>
             spy.mock.calls.map(([keys]) => keys.length),
@@ -130,11 +130,11 @@ describe.each([
 
         it('loses only that match, and never overwrites it', async () => {
             const text = await spoilt(`match:${firstId}`)
-            const { repository, library } = await restart()
-            expect(Object.keys(library.cards)).toHaveLength(2)
+            const { repository, startupData } = await restart()
+            expect(Object.keys(startupData.listings)).toHaveLength(2)
             await expect(repository.loadMatch(firstId)).rejects.toThrow(cause)
             await expect(
-                repository.save({ records: { [firstId]: first } }),
+                repository.save({ matchLogs: { [firstId]: first } }),
             ).rejects.toThrow('cannot be read')
             expect(await textAt(`match:${firstId}`)).toBe(text)
             expect(await repository.loadMatch(secondId)).toEqual(second)
@@ -148,18 +148,18 @@ describe.each([
                     await spoilt(copy + teamKey),
                     await spoilt(`${copy}settings`),
                 ]
-                const { repository, library } = await restart()
-                expect(library.squads[squad.team.id]).toEqual(squad)
-                expect(library.settings).toEqual(LIGHT)
-                expect(library.damage).toHaveLength(2)
+                const { repository, startupData } = await restart()
+                expect(startupData.rosters[roster.team.id]).toEqual(roster)
+                expect(startupData.settings).toEqual(LIGHT)
+                expect(startupData.damage).toHaveLength(2)
 
-                const changed = { ...squad, players: [] }
+                const changed = { ...roster, players: [] }
                 await repository.save({
-                    squads: { [squad.team.id]: changed },
+                    rosters: { [roster.team.id]: changed },
                     settings: DEFAULT_SETTINGS,
                 })
-                const later = (await restart()).library
-                expect(later.squads[squad.team.id]).toEqual(changed)
+                const later = (await restart()).startupData
+                expect(later.rosters[roster.team.id]).toEqual(changed)
                 expect(later.settings).toEqual(DEFAULT_SETTINGS)
                 expect([
                     await textAt(copy + teamKey),
@@ -171,25 +171,25 @@ describe.each([
         it('reports a team with no good copy, and leaves it alone', async () => {
             await spoilt(`spare:${teamKey}`)
             const text = await spoilt(teamKey)
-            const { repository, library } = await restart()
-            expect(library.damage).toEqual([expect.stringMatching(cause)])
-            expect(Object.keys(library.squads)).toHaveLength(3)
+            const { repository, startupData } = await restart()
+            expect(startupData.damage).toEqual([expect.stringMatching(cause)])
+            expect(Object.keys(startupData.rosters)).toHaveLength(3)
             await expect(
-                repository.save({ squads: { [squad.team.id]: squad } }),
+                repository.save({ rosters: { [roster.team.id]: roster } }),
             ).rejects.toThrow('cannot be read')
             expect(await textAt(teamKey)).toBe(text)
             expect(await repository.loadMatch(firstId)).toEqual(first)
         })
 
         it('rebuilds the index once', async () => {
-            const { cards } = (await restart()).library
+            const { listings } = (await restart()).startupData
             await spoilt('index')
-            expect((await restart()).library).toMatchObject({
-                cards,
+            expect((await restart()).startupData).toMatchObject({
+                listings,
                 damage: [expect.stringContaining('rebuilt')],
             })
-            expect((await restart()).library).toMatchObject({
-                cards,
+            expect((await restart()).startupData).toMatchObject({
+                listings,
                 damage: [],
             })
         })
@@ -197,9 +197,9 @@ describe.each([
         it('rebuilds the index around a match that cannot be read', async () => {
             await spoilt('index')
             const text = await spoilt(`match:${firstId}`)
-            const { library } = await restart()
-            expect(Object.keys(library.cards)).toEqual([secondId])
-            expect(library.damage[0]).toMatch(cause)
+            const { startupData } = await restart()
+            expect(Object.keys(startupData.listings)).toEqual([secondId])
+            expect(startupData.damage[0]).toMatch(cause)
             expect(await textAt(`match:${firstId}`)).toBe(text)
         })
     })
@@ -207,14 +207,14 @@ describe.each([
     it('writes a match while it is being read', async () => {
         const { repository } = await restart()
         const reading = repository.loadMatch(firstId)
-        await repository.save({ records: { [firstId]: undone(first) } })
+        await repository.save({ matchLogs: { [firstId]: undone(first) } })
         await reading
         expect((await repository.loadMatch(firstId)).redo).toHaveLength(1)
     })
 
     it('guards a match whose read failed, until a read succeeds', async () => {
         const { repository } = await restart()
-        const change = { records: { [firstId]: first } }
+        const change = { matchLogs: { [firstId]: first } }
         jest.spyOn(storage, 'getMany').mockRejectedValueOnce(new Error('busy'))
         await expect(repository.loadMatch(firstId)).rejects.toThrow('busy')
         await expect(repository.save(change)).rejects.toThrow('cannot be read')

@@ -12,11 +12,11 @@ const valuesUnder = prefix =>
 it('opens a version 1 store whole', async () => {
     const found = await foundIn(new Map(Object.entries(stored)))
     expect(found.damage).toEqual([])
-    expect(found.records).toMatchObject(valuesUnder('match:'))
-    expect(Object.values(found.squads)).toMatchObject(valuesUnder('team:'))
+    expect(found.matchLogs).toMatchObject(valuesUnder('match:'))
+    expect(Object.values(found.rosters)).toMatchObject(valuesUnder('team:'))
     expect([found.settings]).toMatchObject(valuesUnder('settings'))
-    expect([Object.values(found.cards)]).toMatchObject(valuesUnder('index'))
-    expect(Object.values(found.cards)[0].finalScore).toEqual({
+    expect([Object.values(found.listings)]).toMatchObject(valuesUnder('index'))
+    expect(Object.values(found.listings)[0].finalScore).toEqual({
         home: 2,
         away: 1,
     })

@@ -1,6 +1,6 @@
 import { FilePlayer as BrowserFilePlayer } from '@handball/services/video/FilePlayer.web'
 import { YoutubePlayer as BrowserYoutubePlayer } from '@handball/services/video/YoutubePlayer.web'
-import { ON_YOUTUBE } from '../../../fixtures/video-games'
+import { ON_YOUTUBE } from '../../../fixtures/video-matches'
 import { Platform } from 'react-native'
 import { TimerPlayer } from '../../../fixtures/TimerPlayer'
 import { fakeNetwork } from '@react-native-community/netinfo'

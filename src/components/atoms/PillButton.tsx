@@ -1,5 +1,5 @@
 import { Button } from 'react-native-paper'
-import { GlyphName } from './Glyph'
+import { IconName } from './AppIcon'
 import { ReactElement } from 'react'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
 import { MIN_TARGET, RADIUS, SPACE } from '@handball/theme/tokens'
@@ -18,7 +18,7 @@ interface Props {
     /** The main action is filled; the others are outlined. */
     filled?: boolean
     danger?: boolean
-    icon?: GlyphName
+    icon?: IconName
     disabled?: boolean
     busy?: boolean
     style?: StyleProp<ViewStyle>

@@ -1,7 +1,7 @@
 import { AppText } from '@handball/components/atoms/AppText'
 import { SPACE } from '@handball/theme/tokens'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
-import { Glyph, GlyphName } from '@handball/components/atoms/Glyph'
+import { AppIcon, IconName } from '@handball/components/atoms/AppIcon'
 import { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
 })
 
 interface Props {
-    icon: GlyphName
+    icon: IconName
     title: string
     message: string
     /** Buttons for what to do next. */
@@ -36,7 +36,7 @@ export function Explanation({
     const { colors } = useAppTheme()
     return (
         <View style={styles.middle} testID={testID}>
-            <Glyph name={icon} color={colors.secondAccent} size={64} />
+            <AppIcon name={icon} color={colors.secondAccent} size={64} />
             <AppText variant="heading" style={styles.text}>
                 {title}
             </AppText>

@@ -1,4 +1,4 @@
-import { DialogCard } from '@handball/components/atoms/DialogCard'
+import { DialogPanel } from '@handball/components/atoms/DialogPanel'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { useCloseOrAsk } from '@handball/hooks/use-ask'
 import { useOneAtATime } from '@handball/hooks/use-one-at-a-time'
@@ -30,7 +30,7 @@ export function FormDialog({
     const save = useOneAtATime(onSave)
     const dismiss = useCloseOrAsk(changed, onClose)
     return (
-        <DialogCard
+        <DialogPanel
             title={title}
             testID={testID}
             onDismiss={dismiss}
@@ -58,6 +58,6 @@ export function FormDialog({
                 </>
             }>
             {children}
-        </DialogCard>
+        </DialogPanel>
     )
 }

@@ -1,7 +1,7 @@
 import { AppText } from '@handball/components/atoms/AppText'
 import { Tappable } from '@handball/components/atoms/Tappable'
 import { View } from 'react-native'
-import { Glyph, GlyphName } from '@handball/components/atoms/Glyph'
+import { AppIcon, IconName } from '@handball/components/atoms/AppIcon'
 import { RADIUS, SPACE } from '@handball/theme/tokens'
 import { ReactElement, ReactNode } from 'react'
 import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
@@ -17,7 +17,7 @@ const useStyles = themedStyles(colors => ({
         backgroundColor: colors.surface,
         borderRadius: RADIUS.md,
     },
-    marked: { borderWidth: 2, borderColor: colors.accent },
+    outlined: { borderWidth: 2, borderColor: colors.accent },
     texts: { flex: 1 },
 }))
 
@@ -28,10 +28,10 @@ interface Props {
     detail?: string
     /** For a screen reader, where `lead` says something too. */
     label?: string
-    icon?: GlyphName
+    icon?: IconName
     /** With a fixed height, the title is cut after two lines. */
     height?: number
-    marked?: boolean
+    outlined?: boolean
     testID: string
     /** Without it the row is only read. */
     onPress?: () => void
@@ -44,13 +44,13 @@ export function ListRow({
     label = [title, detail].filter(Boolean).join(', '),
     icon = 'chevron-right',
     height,
-    marked,
+    outlined,
     testID,
     onPress,
 }: Props): ReactElement {
     const styles = useStyles()
     const { colors } = useAppTheme()
-    const style = [styles.row, { height }, marked && styles.marked]
+    const style = [styles.row, { height }, outlined && styles.outlined]
     const content = (
         <>
             {lead}
@@ -69,7 +69,7 @@ export function ListRow({
     return onPress ? (
         <Tappable label={label} testID={testID} onPress={onPress} style={style}>
             {content}
-            <Glyph name={icon} color={colors.accent} />
+            <AppIcon name={icon} color={colors.accent} />
         </Tappable>
     ) : (
         <View testID={testID} style={style}>

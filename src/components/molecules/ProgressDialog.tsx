@@ -3,7 +3,7 @@ import { RADIUS } from '@handball/theme/tokens'
 import { ReactElement } from 'react'
 import { View } from 'react-native'
 import { themedStyles } from '@handball/hooks/use-app-theme'
-import { DialogCard, Overlay } from '@handball/components/atoms/DialogCard'
+import { DialogPanel, Overlay } from '@handball/components/atoms/DialogPanel'
 
 const useStyles = themedStyles(colors => ({
     track: {
@@ -28,7 +28,7 @@ export function ProgressDialog({ title, share }: Props): ReactElement {
     const percent = Math.round(share * 100)
     return (
         <Overlay>
-            <DialogCard title={title} testID="progress" onDismiss={() => {}}>
+            <DialogPanel title={title} testID="progress" onDismiss={() => {}}>
                 <View
                     accessible
                     role="progressbar"
@@ -40,7 +40,7 @@ export function ProgressDialog({ title, share }: Props): ReactElement {
                     <View style={[styles.done, { width: `${percent}%` }]} />
                 </View>
                 <AppText variant="caption">Keep the app open.</AppText>
-            </DialogCard>
+            </DialogPanel>
         </Overlay>
     )
 }

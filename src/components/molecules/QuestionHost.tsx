@@ -1,5 +1,5 @@
 import { Keyboard } from 'react-native'
-import { QuestionCard } from './QuestionCard'
+import { QuestionDialog } from './QuestionDialog'
 import { Ask, AskContext, Question } from '@handball/hooks/use-ask'
 import { ReactElement, ReactNode, useCallback, useState } from 'react'
 
@@ -20,7 +20,7 @@ export function QuestionHost({
         <AskContext value={ask}>
             {children}
             {asked && (
-                <QuestionCard
+                <QuestionDialog
                     {...asked}
                     onAnswer={yes => {
                         setAsked(undefined)

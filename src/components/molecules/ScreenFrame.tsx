@@ -1,5 +1,5 @@
+import { AppIconButton } from '@handball/components/atoms/AppIconButton'
 import { AppText } from '@handball/components/atoms/AppText'
-import { GlyphButton } from '@handball/components/atoms/GlyphButton'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { useNavigator } from '@handball/hooks/use-navigator'
 import { CONTENT_WIDTH, SPACE } from '@handball/theme/tokens'
@@ -71,7 +71,7 @@ export function ScreenFrame({
             <SafeAreaView style={styles.fill} testID={testID}>
                 <View style={styles.header}>
                     {!first && (
-                        <GlyphButton
+                        <AppIconButton
                             icon="arrow-left"
                             label="Back"
                             testID="nav-back"

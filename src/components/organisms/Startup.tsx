@@ -1,7 +1,7 @@
 import { Explanation } from '@handball/components/molecules/Explanation'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { causeText } from '@handball/utils/text'
-import { startApp } from '@handball/store/operations/start-app'
+import { startApp } from '@handball/store/start-app'
 import { useStoreDispatch } from '@handball/hooks/use-store'
 import { ReactNode, useCallback, useEffect, useState } from 'react'
 

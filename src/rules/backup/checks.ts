@@ -1,15 +1,15 @@
-import { BACKUP_LIMITS } from '@handball/types/backup'
-import { ById } from '@handball/types/library'
+import { BACKUP_LIMITS } from '@handball/types/backup/backup'
+import { ById } from '@handball/types/stored-data'
 import { LIMITS } from '@handball/types/limits'
-import { MatchAction } from '@handball/types/action'
-import { MatchRecord } from '@handball/types/record'
-import { Squad } from '@handball/types/team'
+import { MatchAction } from '@handball/types/match/action'
+import { MatchLog } from '@handball/types/match/match-log'
+import { Roster } from '@handball/types/teams/team'
+import { activePlayers } from '@handball/rules/teams/roster'
 import { clockText } from '@handball/utils/clock-text'
-import { rosterOf } from '@handball/rules/roster'
-import { Match, Period, SIDES, Side } from '@handball/types/match'
-import { defendingSide, kindOf } from '@handball/rules/actions'
-import { otherSide, sideOf, teamIdOf } from '@handball/rules/sides'
-import { periodEndSec, periodStartSec } from '@handball/rules/clock'
+import { Match, Period, SIDES, Side } from '@handball/types/match/match'
+import { defendingSide, tappedTypeOf } from '@handball/rules/match/actions'
+import { otherSide, sideOf, teamIdOf } from '@handball/rules/match/sides'
+import { periodEndSec, periodStartSec } from '@handball/rules/match/clock'
 
 // Each check gives the cause, or nothing if all is well. None may refuse what
 // the app itself can store: an action can lie beyond the match's clock, say,
@@ -35,9 +35,9 @@ export function firstRepeated<Value>(values: Value[]): Value | undefined {
 }
 
 /** Each player's team, by the player's id. */
-export const teamsOfPlayers = (squads: Squad[]): ById<string> =>
+export const teamsOfPlayers = (rosters: Roster[]): ById<string> =>
     Object.fromEntries(
-        squads.flatMap(({ players }) =>
+        rosters.flatMap(({ players }) =>
             players.map(player => [player.id, player.teamId]),
         ),
     )
@@ -66,7 +66,7 @@ export function playerReferences(
         {
             field: 'goalkeeperId',
             playerId: action.goalkeeperId,
-            side: defendingSide(kindOf(action), side),
+            side: defendingSide(tappedTypeOf(action), side),
         },
         {
             field: 'shooterId',
@@ -105,13 +105,15 @@ const sizeProblem = (value: object): Problem =>
 
 const SAMPLE_PROBLEM = 'it is marked as the sample, which no backup holds'
 
-export function squadProblem(squad: Squad): Problem {
-    if (squad.team.isSample) {
+export function rosterProblem(roster: Roster): Problem {
+    if (roster.team.isSample) {
         return SAMPLE_PROBLEM
     }
-    const number = firstRepeated(rosterOf(squad).map(player => player.number))
+    const number = firstRepeated(
+        activePlayers(roster).map(player => player.number),
+    )
     return number === undefined
-        ? sizeProblem(squad)
+        ? sizeProblem(roster)
         : `two active players wear number ${number}`
 }
 
@@ -130,8 +132,8 @@ export function actionProblem(
 }
 
 /** Of the match as a whole. `actionProblem` checks each action. */
-export function recordProblem(
-    { match, actions, videoLink }: MatchRecord,
+export function matchLogProblem(
+    { match, actions, videoLink }: MatchLog,
     teamOf: ById<string>,
 ): Problem {
     if (match.isSample) {

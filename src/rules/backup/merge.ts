@@ -1,18 +1,18 @@
-import { ById } from '@handball/types/library'
+import { ById } from '@handball/types/stored-data'
 import { LIMITS } from '@handball/types/limits'
-import { MatchRecord } from '@handball/types/record'
-import { Parsed } from '@handball/types/parsed'
-import { Squad } from '@handball/types/team'
+import { MatchLog } from '@handball/types/match/match-log'
+import { Parsed } from '@handball/utils/parsed'
+import { Roster } from '@handball/types/teams/team'
 import { dateText } from '@handball/utils/date-text'
 import { inLoggingOrder } from './unpack'
-import { wearerOf } from '@handball/rules/roster'
-import { BACKUP_LIMITS, Holdings } from '@handball/types/backup'
+import { wearerOf } from '@handball/rules/teams/roster'
+import { BACKUP_LIMITS, TeamsAndMatches } from '@handball/types/backup/backup'
 import { firstProblem, teamsOfPlayers } from './checks'
 
 export interface Device {
-    squads: ById<Squad>
+    rosters: ById<Roster>
     /** At least those that the file holds too. */
-    records: ById<MatchRecord>
+    matchLogs: ById<MatchLog>
     matchCount: number
     /** Teams and matches that are stored but cannot be read. They are left alone. */
     unreadableIds: Set<string>
@@ -32,7 +32,7 @@ export interface MergeTally {
 }
 
 /** Only the teams and matches that have to be written. */
-export interface Merge extends Holdings {
+export interface Merge extends TeamsAndMatches {
     tally: MergeTally
 }
 
@@ -44,7 +44,7 @@ function lackedBy<Entry extends { id: string }>(
     return offered.filter(entry => !known.has(entry.id))
 }
 
-function addSquad(merge: Merge, offered: Squad, own?: Squad): void {
+function addRoster(merge: Merge, offered: Roster, own?: Roster): void {
     const base = own ?? { ...offered, players: [] }
     const added = lackedBy(base.players, offered.players).map(player => {
         const clashes = player.active && wearerOf(base, player.number)
@@ -54,15 +54,11 @@ function addSquad(merge: Merge, offered: Squad, own?: Squad): void {
     merge.tally[own ? 'inBoth' : 'teams'] += 1
     merge.tally.players += added.length
     if (!own || added.length > 0) {
-        merge.squads.push({ ...base, players: [...base.players, ...added] })
+        merge.rosters.push({ ...base, players: [...base.players, ...added] })
     }
 }
 
-function addRecord(
-    merge: Merge,
-    offered: MatchRecord,
-    own?: MatchRecord,
-): void {
+function addMatchLog(merge: Merge, offered: MatchLog, own?: MatchLog): void {
     const base = own ?? { ...offered, actions: [], videoLink: undefined }
     const added = lackedBy(base.actions, offered.actions)
     const linked = !base.videoLink && offered.videoLink !== undefined
@@ -70,9 +66,9 @@ function addRecord(
     merge.tally.actions += added.filter(action => !action.deleted).length
     merge.tally.videoLinks += linked ? 1 : 0
     if (!own) {
-        merge.records.push(offered)
+        merge.matchLogs.push(offered)
     } else if (added.length > 0 || linked) {
-        merge.records.push({
+        merge.matchLogs.push({
             ...own,
             actions: inLoggingOrder([...own.actions, ...added]),
             // Undo finds its actions by id, so it still holds. Redo could log
@@ -84,18 +80,21 @@ function addRecord(
 }
 
 /** The app never changes these, so the file was edited; the two cannot be joined. */
-function contradiction(device: Device, file: Holdings): string | undefined {
-    const teamOf = teamsOfPlayers(Object.values(device.squads))
+function contradiction(
+    device: Device,
+    file: TeamsAndMatches,
+): string | undefined {
+    const teamOf = teamsOfPlayers(Object.values(device.rosters))
     return (
         firstProblem(
-            file.squads.flatMap(squad => squad.players),
+            file.rosters.flatMap(roster => roster.players),
             ({ id, name, teamId }) =>
                 (teamOf[id] ?? teamId) === teamId
                     ? undefined
                     : `${name} is in another team on this device than in the file.`,
         ) ??
-        firstProblem(file.records, ({ match }) => {
-            const own = device.records[match.id]?.match ?? match
+        firstProblem(file.matchLogs, ({ match }) => {
+            const own = device.matchLogs[match.id]?.match ?? match
             const fixed = ['homeTeamId', 'awayTeamId', 'halfLengthSec'] as const
             const field = fixed.find(name => own[name] !== match[name])
             return (
@@ -110,11 +109,11 @@ function excess(device: Device, merge: Merge): string | undefined {
     if (device.matchCount + merge.tally.matches > LIMITS.matches) {
         return `Together they are more than ${LIMITS.matches} matches, which is the limit.`
     }
-    const teamCount = Object.keys(device.squads).length + merge.tally.teams
+    const teamCount = Object.keys(device.rosters).length + merge.tally.teams
     if (teamCount > BACKUP_LIMITS.teams) {
         return `Together they are more than ${BACKUP_LIMITS.teams} teams, which is the limit.`
     }
-    return firstProblem(merge.records, ({ match, actions }) =>
+    return firstProblem(merge.matchLogs, ({ match, actions }) =>
         actions.length > LIMITS.actionsPerMatch
             ? `The match of ${dateText(match.date)} would have more than ${LIMITS.actionsPerMatch} actions, which is the limit.`
             : undefined,
@@ -122,10 +121,13 @@ function excess(device: Device, merge: Merge): string | undefined {
 }
 
 /** Adds what the device lacks, and changes nothing that it has. */
-export function mergedInto(device: Device, file: Holdings): Parsed<Merge> {
+export function mergedInto(
+    device: Device,
+    file: TeamsAndMatches,
+): Parsed<Merge> {
     const merge: Merge = {
-        squads: [],
-        records: [],
+        rosters: [],
+        matchLogs: [],
         tally: {
             teams: 0,
             players: 0,
@@ -137,18 +139,18 @@ export function mergedInto(device: Device, file: Holdings): Parsed<Merge> {
             unreadable: 0,
         },
     }
-    for (const squad of file.squads) {
-        if (device.unreadableIds.has(squad.team.id)) {
+    for (const roster of file.rosters) {
+        if (device.unreadableIds.has(roster.team.id)) {
             merge.tally.unreadable += 1
         } else {
-            addSquad(merge, squad, device.squads[squad.team.id])
+            addRoster(merge, roster, device.rosters[roster.team.id])
         }
     }
-    for (const record of file.records) {
-        if (device.unreadableIds.has(record.match.id)) {
+    for (const matchLog of file.matchLogs) {
+        if (device.unreadableIds.has(matchLog.match.id)) {
             merge.tally.unreadable += 1
         } else {
-            addRecord(merge, record, device.records[record.match.id])
+            addMatchLog(merge, matchLog, device.matchLogs[matchLog.match.id])
         }
     }
     const problem = contradiction(device, file) ?? excess(device, merge)

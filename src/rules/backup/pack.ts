@@ -1,14 +1,18 @@
-import { MatchRecord } from '@handball/types/record'
-import { SIDES } from '@handball/types/match'
-import { teamIdOf } from '@handball/rules/sides'
-import { unreadableSquad } from '@handball/rules/teams'
-import { BACKUP_VERSION, Backup, Holdings } from '@handball/types/backup'
-import { Player, Squad } from '@handball/types/team'
+import { MatchLog } from '@handball/types/match/match-log'
+import { SIDES } from '@handball/types/match/match'
+import { teamIdOf } from '@handball/rules/match/sides'
+import { unreadableRoster } from '@handball/rules/teams/teams'
+import {
+    BACKUP_VERSION,
+    Backup,
+    TeamsAndMatches,
+} from '@handball/types/backup/backup'
+import { Player, Roster } from '@handball/types/teams/team'
 import {
     actionProblem,
     keeperReferences,
+    matchLogProblem,
     playerReferences,
-    recordProblem,
     teamsOfPlayers,
 } from './checks'
 
@@ -25,17 +29,17 @@ const unknownPlayer = (id: string, teamId: string): Player => ({
  * Adds a stand-in for each team and player that a match needs and that could
  * not be read. It keeps the id, so a merge with the real one joins them again.
  */
-function withStandIns({ squads, records }: Holdings): Squad[] {
+function withStandIns({ rosters, matchLogs }: TeamsAndMatches): Roster[] {
     const whole = new Map(
-        squads.map(({ team, players }) => [
+        rosters.map(({ team, players }) => [
             team.id,
             { team, players: [...players] },
         ]),
     )
-    const teamOf = teamsOfPlayers(squads)
-    for (const { match, actions } of records) {
+    const teamOf = teamsOfPlayers(rosters)
+    for (const { match, actions } of matchLogs) {
         for (const teamId of SIDES.map(side => teamIdOf(match, side))) {
-            whole.set(teamId, whole.get(teamId) ?? unreadableSquad(teamId))
+            whole.set(teamId, whole.get(teamId) ?? unreadableRoster(teamId))
         }
         for (const { playerId, side } of [
             ...keeperReferences(match),
@@ -52,24 +56,29 @@ function withStandIns({ squads, records }: Holdings): Squad[] {
 }
 
 /** Leaves out any match that contradicts itself: an import would refuse the whole file. */
-export function packable(holdings: Holdings): Holdings {
-    const squads = withStandIns(holdings)
-    const teamOf = teamsOfPlayers(squads)
-    const isSound = (record: MatchRecord): boolean =>
-        !recordProblem(record, teamOf) &&
-        !record.actions.some(one => actionProblem(record.match, one, teamOf))
-    return { squads, records: holdings.records.filter(isSound) }
+export function packable(contents: TeamsAndMatches): TeamsAndMatches {
+    const rosters = withStandIns(contents)
+    const teamOf = teamsOfPlayers(rosters)
+    const isSound = (matchLog: MatchLog): boolean =>
+        !matchLogProblem(matchLog, teamOf) &&
+        !matchLog.actions.some(one =>
+            actionProblem(matchLog.match, one, teamOf),
+        )
+    return { rosters, matchLogs: contents.matchLogs.filter(isSound) }
 }
 
-export function backupText({ squads, records }: Holdings, now: number): string {
+export function backupText(
+    { rosters, matchLogs }: TeamsAndMatches,
+    now: number,
+): string {
     const backup: Backup = {
         schemaVersion: BACKUP_VERSION,
         exportedAt: new Date(now).toISOString(),
-        teams: squads.map(squad => squad.team),
-        players: squads.flatMap(squad => squad.players),
-        matches: records.map(record => record.match),
-        actions: records.flatMap(record => record.actions),
-        videoLinks: records.flatMap(record => record.videoLink ?? []),
+        teams: rosters.map(roster => roster.team),
+        players: rosters.flatMap(roster => roster.players),
+        matches: matchLogs.map(matchLog => matchLog.match),
+        actions: matchLogs.flatMap(matchLog => matchLog.actions),
+        videoLinks: matchLogs.flatMap(matchLog => matchLog.videoLink ?? []),
     }
     // An import takes this character, unescaped, as a sign of a wrong encoding.
     return JSON.stringify(backup).replace(/\ufffd/g, '\\ufffd')

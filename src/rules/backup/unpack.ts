@@ -1,17 +1,17 @@
-import { MatchAction } from '@handball/types/action'
-import { MatchRecord } from '@handball/types/record'
-import { Parsed } from '@handball/types/parsed'
-import { SIDES } from '@handball/types/match'
-import { Squad } from '@handball/types/team'
+import { MatchAction } from '@handball/types/match/action'
+import { MatchLog } from '@handball/types/match/match-log'
+import { Parsed } from '@handball/utils/parsed'
+import { Roster } from '@handball/types/teams/team'
+import { SIDES } from '@handball/types/match/match'
 import { dateText } from '@handball/utils/date-text'
-import { teamIdOf } from '@handball/rules/sides'
-import { Backup, CheckedBackup } from '@handball/types/backup'
+import { teamIdOf } from '@handball/rules/match/sides'
+import { Backup, CheckedBackup } from '@handball/types/backup/backup'
 import {
     actionProblem,
     firstProblem,
     firstRepeated,
-    recordProblem,
-    squadProblem,
+    matchLogProblem,
+    rosterProblem,
     teamsOfPlayers,
 } from './checks'
 
@@ -49,10 +49,10 @@ const repeatedIdProblem = (backup: Backup): string | undefined =>
 
 /** Sorts the file's lists into teams and matches, checking every reference. */
 export function unpackBackup(backup: Backup): Parsed<CheckedBackup> {
-    const squads = new Map<string, Squad>(
+    const rosters = new Map<string, Roster>(
         backup.teams.map(team => [team.id, { team, players: [] }]),
     )
-    const records = new Map<string, MatchRecord>(
+    const matchLogs = new Map<string, MatchLog>(
         backup.matches.map(match => [
             match.id,
             { match, actions: [], undo: [], redo: [] },
@@ -79,52 +79,52 @@ export function unpackBackup(backup: Backup): Parsed<CheckedBackup> {
         eachOf(
             'players',
             player =>
-                squads.get(player.teamId)?.players.push(player)
+                rosters.get(player.teamId)?.players.push(player)
                     ? undefined
                     : 'teamId is a team that is not in the file',
             player => player.name,
         ) ??
         eachOf(
             'teams',
-            team => squadProblem(squads.get(team.id)!),
+            team => rosterProblem(rosters.get(team.id)!),
             team => team.name,
         ) ??
         eachOf(
             'matches',
             match =>
                 firstProblem(SIDES, side =>
-                    squads.has(teamIdOf(match, side))
+                    rosters.has(teamIdOf(match, side))
                         ? undefined
                         : `${side}TeamId is a team that is not in the file`,
                 ),
             match => dateText(match.date),
         )
-    const teamOf = teamsOfPlayers([...squads.values()])
+    const teamOf = teamsOfPlayers([...rosters.values()])
     const problem =
         teamsProblem ??
         eachOf('videoLinks', link => {
-            const record = records.get(link.matchId)
-            if (!record || record.videoLink) {
-                return record ? 'its match has a link already' : NO_MATCH
+            const matchLog = matchLogs.get(link.matchId)
+            if (!matchLog || matchLog.videoLink) {
+                return matchLog ? 'its match has a link already' : NO_MATCH
             }
-            record.videoLink = link
+            matchLog.videoLink = link
             return undefined
         }) ??
         eachOf('actions', action =>
-            records.get(action.matchId)?.actions.push(action)
+            matchLogs.get(action.matchId)?.actions.push(action)
                 ? undefined
                 : NO_MATCH,
         ) ??
         eachOf(
             'matches',
-            match => recordProblem(records.get(match.id)!, teamOf),
+            match => matchLogProblem(matchLogs.get(match.id)!, teamOf),
             match => dateText(match.date),
         ) ??
         eachOf(
             'actions',
             action =>
                 actionProblem(
-                    records.get(action.matchId)!.match,
+                    matchLogs.get(action.matchId)!.match,
                     action,
                     teamOf,
                 ),
@@ -136,10 +136,10 @@ export function unpackBackup(backup: Backup): Parsed<CheckedBackup> {
     return {
         value: {
             exportedAt: backup.exportedAt,
-            squads: [...squads.values()],
-            records: [...records.values()].map(record => ({
-                ...record,
-                actions: inLoggingOrder(record.actions),
+            rosters: [...rosters.values()],
+            matchLogs: [...matchLogs.values()].map(matchLog => ({
+                ...matchLog,
+                actions: inLoggingOrder(matchLog.actions),
             })),
         },
     }

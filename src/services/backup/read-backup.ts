@@ -1,6 +1,6 @@
 import { LIMITS } from '@handball/types/limits'
-import { Parsed } from '@handball/types/parsed'
-import { ReportProgress } from '@handball/types/library'
+import { Parsed } from '@handball/utils/parsed'
+import { ReportProgress } from '@handball/types/stored-data'
 import { letScreenDraw } from '@handball/utils/let-screen-draw'
 import { respellInstants } from './plain-instants'
 import { z } from 'zod'
@@ -10,7 +10,7 @@ import {
     Backup,
     CheckedBackup,
     backupSchema,
-} from '@handball/types/backup'
+} from '@handball/types/backup/backup'
 import {
     ListName,
     placeText,

@@ -1,4 +1,4 @@
-import { Entitlement } from '@handball/types/settings'
+import { Entitlement } from '@handball/types/settings/settings'
 
 export const PRO_PRODUCT_ID = 'app.handballstats.pro'
 

@@ -1,7 +1,7 @@
 // A phone file and its browser twin both take their types from here.
 
 export type Vibration = 'tick' | 'success' | 'warning'
-export type Vibrate = (kind: Vibration) => void
+export type Vibrate = (type: Vibration) => void
 
 /** Returns the function that lets the screen sleep again. */
 export type KeepScreenAwake = () => () => void

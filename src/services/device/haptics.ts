@@ -8,4 +8,4 @@ const FEEDBACK = {
 } as const
 
 // The library catches native errors itself, and obeys the phone's settings.
-export const vibrate: Vibrate = kind => trigger(FEEDBACK[kind])
+export const vibrate: Vibrate = type => trigger(FEEDBACK[type])

@@ -1,5 +1,5 @@
 import { letScreenDraw } from '@handball/utils/let-screen-draw'
-import { Change, ReportProgress } from '@handball/types/library'
+import { Change, ReportProgress } from '@handball/types/stored-data'
 import {
     INDEX_KEY,
     MATCH_PREFIX,
@@ -7,11 +7,11 @@ import {
     SETTINGS_KEY,
     SPARE_PREFIX,
     TEAM_PREFIX,
-    encodeRecord,
+    encodeMatchLog,
     encodeValue,
 } from './stored-format'
 import { KeyValueStorage, Repository, inBatches } from './repository'
-import { Reader, readLibrary, readMatch } from './read-library'
+import { Reader, readMatch, readStartupData } from './read-stored'
 
 const MATCHES_PER_SLICE = 25
 
@@ -43,20 +43,23 @@ export function createRepository(storage: KeyValueStorage): Repository {
                 put([key], REMOVED),
             )
         }
-        for (const [id, squad] of Object.entries(change.squads ?? {})) {
-            put(twice(TEAM_PREFIX + id), squad ? encodeValue(squad) : REMOVED)
+        for (const [id, roster] of Object.entries(change.rosters ?? {})) {
+            put(twice(TEAM_PREFIX + id), roster ? encodeValue(roster) : REMOVED)
         }
         if (change.settings) {
             put(twice(SETTINGS_KEY), encodeValue(change.settings))
         }
-        if (change.cards) {
-            put([INDEX_KEY], encodeValue(Object.values(change.cards)))
+        if (change.listings) {
+            put([INDEX_KEY], encodeValue(Object.values(change.listings)))
         }
-        const records = Object.entries(change.records ?? {})
-        for (const [position, [id, record]] of records.entries()) {
-            put([MATCH_PREFIX + id], record ? encodeRecord(record) : REMOVED)
+        const matchLogs = Object.entries(change.matchLogs ?? {})
+        for (const [position, [id, matchLog]] of matchLogs.entries()) {
+            put(
+                [MATCH_PREFIX + id],
+                matchLog ? encodeMatchLog(matchLog) : REMOVED,
+            )
             if ((position + 1) % MATCHES_PER_SLICE === 0) {
-                onProgress?.(position + 1, records.length)
+                onProgress?.(position + 1, matchLogs.length)
                 await letScreenDraw()
             }
         }
@@ -90,20 +93,22 @@ export function createRepository(storage: KeyValueStorage): Repository {
             teams: unreadableUnder(TEAM_PREFIX),
             matches: unreadableUnder(MATCH_PREFIX),
         }),
-        async loadLibrary() {
-            const { library, indexRebuilt } = await readLibrary(reader)
+        async loadStartupData() {
+            const { startupData, indexRebuilt } = await readStartupData(reader)
             if (indexRebuilt) {
                 // If this fails, the next start rebuilds it again.
-                await save({ cards: library.cards }).catch(() => undefined)
+                await save({ listings: startupData.listings }).catch(
+                    () => undefined,
+                )
             }
-            return library
+            return startupData
         },
         async loadMatch(matchId) {
-            const record = await readMatch(reader, matchId)
-            if (!record) {
+            const matchLog = await readMatch(reader, matchId)
+            if (!matchLog) {
                 throw new Error('its stored data is missing')
             }
-            return record
+            return matchLog
         },
     }
 }

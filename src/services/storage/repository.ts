@@ -1,10 +1,14 @@
-import { MatchRecord } from '@handball/types/record'
-import { Change, Library, ReportProgress } from '@handball/types/library'
+import { MatchLog } from '@handball/types/match/match-log'
+import {
+    Change,
+    ReportProgress,
+    StartupData,
+} from '@handball/types/stored-data'
 
 export interface Repository {
-    loadLibrary(): Promise<Library>
+    loadStartupData(): Promise<StartupData>
     /** Rejects, naming the cause, if the match is missing or damaged. */
-    loadMatch(matchId: string): Promise<MatchRecord>
+    loadMatch(matchId: string): Promise<MatchLog>
     /** Callers wait for one save to end before they start the next. */
     save(change: Change, onProgress?: ReportProgress): Promise<void>
     /** Those of which a stored copy was found that cannot be read. */

@@ -1,5 +1,5 @@
-import { MatchRecord } from '@handball/types/record'
-import { Parsed } from '@handball/types/parsed'
+import { MatchLog } from '@handball/types/match/match-log'
+import { Parsed } from '@handball/utils/parsed'
 import { z } from 'zod'
 
 const FORMAT_VERSION = 1
@@ -34,8 +34,8 @@ function itemText(item: object): string {
 
 const listText = (items: object[]): string => `[${items.map(itemText).join()}]`
 
-export function encodeRecord(record: MatchRecord): string {
-    const { actions, undo, redo, ...rest } = record
+export function encodeMatchLog(matchLog: MatchLog): string {
+    const { actions, undo, redo, ...rest } = matchLog
     const restFields = JSON.stringify(rest).slice(1, -1)
     return wrap(
         `{${restFields},"actions":${listText(actions)},"undo":${listText(undo)},"redo":${listText(redo)}}`,

@@ -1,4 +1,4 @@
-import { Change } from '@handball/types/library'
+import { Change } from '@handball/types/stored-data'
 
 /** Carries a change that was still being written when the app closed over to its next start. */
 export interface Unwritten {

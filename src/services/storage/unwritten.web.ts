@@ -1,9 +1,9 @@
 import { Unwritten } from './unwritten-contract'
 import { idSchema } from '@handball/types/fields'
-import { matchCardSchema } from '@handball/types/match'
-import { matchRecordSchema } from '@handball/types/record'
-import { settingsSchema } from '@handball/types/settings'
-import { squadSchema } from '@handball/types/team'
+import { matchListingSchema } from '@handball/types/match/match'
+import { matchLogSchema } from '@handball/types/match/match-log'
+import { rosterSchema } from '@handball/types/teams/team'
+import { settingsSchema } from '@handball/types/settings/settings'
 import { z } from 'zod'
 import { decodeValue, encodeValue } from './stored-format'
 
@@ -11,9 +11,9 @@ const KEY = 'handball-stats:unwritten'
 
 const changeSchema = z
     .object({
-        squads: z.record(idSchema, squadSchema.nullable()),
-        records: z.record(idSchema, matchRecordSchema.nullable()),
-        cards: z.record(idSchema, matchCardSchema),
+        rosters: z.record(idSchema, rosterSchema.nullable()),
+        matchLogs: z.record(idSchema, matchLogSchema.nullable()),
+        listings: z.record(idSchema, matchListingSchema),
         settings: settingsSchema,
     })
     .partial()

@@ -1,5 +1,5 @@
 import { FilePlayer } from './FilePlayer'
-import { VideoPlace } from '@handball/types/video-link'
+import { VideoPlace } from '@handball/types/video/video-link'
 import { YoutubePlayer } from './YoutubePlayer'
 import { isOffline } from './is-offline'
 import { localVideos } from './local-videos'

@@ -1,5 +1,5 @@
 import { Emitter } from 'mitt'
-import { VideoPlace } from '@handball/types/video-link'
+import { VideoPlace } from '@handball/types/video/video-link'
 import { ComponentType, Ref } from 'react'
 
 export const RATES = [0.25, 0.5, 1] as const

@@ -1,11 +1,11 @@
-import { KeyText } from '@handball/components/atoms/KeyText'
-import { PHASE_NAMES } from '@handball/rules/wording'
+import { BoardText } from '@handball/components/atoms/tagging/BoardText'
+import { PHASE_NAMES } from '@handball/wording/match/match-wording'
 import { RADIUS } from '@handball/theme/tokens'
 import { ReactElement } from 'react'
 import { Tappable } from '@handball/components/atoms/Tappable'
 import { clockText } from '@handball/utils/clock-text'
-import { selectRecord } from '@handball/store/selectors'
-import { useMatchId } from '@handball/hooks/use-match'
+import { selectMatchLog } from '@handball/store/selectors'
+import { useMatchId } from '@handball/hooks/match/use-match'
 import { useStoreValue } from '@handball/hooks/use-store'
 import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
 
@@ -38,7 +38,7 @@ export function ClockFace({
     const time = useStoreValue(state => clockText(state.live.clock.sec))
     const phase = useStoreValue(state => state.live.clock.phase)
     const period = useStoreValue(
-        state => selectRecord(state, matchId).match.period,
+        state => selectMatchLog(state, matchId).match.period,
     )
     const running = phase === 'running'
     const caption = running ? HALF_NAMES[period] : PHASE_NAMES[phase]
@@ -48,18 +48,18 @@ export function ClockFace({
             label={`${time}, ${caption}. Set the clock`}
             onPress={onPress}
             style={[styles.face, !running && styles.stopped]}>
-            <KeyText
+            <BoardText
                 testID="clock"
                 size={size}
                 color={running ? colors.text : colors.onFill}>
                 {time}
-            </KeyText>
-            <KeyText
+            </BoardText>
+            <BoardText
                 size={11}
                 color={running ? colors.mutedText : colors.onFill}
                 testID="clock-phase">
                 {caption.toUpperCase()}
-            </KeyText>
+            </BoardText>
         </Tappable>
     )
 }

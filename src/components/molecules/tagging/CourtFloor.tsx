@@ -1,6 +1,6 @@
 import { ReactElement } from 'react'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
-import { useTaggingLayout } from '@handball/hooks/use-tagging-layout'
+import { useTaggingLayout } from '@handball/hooks/tagging/use-tagging-layout'
 import Svg, { Path, Rect } from 'react-native-svg'
 
 /** The goal, its area and the free-throw line, as the shooter sees them. */

@@ -1,17 +1,20 @@
-import { KeyText } from '@handball/components/atoms/KeyText'
+import { BoardText } from '@handball/components/atoms/tagging/BoardText'
 import { ReactElement } from 'react'
 import { Rect } from '@handball/utils/rects'
-import { Side } from '@handball/types/match'
+import { Side } from '@handball/types/match/match'
 import { Tappable } from '@handball/components/atoms/Tappable'
-import { keeperInGoal } from '@handball/rules/keepers'
-import { numberText } from '@handball/rules/wording'
-import { playerOf } from '@handball/rules/roster'
+import { keeperInGoal } from '@handball/rules/match/keepers'
+import { numberText } from '@handball/wording/match/match-wording'
+import { playerOf } from '@handball/rules/teams/roster'
 import { shallowEqual } from 'react-redux'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
-import { useKeyStyles } from '@handball/hooks/use-key-styles'
+import { useBoardStyles } from '@handball/hooks/tagging/use-board-styles'
 import { useStoreValue } from '@handball/hooks/use-store'
-import { selectBan, selectCover } from '@handball/store/live-selectors'
-import { useMatchId, useMatchSquads } from '@handball/hooks/use-match'
+import {
+    selectInGoal,
+    selectSanction,
+} from '@handball/store/tagging/live-selectors'
+import { useLineUps, useMatchId } from '@handball/hooks/match/use-match'
 
 interface Props {
     side: Side
@@ -21,39 +24,39 @@ interface Props {
 
 /** Shows who is in goal. It stands out while the goal is empty or its keeper is off. */
 export function KeeperTile({ side, rect, onPress }: Props): ReactElement {
-    const keys = useKeyStyles()
+    const board = useBoardStyles()
     const { colors } = useAppTheme()
     const matchId = useMatchId()
-    const squad = useMatchSquads()[side]
-    const cover = useStoreValue(
-        state => selectCover(state, matchId, side),
+    const lineUp = useLineUps()[side]
+    const inGoal = useStoreValue(
+        state => selectInGoal(state, matchId, side),
         shallowEqual,
     )
-    const ban = useStoreValue(state =>
-        selectBan(state, matchId, keeperInGoal(cover)),
+    const sanction = useStoreValue(state =>
+        selectSanction(state, matchId, keeperInGoal(inGoal)),
     )
-    const keeper = playerOf(squad, keeperInGoal(cover))
+    const keeper = playerOf(lineUp, keeperInGoal(inGoal))
 
-    const nobody = cover.empty ? 'Empty' : 'None'
+    const nobody = inGoal.empty ? 'Empty' : 'None'
     const who = keeper ? numberText(keeper) : nobody
-    const urgent = ban !== undefined || !keeper
+    const urgent = sanction !== undefined || !keeper
     const ink = urgent ? colors.onFill : colors.secondAccent
     return (
         <Tappable
             testID={`keeper-${side}`}
-            label={`In goal for ${squad.team.name}: ${who}${ban ? `, who is ${ban}` : ''}. Change keeper`}
+            label={`In goal for ${lineUp.team.name}: ${who}${sanction ? `, who is ${sanction}` : ''}. Change keeper`}
             onPress={onPress}
             style={[
-                keys.key,
+                board.button,
                 rect,
                 urgent && { backgroundColor: colors.error },
             ]}>
-            <KeyText size={11} color={ink}>
-                {ban ? 'Swap' : 'In goal'}
-            </KeyText>
-            <KeyText size={keeper ? 16 : 12} color={ink}>
+            <BoardText size={11} color={ink}>
+                {sanction ? 'Swap' : 'In goal'}
+            </BoardText>
+            <BoardText size={keeper ? 16 : 12} color={ink}>
                 {who}
-            </KeyText>
+            </BoardText>
         </Tappable>
     )
 }

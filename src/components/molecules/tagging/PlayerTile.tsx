@@ -1,22 +1,22 @@
-import { KeyText } from '@handball/components/atoms/KeyText'
-import { Player } from '@handball/types/team'
+import { BoardText } from '@handball/components/atoms/tagging/BoardText'
+import { Player } from '@handball/types/teams/team'
 import { RADIUS } from '@handball/theme/tokens'
 import { ReactElement } from 'react'
 import { Rect } from '@handball/utils/rects'
-import { Side } from '@handball/types/match'
+import { Side } from '@handball/types/match/match'
 import { Tappable } from '@handball/components/atoms/Tappable'
 import { TeamPaint } from '@handball/theme/team-paint'
-import { TouchSurface } from '@handball/components/atoms/TouchSurface'
-import { chooseActor } from '@handball/store/operations/tag-action'
-import { hasOwnName } from '@handball/rules/roster'
-import { playerText } from '@handball/rules/wording'
-import { selectBan } from '@handball/store/live-selectors'
-import { useKeyStyles } from '@handball/hooks/use-key-styles'
-import { useMatchId } from '@handball/hooks/use-match'
+import { TouchSurface } from '@handball/components/atoms/tagging/TouchSurface'
+import { chooseActor } from '@handball/store/tagging/tag-action'
+import { hasOwnName } from '@handball/rules/teams/roster'
+import { playerText } from '@handball/wording/match/match-wording'
+import { selectSanction } from '@handball/store/tagging/live-selectors'
+import { useBoardStyles } from '@handball/hooks/tagging/use-board-styles'
+import { useMatchId } from '@handball/hooks/match/use-match'
 import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
-const BAN_CAPTIONS = { suspended: '2 MIN', disqualified: 'OUT' }
+const SANCTION_CAPTIONS = { suspended: '2 MIN', disqualified: 'OUT' }
 const ROOMY_TILE = 60
 
 const useStyles = themedStyles(colors => ({
@@ -61,7 +61,7 @@ export function PlayerTile({
     rect,
     waitsForLift,
 }: Props): ReactElement {
-    const keys = useKeyStyles()
+    const board = useBoardStyles()
     const styles = useStyles()
     const { colors } = useAppTheme()
     const dispatch = useStoreDispatch()
@@ -73,41 +73,43 @@ export function PlayerTile({
             tag.actor.playerId === playerId &&
             tag.actor.side === side,
     )
-    const ban = useStoreValue(state => selectBan(state, matchId, playerId))
+    const sanction = useStoreValue(state =>
+        selectSanction(state, matchId, playerId),
+    )
 
-    const look = selected ? 'selected' : ban
+    const look = selected ? 'selected' : sanction
     const inks = {
         selected: colors.onFill,
         suspended: colors.error,
         disqualified: colors.onFill,
     }
     const ink = look ? inks[look] : paint.onTile
-    const caption = ban ? BAN_CAPTIONS[ban] : captionOf(player)
+    const caption = sanction ? SANCTION_CAPTIONS[sanction] : captionOf(player)
     const roomy = Math.min(rect.width, rect.height) >= ROOMY_TILE
     const numberSize = roomy ? 24 : 20
-    const Key = waitsForLift ? Tappable : TouchSurface
+    const Surface = waitsForLift ? Tappable : TouchSurface
     return (
-        <Key
+        <Surface
             testID={`player-${side}-${player?.number ?? 'team'}`}
-            label={[`${teamName} ${playerText(player)}`, ban]
+            label={[`${teamName} ${playerText(player)}`, sanction]
                 .filter(Boolean)
                 .join(', ')}
             selected={selected}
             onPress={() => dispatch(chooseActor({ side, playerId }))}
             style={[
-                keys.key,
+                board.button,
                 styles[side],
                 rect,
                 look ? styles[look] : { backgroundColor: paint.tile },
             ]}>
-            <KeyText size={player ? numberSize : 13} color={ink}>
+            <BoardText size={player ? numberSize : 13} color={ink}>
                 {player?.number ?? 'Team'}
-            </KeyText>
+            </BoardText>
             {caption !== undefined && (
-                <KeyText size={11} color={ink}>
+                <BoardText size={11} color={ink}>
                     {caption}
-                </KeyText>
+                </BoardText>
             )}
-        </Key>
+        </Surface>
     )
 }

@@ -1,30 +1,30 @@
-import { KIND_COLORS } from '@handball/theme/kind-colors'
-import { KeyText } from '@handball/components/atoms/KeyText'
-import { MatchAction } from '@handball/types/action'
-import { OpensDialog } from '@handball/types/tagging-dialog'
+import { BoardText } from '@handball/components/atoms/tagging/BoardText'
+import { MatchAction } from '@handball/types/match/action'
+import { OpensDialog } from '@handball/types/tagging/tagging-dialog'
 import { RADIUS } from '@handball/theme/tokens'
+import { TYPE_COLORS } from '@handball/theme/type-colors'
 import { Tappable } from '@handball/components/atoms/Tappable'
 import { TeamPaint } from '@handball/theme/team-paint'
 import { clockText } from '@handball/utils/clock-text'
-import { BySide, MatchSquads } from '@handball/types/match'
+import { BySide, LineUps } from '@handball/types/match/match'
+import { ReactElement, memo } from 'react'
 import {
-    KIND_NAMES,
+    TYPE_NAMES,
     actionText,
     actorOf,
     actorText,
     numberText,
-} from '@handball/rules/wording'
-import { ReactElement, memo } from 'react'
-import { kindOf, originOf } from '@handball/rules/actions'
+} from '@handball/wording/match/match-wording'
+import { originOf, tappedTypeOf } from '@handball/rules/match/actions'
 import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
 
 // A wide card is low: it takes two lines instead of three.
-const WIDE_CARD = 110
+const WIDE_CELL = 110
 const LETTER_WIDTH = 0.6
 const LONGEST_LINE = 10
 
 const useStyles = themedStyles(colors => ({
-    card: {
+    panel: {
         width: '20%',
         alignItems: 'center',
         justifyContent: 'center',
@@ -39,22 +39,22 @@ const useStyles = themedStyles(colors => ({
 
 interface Props extends OpensDialog {
     action: MatchAction
-    squads: MatchSquads
+    lineUps: LineUps
     paints: BySide<TeamPaint>
     /** Of the card, at a phone's text size. */
     width: number
 }
 
 export const RecentAction = memo(
-    ({ action, squads, paints, width, onOpen }: Props): ReactElement => {
+    ({ action, lineUps, paints, width, onOpen }: Props): ReactElement => {
         const styles = useStyles()
         const { colors } = useAppTheme()
         const pairing = {
-            homeTeamId: squads.home.team.id,
-            awayTeamId: squads.away.team.id,
+            homeTeamId: lineUps.home.team.id,
+            awayTeamId: lineUps.away.team.id,
         }
         const actor = actorOf(pairing, action)
-        const kind = kindOf(action)
+        const type = tappedTypeOf(action)
         const time = clockText(action.clockSec)
         const origin = originOf(action)
         const when = [time, origin === 'fastbreak' ? 'FB' : origin]
@@ -63,26 +63,26 @@ export const RecentAction = memo(
         return (
             <Tappable
                 testID="last-action"
-                label={`${time} ${actionText(pairing, squads, action)}. Correct`}
+                label={`${time} ${actionText(pairing, lineUps, action)}. Correct`}
                 onPress={() => onOpen({ name: 'correction', action })}
                 style={[
-                    styles.card,
+                    styles.panel,
                     { borderBottomColor: paints[actor.side].mark },
                 ]}>
-                <KeyText
+                <BoardText
                     size={Math.min(
                         14,
-                        width / KIND_NAMES[kind].length / LETTER_WIDTH,
+                        width / TYPE_NAMES[type].length / LETTER_WIDTH,
                     )}
-                    color={colors[KIND_COLORS[kind]]}>
-                    {KIND_NAMES[kind]}
-                </KeyText>
-                <KeyText
+                    color={colors[TYPE_COLORS[type]]}>
+                    {TYPE_NAMES[type]}
+                </BoardText>
+                <BoardText
                     size={Math.min(12, width / LONGEST_LINE / LETTER_WIDTH)}
                     color={colors.text}
                     lines={2}>
-                    {`${actorText(squads, actor, numberText)}${width >= WIDE_CARD ? ' · ' : '\n'}${when}`}
-                </KeyText>
+                    {`${actorText(lineUps, actor, numberText)}${width >= WIDE_CELL ? ' · ' : '\n'}${when}`}
+                </BoardText>
             </Tappable>
         )
     },

@@ -1,15 +1,15 @@
-import { KeyText } from '@handball/components/atoms/KeyText'
+import { BoardText } from '@handball/components/atoms/tagging/BoardText'
 import { ReactElement } from 'react'
-import { Side } from '@handball/types/match'
-import { selectScore } from '@handball/store/live-selectors'
+import { Side } from '@handball/types/match/match'
+import { selectScore } from '@handball/store/tagging/live-selectors'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
 import { useStoreValue } from '@handball/hooks/use-store'
 import { StyleSheet, View } from 'react-native'
 import {
+    useLineUps,
     useMatchId,
-    useMatchSquads,
     useTeamPaints,
-} from '@handball/hooks/use-match'
+} from '@handball/hooks/match/use-match'
 
 const styles = StyleSheet.create({
     block: {
@@ -37,15 +37,15 @@ function Goals({ side, size }: Omit<Props, 'wide'>): ReactElement {
     const matchId = useMatchId()
     const goals = useStoreValue(state => selectScore(state, matchId)[side])
     return (
-        <KeyText testID={`score-${side}`} size={size} color={colors.accent}>
+        <BoardText testID={`score-${side}`} size={size} color={colors.accent}>
             {goals}
-        </KeyText>
+        </BoardText>
     )
 }
 
 export function SideScore({ side, size, wide }: Props): ReactElement {
     const { colors } = useAppTheme()
-    const { team } = useMatchSquads()[side]
+    const { team } = useLineUps()[side]
     const borderColor = useTeamPaints()[side].mark
     return (
         <View
@@ -57,9 +57,9 @@ export function SideScore({ side, size, wide }: Props): ReactElement {
             ]}>
             <Goals side={side} size={size} />
             <View style={styles.name}>
-                <KeyText size={wide ? 18 : 13} color={colors.text}>
+                <BoardText size={wide ? 18 : 13} color={colors.text}>
                     {wide ? team.name : team.shortName}
-                </KeyText>
+                </BoardText>
             </View>
         </View>
     )

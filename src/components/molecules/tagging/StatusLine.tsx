@@ -1,23 +1,23 @@
+import { BoardText } from '@handball/components/atoms/tagging/BoardText'
 import { Colors } from '@handball/theme/themes'
-import { KIND_COLORS } from '@handball/theme/kind-colors'
-import { KeyText } from '@handball/components/atoms/KeyText'
 import { ReactElement } from 'react'
 import { StoreState } from '@handball/store/types'
+import { TYPE_COLORS } from '@handball/theme/type-colors'
 import { View } from 'react-native'
-import { kindOf } from '@handball/rules/actions'
 import { shallowEqual } from 'react-redux'
+import { tappedTypeOf } from '@handball/rules/match/actions'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
-import { useKeyStyles } from '@handball/hooks/use-key-styles'
-import { useMatchId } from '@handball/hooks/use-match'
+import { useBoardStyles } from '@handball/hooks/tagging/use-board-styles'
+import { useMatchId } from '@handball/hooks/match/use-match'
 import { useStoreValue } from '@handball/hooks/use-store'
-import { useTaggingLayout } from '@handball/hooks/use-tagging-layout'
+import { useTaggingLayout } from '@handball/hooks/tagging/use-tagging-layout'
 import {
     actionText,
     actorText,
     briefActionText,
-    stepText,
-} from '@handball/rules/wording'
-import { selectRecord, selectSquads } from '@handball/store/selectors'
+    undoEntryText,
+} from '@handball/wording/match/match-wording'
+import { selectLineUps, selectMatchLog } from '@handball/store/selectors'
 
 const SHORT_TEXT = 34
 
@@ -34,32 +34,32 @@ function statusOf(state: StoreState, matchId: string): Status {
         const color = notice.tone === 'error' ? 'error' : 'secondAccent'
         return { text: notice.text, color, notice: true }
     }
-    const { match, undo, redo } = selectRecord(state, matchId)
-    const squads = selectSquads(state, matchId)
+    const { match, undo, redo } = selectMatchLog(state, matchId)
+    const lineUps = selectLineUps(state, matchId)
     const [done, undone] = [undo.at(-1), redo.at(-1)]
     if (live.tag.step === 'action') {
-        return { text: actorText(squads, live.tag.actor), color: 'accent' }
+        return { text: actorText(lineUps, live.tag.actor), color: 'accent' }
     }
     if (live.tag.step === 'playerMissing') {
         return { text: 'Nothing logged. Tap a player first.', color: 'error' }
     }
     if (undone) {
         return {
-            text: `Undone: ${stepText(match, squads, undone)}`,
+            text: `Undone: ${undoEntryText(match, lineUps, undone)}`,
             color: 'text',
         }
     }
     if (!done) {
         return { text: 'Tap a player, then an action', color: 'mutedText' }
     }
-    const color = KIND_COLORS[kindOf(done.after)]
+    const color = TYPE_COLORS[tappedTypeOf(done.after)]
     if (live.tag.step === 'origin') {
         return {
-            text: `${briefActionText(match, squads, done.after)} · from where?`,
+            text: `${briefActionText(match, lineUps, done.after)} · from where?`,
             color,
         }
     }
-    const text = actionText(match, squads, done.after)
+    const text = actionText(match, lineUps, done.after)
     return done.op === 'add'
         ? { text, color }
         : {
@@ -70,7 +70,7 @@ function statusOf(state: StoreState, matchId: string): Status {
 
 /** Spells out what was just logged or is asked. Notices show here, where they cover nothing. */
 export function StatusLine(): ReactElement {
-    const keys = useKeyStyles()
+    const board = useBoardStyles()
     const { colors } = useAppTheme()
     const matchId = useMatchId()
     const rect = useTaggingLayout().status
@@ -82,17 +82,17 @@ export function StatusLine(): ReactElement {
         <View
             aria-live={notice ? 'off' : 'polite'}
             style={[
-                keys.key,
+                board.button,
                 rect,
                 { backgroundColor: notice ? colors[color] : colors.background },
             ]}>
-            <KeyText
+            <BoardText
                 testID={notice ? 'notice' : 'status-line'}
                 size={text.length > SHORT_TEXT ? 13 : 17}
                 color={notice ? colors.onFill : colors[color]}
                 lines={2}>
                 {text}
-            </KeyText>
+            </BoardText>
         </View>
     )
 }

@@ -1,23 +1,23 @@
-import { KeyText } from '@handball/components/atoms/KeyText'
+import { BoardText } from '@handball/components/atoms/tagging/BoardText'
 import { ReactElement } from 'react'
-import { Side } from '@handball/types/match'
+import { Side } from '@handball/types/match/match'
 import { countdownText } from '@handball/utils/clock-text'
-import { numberText } from '@handball/rules/wording'
-import { playerOf } from '@handball/rules/roster'
-import { selectSuspensions } from '@handball/store/live-selectors'
+import { numberText } from '@handball/wording/match/match-wording'
+import { playerOf } from '@handball/rules/teams/roster'
+import { selectSuspensions } from '@handball/store/tagging/live-selectors'
 import { shallowEqual } from 'react-redux'
-import { useKeyStyles } from '@handball/hooks/use-key-styles'
+import { useBoardStyles } from '@handball/hooks/tagging/use-board-styles'
 import { useStoreValue } from '@handball/hooks/use-store'
-import { useTaggingLayout } from '@handball/hooks/use-tagging-layout'
+import { useTaggingLayout } from '@handball/hooks/tagging/use-tagging-layout'
 import { RADIUS, SPACE } from '@handball/theme/tokens'
 import { ScrollView, View } from 'react-native'
 import {
     Suspension,
     runningSuspensions,
     secondsToServe,
-} from '@handball/rules/suspensions'
+} from '@handball/rules/match/suspensions'
 import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
-import { useMatchId, useMatchSquads } from '@handball/hooks/use-match'
+import { useLineUps, useMatchId } from '@handball/hooks/match/use-match'
 
 const useStyles = themedStyles(colors => ({
     entries: {
@@ -44,7 +44,7 @@ function Countdown({ side, suspension, size }: EntryProps): ReactElement {
     const styles = useStyles()
     const { colors } = useAppTheme()
     const matchId = useMatchId()
-    const player = playerOf(useMatchSquads()[side], suspension.playerId)
+    const player = playerOf(useLineUps()[side], suspension.playerId)
     const left = useStoreValue(state =>
         countdownText(
             secondsToServe(
@@ -61,9 +61,9 @@ function Countdown({ side, suspension, size }: EntryProps): ReactElement {
             aria-label={`${numberText(player)} is suspended for ${left}`}
             testID={`suspension-${side}-${player?.number ?? 'team'}`}
             style={styles.entry}>
-            <KeyText size={size} color={colors.onFill}>
+            <BoardText size={size} color={colors.onFill}>
                 {`${numberText(player)} ${left}`}
-            </KeyText>
+            </BoardText>
         </View>
     )
 }
@@ -74,11 +74,11 @@ const sameSuspensions = (one: Suspension[], other: Suspension[]): boolean =>
 
 /** One team's suspended players, with the time until each returns. */
 export function SuspensionStrip({ side }: { side: Side }): ReactElement {
-    const keys = useKeyStyles()
+    const board = useBoardStyles()
     const styles = useStyles()
     const matchId = useMatchId()
     const rect = useTaggingLayout().suspensions[side]
-    const teamId = useMatchSquads()[side].team.id
+    const teamId = useLineUps()[side].team.id
     const running = useStoreValue(
         state =>
             runningSuspensions(
@@ -91,7 +91,7 @@ export function SuspensionStrip({ side }: { side: Side }): ReactElement {
         <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
-            style={[keys.placed, rect]}
+            style={[board.placed, rect]}
             contentContainerStyle={styles.entries}>
             {running.map(suspension => (
                 <Countdown

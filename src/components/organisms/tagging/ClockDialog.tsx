@@ -1,16 +1,16 @@
 import { AppText } from '@handball/components/atoms/AppText'
-import { DialogCard } from '@handball/components/atoms/DialogCard'
+import { DialogPanel } from '@handball/components/atoms/DialogPanel'
 import { FormTextField } from '@handball/components/atoms/FormTextField'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { WrapRow } from '@handball/components/atoms/Stacks'
-import { clockForm } from '@handball/rules/forms'
+import { clockForm } from '@handball/forms/tagging/clock-form'
 import { clockText } from '@handball/utils/clock-text'
 import { useForm } from 'react-hook-form'
-import { useMatchRecord } from '@handball/hooks/use-match'
+import { useMatchLog } from '@handball/hooks/match/use-match'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { moveClockBy, putClockAt } from '@handball/store/operations/run-clock'
+import { moveClockBy, putClockAt } from '@handball/store/tagging/run-clock'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
 const NUDGES = [-10, -1, 1, 10]
@@ -35,7 +35,7 @@ export function ClockDialog({
     onClose: () => void
 }): ReactElement {
     const dispatch = useStoreDispatch()
-    const { match } = useMatchRecord()
+    const { match } = useMatchLog()
     const { control, handleSubmit } = useForm({
         resolver: zodResolver(clockForm(match)),
         defaultValues: { time: '' },
@@ -47,7 +47,7 @@ export function ClockDialog({
         onClose()
     })
     return (
-        <DialogCard
+        <DialogPanel
             title="Set the clock"
             onDismiss={onClose}
             buttons={
@@ -79,6 +79,6 @@ export function ClockDialog({
                 keyboardType="decimal-pad"
                 onSubmitEditing={() => done()}
             />
-        </DialogCard>
+        </DialogPanel>
     )
 }

@@ -1,15 +1,15 @@
 import { AppText } from '@handball/components/atoms/AppText'
-import { ChipChoice } from '@handball/components/molecules/ChipChoice'
-import { DialogCard } from '@handball/components/atoms/DialogCard'
+import { DialogPanel } from '@handball/components/atoms/DialogPanel'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { ReactElement } from 'react'
-import { Side } from '@handball/types/match'
-import { chooseKeeper } from '@handball/store/operations/choose-keeper'
-import { keeperInGoal } from '@handball/rules/keepers'
-import { playerText } from '@handball/rules/wording'
-import { rosterOf } from '@handball/rules/roster'
-import { selectCover } from '@handball/store/live-selectors'
-import { useMatchId, useMatchSquads } from '@handball/hooks/use-match'
+import { Side } from '@handball/types/match/match'
+import { SingleChoice } from '@handball/components/molecules/SingleChoice'
+import { activePlayers } from '@handball/rules/teams/roster'
+import { chooseKeeper } from '@handball/store/tagging/choose-keeper'
+import { keeperInGoal } from '@handball/rules/match/keepers'
+import { playerText } from '@handball/wording/match/match-wording'
+import { selectInGoal } from '@handball/store/tagging/live-selectors'
+import { useLineUps, useMatchId } from '@handball/hooks/match/use-match'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
 export function KeeperDialog({
@@ -21,21 +21,21 @@ export function KeeperDialog({
 }): ReactElement {
     const dispatch = useStoreDispatch()
     const matchId = useMatchId()
-    const squad = useMatchSquads()[side]
+    const lineUp = useLineUps()[side]
     const inGoal = useStoreValue(state =>
-        keeperInGoal(selectCover(state, matchId, side)),
+        keeperInGoal(selectInGoal(state, matchId, side)),
     )
     const choose = (playerId?: string): void => {
         dispatch(chooseKeeper(matchId, side, playerId))
         onClose()
     }
     const group = (title: string, keepers: boolean): ReactElement | false => {
-        const players = rosterOf(squad).filter(
+        const players = activePlayers(lineUp).filter(
             player => (player.position === 'GK') === keepers,
         )
         return (
             players.length > 0 && (
-                <ChipChoice<string | undefined>
+                <SingleChoice<string | undefined>
                     title={title}
                     testID="keeper-pick"
                     value={inGoal}
@@ -53,9 +53,9 @@ export function KeeperDialog({
         )
     }
     return (
-        <DialogCard
+        <DialogPanel
             low
-            title={`In goal for ${squad.team.name}`}
+            title={`In goal for ${lineUp.team.name}`}
             onDismiss={onClose}
             buttons={
                 <>
@@ -72,7 +72,7 @@ export function KeeperDialog({
                     />
                 </>
             }>
-            {rosterOf(squad).length === 0 && (
+            {activePlayers(lineUp).length === 0 && (
                 <AppText>
                     This team has no players yet. Add shirt numbers with the key
                     beside “In goal”.
@@ -80,6 +80,6 @@ export function KeeperDialog({
             )}
             {group('Court players', false)}
             {group('Goalkeepers', true)}
-        </DialogCard>
+        </DialogPanel>
     )
 }

@@ -1,21 +1,21 @@
-import { DialogCard } from '@handball/components/atoms/DialogCard'
-import { GlyphName } from '@handball/components/atoms/Glyph'
+import { DialogPanel } from '@handball/components/atoms/DialogPanel'
+import { IconName } from '@handball/components/atoms/AppIcon'
 import { ListRow } from '@handball/components/molecules/ListRow'
-import { OpensDialog } from '@handball/types/tagging-dialog'
+import { OpensDialog } from '@handball/types/tagging/tagging-dialog'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { ReactElement } from 'react'
 import { View } from 'react-native'
-import { useDeleteMatch } from '@handball/hooks/use-delete-match'
-import { useFinishMatch } from '@handball/hooks/use-finish-match'
-import { useMatchRecord } from '@handball/hooks/use-match'
+import { useDeleteMatch } from '@handball/hooks/match/use-delete-match'
+import { useFinishMatch } from '@handball/hooks/match/use-finish-match'
+import { useMatchLog } from '@handball/hooks/match/use-match'
 import { useNavigator } from '@handball/hooks/use-navigator'
 import { useStoreDispatch } from '@handball/hooks/use-store'
 import {
     beginSecondHalf,
     returnToFirstHalf,
-} from '@handball/store/operations/run-clock'
+} from '@handball/store/tagging/run-clock'
 
-type Item = [testID: string, title: string, icon: GlyphName, act: () => unknown]
+type Item = [testID: string, title: string, icon: IconName, act: () => unknown]
 
 export function MatchMenu({
     onOpen,
@@ -23,7 +23,7 @@ export function MatchMenu({
 }: OpensDialog & { onClose: () => void }): ReactElement {
     const dispatch = useStoreDispatch()
     const navigator = useNavigator()
-    const { id: matchId, period } = useMatchRecord().match
+    const { id: matchId, period } = useMatchLog().match
     const finish = useFinishMatch()
     const deleteMatch = useDeleteMatch(matchId)
     const items: Item[] = [
@@ -62,7 +62,7 @@ export function MatchMenu({
         ['match-delete', 'Delete the match', 'delete', deleteMatch],
     ]
     return (
-        <DialogCard
+        <DialogPanel
             title="Match"
             onDismiss={onClose}
             buttons={
@@ -86,6 +86,6 @@ export function MatchMenu({
                     />
                 ))}
             </View>
-        </DialogCard>
+        </DialogPanel>
     )
 }

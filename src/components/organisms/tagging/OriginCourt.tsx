@@ -1,10 +1,10 @@
 import { CourtFloor } from '@handball/components/molecules/tagging/CourtFloor'
 import { View } from 'react-native'
-import { ZONES } from '@handball/types/action'
-import { ZoneKey } from '@handball/components/molecules/tagging/ZoneKey'
+import { ZONES } from '@handball/types/match/action'
+import { ZoneButton } from '@handball/components/molecules/tagging/ZoneButton'
 import { themedStyles } from '@handball/hooks/use-app-theme'
 import { useStoreValue } from '@handball/hooks/use-store'
-import { useTaggingLayout } from '@handball/hooks/use-tagging-layout'
+import { useTaggingLayout } from '@handball/hooks/tagging/use-tagging-layout'
 import { ReactElement, memo } from 'react'
 
 const useStyles = themedStyles(colors => ({
@@ -16,7 +16,7 @@ const Zones = memo((): ReactElement => (
     <>
         <CourtFloor />
         {ZONES.map(zone => (
-            <ZoneKey key={zone} zone={zone} />
+            <ZoneButton key={zone} zone={zone} />
         ))}
     </>
 ))

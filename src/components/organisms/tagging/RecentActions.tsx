@@ -1,24 +1,24 @@
-import { KeyText } from '@handball/components/atoms/KeyText'
-import { OpensDialog } from '@handball/types/tagging-dialog'
+import { BoardText } from '@handball/components/atoms/tagging/BoardText'
+import { OpensDialog } from '@handball/types/tagging/tagging-dialog'
 import { ReactElement } from 'react'
 import { RecentAction } from '@handball/components/molecules/tagging/RecentAction'
-import { lastLogged } from '@handball/rules/actions'
-import { selectRecord } from '@handball/store/selectors'
+import { lastLogged } from '@handball/rules/match/actions'
+import { selectMatchLog } from '@handball/store/selectors'
 import { shallowEqual } from 'react-redux'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
 import { useStoreValue } from '@handball/hooks/use-store'
-import { useTaggingLayout } from '@handball/hooks/use-tagging-layout'
+import { useTaggingLayout } from '@handball/hooks/tagging/use-tagging-layout'
 import { StyleSheet, View } from 'react-native'
 import {
+    useLineUps,
     useMatchId,
-    useMatchSquads,
     useTeamPaints,
-} from '@handball/hooks/use-match'
+} from '@handball/hooks/match/use-match'
 
 const SHOWN = 5
 
 const styles = StyleSheet.create({
-    cards: { position: 'absolute', flexDirection: 'row' },
+    row: { position: 'absolute', flexDirection: 'row' },
     empty: { alignItems: 'center', justifyContent: 'center' },
 })
 
@@ -26,30 +26,26 @@ const styles = StyleSheet.create({
 export function RecentActions({ onOpen }: OpensDialog): ReactElement {
     const { colors } = useAppTheme()
     const matchId = useMatchId()
-    const squads = useMatchSquads()
+    const lineUps = useLineUps()
     const paints = useTeamPaints()
     const { recent, textScale } = useTaggingLayout()
     const actions = useStoreValue(
-        state => lastLogged(selectRecord(state, matchId).actions, SHOWN),
+        state => lastLogged(selectMatchLog(state, matchId).actions, SHOWN),
         shallowEqual,
     )
     return (
         <View
-            style={[
-                styles.cards,
-                recent,
-                actions.length === 0 && styles.empty,
-            ]}>
+            style={[styles.row, recent, actions.length === 0 && styles.empty]}>
             {actions.length === 0 && (
-                <KeyText size={13} color={colors.mutedText} lines={2}>
+                <BoardText size={13} color={colors.mutedText} lines={2}>
                     Your last five actions show here. Tap one to correct it.
-                </KeyText>
+                </BoardText>
             )}
             {actions.map(action => (
                 <RecentAction
                     key={action.id}
                     action={action}
-                    squads={squads}
+                    lineUps={lineUps}
                     paints={paints}
                     width={recent.width / SHOWN / textScale}
                     onOpen={onOpen}

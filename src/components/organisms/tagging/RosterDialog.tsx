@@ -1,9 +1,9 @@
-import { DialogCard } from '@handball/components/atoms/DialogCard'
+import { DialogPanel } from '@handball/components/atoms/DialogPanel'
 import { PillButton } from '@handball/components/atoms/PillButton'
-import { RosterEditor } from '@handball/components/organisms/RosterEditor'
-import { Side } from '@handball/types/match'
+import { RosterEditor } from '@handball/components/organisms/teams/RosterEditor'
+import { Side } from '@handball/types/match/match'
 import { useCloseOrAsk } from '@handball/hooks/use-ask'
-import { useMatchSquads } from '@handball/hooks/use-match'
+import { useLineUps } from '@handball/hooks/match/use-match'
 import { ReactElement, useState } from 'react'
 
 export function RosterDialog({
@@ -13,12 +13,12 @@ export function RosterDialog({
     side: Side
     onClose: () => void
 }): ReactElement {
-    const squad = useMatchSquads()[side]
+    const lineUp = useLineUps()[side]
     const [typed, setTyped] = useState(false)
     const close = useCloseOrAsk(typed, onClose)
     return (
-        <DialogCard
-            title={squad.team.name}
+        <DialogPanel
+            title={lineUp.team.name}
             onDismiss={close}
             buttons={
                 <PillButton
@@ -29,10 +29,10 @@ export function RosterDialog({
             }>
             <RosterEditor
                 autoFocus
-                squad={squad}
+                roster={lineUp}
                 onTyping={setTyped}
                 onNumbersAdded={onClose}
             />
-        </DialogCard>
+        </DialogPanel>
     )
 }

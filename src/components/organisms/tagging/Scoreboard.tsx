@@ -1,8 +1,8 @@
 import { ClockFace } from '@handball/components/molecules/tagging/ClockFace'
-import { OpensDialog } from '@handball/types/tagging-dialog'
+import { OpensDialog } from '@handball/types/tagging/tagging-dialog'
 import { ReactElement } from 'react'
 import { SideScore } from '@handball/components/molecules/tagging/SideScore'
-import { useTaggingLayout } from '@handball/hooks/use-tagging-layout'
+import { useTaggingLayout } from '@handball/hooks/tagging/use-tagging-layout'
 import { StyleSheet, View } from 'react-native'
 
 const WIDE_BOARD = 480

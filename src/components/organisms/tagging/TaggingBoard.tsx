@@ -1,21 +1,24 @@
-import { ACTION_KINDS } from '@handball/types/action'
-import { ActionKey } from '@handball/components/molecules/tagging/ActionKey'
-import { ClockKey } from '@handball/components/molecules/tagging/ClockKey'
-import { GlyphButton } from '@handball/components/atoms/GlyphButton'
-import { OpensDialog } from '@handball/types/tagging-dialog'
+import { ActionButton } from '@handball/components/molecules/tagging/ActionButton'
+import { AppIconButton } from '@handball/components/atoms/AppIconButton'
+import { ClockButton } from '@handball/components/molecules/tagging/ClockButton'
+import { LineUpTiles } from './LineUpTiles'
+import { OpensDialog } from '@handball/types/tagging/tagging-dialog'
 import { OriginCourt } from './OriginCourt'
 import { RecentActions } from './RecentActions'
-import { Roster } from './Roster'
-import { SIDES } from '@handball/types/match'
+import { SIDES } from '@handball/types/match/match'
 import { Scoreboard } from './Scoreboard'
 import { StatusLine } from '@handball/components/molecules/tagging/StatusLine'
-import { StepKey } from '@handball/components/molecules/tagging/StepKey'
 import { SuspensionStrip } from '@handball/components/molecules/tagging/SuspensionStrip'
-import { TaggingLayoutContext } from '@handball/hooks/use-tagging-layout'
-import { useKeyStyles } from '@handball/hooks/use-key-styles'
+import { TAPPED_TYPES } from '@handball/types/match/action'
+import { TaggingLayoutContext } from '@handball/hooks/tagging/use-tagging-layout'
+import { UndoRedoButton } from '@handball/components/molecules/tagging/UndoRedoButton'
+import { useBoardStyles } from '@handball/hooks/tagging/use-board-styles'
 import { useNavigator } from '@handball/hooks/use-navigator'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { LayoutName, taggingLayout } from '@handball/theme/tagging-layout'
+import {
+    LayoutName,
+    taggingLayout,
+} from '@handball/layout/tagging/tagging-layout'
 import { ReactElement, memo, useMemo, useState } from 'react'
 import { StyleSheet, View, useWindowDimensions } from 'react-native'
 
@@ -25,7 +28,7 @@ const styles = StyleSheet.create({
 
 /** Bench and Live Tagging: the same parts, in the places that the layout gives them. */
 export const TaggingBoard = memo(({ onOpen }: OpensDialog): ReactElement => {
-    const keys = useKeyStyles()
+    const board = useBoardStyles()
     const navigator = useNavigator()
     const { width, height } = useWindowDimensions()
     const insets = useSafeAreaInsets()
@@ -44,27 +47,27 @@ export const TaggingBoard = memo(({ onOpen }: OpensDialog): ReactElement => {
     return (
         <TaggingLayoutContext value={layout}>
             <View testID={`layout-${name}`} style={styles.board}>
-                <GlyphButton
+                <AppIconButton
                     icon="arrow-left"
                     label="Back"
                     testID="nav-back"
                     onPress={() => navigator.goBack()}
-                    style={[keys.placed, layout.back]}
+                    style={[board.placed, layout.back]}
                 />
                 <Scoreboard onOpen={onOpen} />
-                <GlyphButton
+                <AppIconButton
                     icon="dots-vertical"
                     label="Match menu"
                     testID="match-menu"
                     onPress={() => onOpen({ name: 'menu' })}
-                    style={[keys.placed, layout.menu]}
+                    style={[board.placed, layout.menu]}
                 />
                 {SIDES.map(side => (
                     <SuspensionStrip key={side} side={side} />
                 ))}
                 <RecentActions onOpen={onOpen} />
                 <StatusLine />
-                <GlyphButton
+                <AppIconButton
                     icon={
                         other === 'bench' ? 'cellphone' : 'view-column-outline'
                     }
@@ -75,18 +78,18 @@ export const TaggingBoard = memo(({ onOpen }: OpensDialog): ReactElement => {
                     }
                     testID="layout-toggle"
                     onPress={() => setChosen({ ...chosen, [natural]: other })}
-                    style={[keys.placed, layout.layoutKey]}
+                    style={[board.placed, layout.layoutButton]}
                 />
                 {SIDES.map(side => (
-                    <Roster key={side} side={side} onOpen={onOpen} />
+                    <LineUpTiles key={side} side={side} onOpen={onOpen} />
                 ))}
-                {ACTION_KINDS.map(kind => (
-                    <ActionKey key={kind} kind={kind} />
+                {TAPPED_TYPES.map(type => (
+                    <ActionButton key={type} type={type} />
                 ))}
                 <OriginCourt />
-                <StepKey direction="undo" />
-                <ClockKey />
-                <StepKey direction="redo" />
+                <UndoRedoButton direction="undo" />
+                <ClockButton />
+                <UndoRedoButton direction="redo" />
             </View>
         </TaggingLayoutContext>
     )

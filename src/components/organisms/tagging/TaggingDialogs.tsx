@@ -1,10 +1,13 @@
 import { ClockDialog } from './ClockDialog'
-import { CorrectionForm } from '@handball/components/organisms/CorrectionForm'
+import { CorrectionForm } from '@handball/components/organisms/match/CorrectionForm'
 import { KeeperDialog } from './KeeperDialog'
 import { MatchMenu } from './MatchMenu'
 import { ReactElement } from 'react'
 import { RosterDialog } from './RosterDialog'
-import { OpensDialog, TaggingDialog } from '@handball/types/tagging-dialog'
+import {
+    OpensDialog,
+    TaggingDialog,
+} from '@handball/types/tagging/tagging-dialog'
 
 interface Props extends OpensDialog {
     dialog: TaggingDialog

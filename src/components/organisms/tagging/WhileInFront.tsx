@@ -1,8 +1,8 @@
-import { dropTag } from '@handball/store/operations/tag-action'
+import { dropTag } from '@handball/store/tagging/tag-action'
 import { infoCleared } from '@handball/store/notice-state'
 import { keepScreenAwake } from '@handball/services/device/keep-awake'
 import { useAsk } from '@handball/hooks/use-ask'
-import { useDismissKey } from '@handball/hooks/use-dismiss-key'
+import { useBackOrEscape } from '@handball/hooks/use-back-or-escape'
 import { useEffect } from 'react'
 import { useNavigator } from '@handball/hooks/use-navigator'
 import { useStoreDispatch } from '@handball/hooks/use-store'
@@ -19,7 +19,7 @@ export function WhileInFront(): null {
         },
         [dispatch],
     )
-    useDismissKey(async () => {
+    useBackOrEscape(async () => {
         const leave =
             !dispatch(dropTag()) &&
             (await ask({

@@ -1,9 +1,9 @@
 import { AppText } from '@handball/components/atoms/AppText'
-import { DialogCard } from '@handball/components/atoms/DialogCard'
+import { DialogPanel } from '@handball/components/atoms/DialogPanel'
 import { LinkVideoForm } from './LinkVideoForm'
 import { PillButton } from '@handball/components/atoms/PillButton'
-import { VideoLink } from '@handball/types/video-link'
-import { saveVideoLink } from '@handball/store/operations/link-video'
+import { VideoLink } from '@handball/types/video/video-link'
+import { saveVideoLink } from '@handball/store/video/link-video'
 import { useStoreDispatch } from '@handball/hooks/use-store'
 import { DISCARD_QUESTION, useAsk } from '@handball/hooks/use-ask'
 import { ReactElement, useState } from 'react'
@@ -35,7 +35,7 @@ export function ChangeVideoDialog({ link, onClose }: Props): ReactElement {
         }
     }
     return (
-        <DialogCard
+        <DialogPanel
             title="Change the video"
             onDismiss={dismiss}
             buttons={
@@ -58,6 +58,6 @@ export function ChangeVideoDialog({ link, onClose }: Props): ReactElement {
                 {link.kind === 'local' ? (link.fileName ?? 'a file') : link.uri}
             </AppText>
             <LinkVideoForm onLinked={onClose} onTyped={setTyped} />
-        </DialogCard>
+        </DialogPanel>
     )
 }

@@ -1,22 +1,26 @@
-import { ACTION_KINDS } from '@handball/types/action'
 import { AppText } from '@handball/components/atoms/AppText'
-import { ChipChoice } from '@handball/components/molecules/ChipChoice'
-import { ChoiceChip } from '@handball/components/atoms/ChoiceChip'
-import { CueFilter } from '@handball/rules/highlights'
+import { OptionChip } from '@handball/components/atoms/OptionChip'
 import { PillButton } from '@handball/components/atoms/PillButton'
-import { SIDES } from '@handball/types/match'
+import { SIDES } from '@handball/types/match/match'
+import { SingleChoice } from '@handball/components/molecules/SingleChoice'
+import { TAPPED_TYPES } from '@handball/types/match/action'
+import { VideoFilter } from '@handball/rules/video/highlights'
 import { WrapRow } from '@handball/components/atoms/Stacks'
-import { DialogCard, Overlay } from '@handball/components/atoms/DialogCard'
-import { KIND_NAMES, numberText, playerText } from '@handball/rules/wording'
+import { DialogPanel, Overlay } from '@handball/components/atoms/DialogPanel'
 import { ReactElement, useState } from 'react'
-import { byNumber, playerOf } from '@handball/rules/roster'
-import { useMatchRecord, useMatchSquads } from '@handball/hooks/use-match'
+import {
+    TYPE_NAMES,
+    numberText,
+    playerText,
+} from '@handball/wording/match/match-wording'
+import { byNumber, playerOf } from '@handball/rules/teams/roster'
+import { useLineUps, useMatchLog } from '@handball/hooks/match/use-match'
 
-export const NO_FILTER: CueFilter = { kinds: [] }
+export const NO_FILTER: VideoFilter = { types: [] }
 
 interface Props {
-    filter: CueFilter
-    onChange: (filter: CueFilter) => void
+    filter: VideoFilter
+    onChange: (filter: VideoFilter) => void
 }
 
 function FilterDialog({
@@ -24,19 +28,19 @@ function FilterDialog({
     onChange,
     onClose,
 }: Props & { onClose: () => void }): ReactElement {
-    const squads = useMatchSquads()
-    const { actions } = useMatchRecord()
-    const { teamId, playerId, kinds } = filter
-    const squad = Object.values(squads).find(({ team }) => team.id === teamId)
+    const lineUps = useLineUps()
+    const { actions } = useMatchLog()
+    const { teamId, playerId, types } = filter
+    const lineUp = Object.values(lineUps).find(({ team }) => team.id === teamId)
     // Whoever has left the team since is still in this match.
     const involved = new Set(
         actions.flatMap(one => [one.playerId, one.shooterId, one.goalkeeperId]),
     )
-    const players = (squad?.players ?? [])
+    const players = (lineUp?.players ?? [])
         .filter(player => involved.has(player.id))
         .sort(byNumber)
     return (
-        <DialogCard
+        <DialogPanel
             title="Filter"
             onDismiss={onClose}
             buttons={
@@ -57,22 +61,22 @@ function FilterDialog({
                     />
                 </>
             }>
-            <ChipChoice
+            <SingleChoice
                 title="Team"
                 testID="filter-team"
                 value={teamId}
                 choices={[
                     { value: undefined, text: 'Both', id: 'both' },
                     ...SIDES.map(side => ({
-                        value: squads[side].team.id,
-                        text: squads[side].team.name,
+                        value: lineUps[side].team.id,
+                        text: lineUps[side].team.name,
                         id: side,
                     })),
                 ]}
-                onChange={id => onChange({ kinds, teamId: id })}
+                onChange={id => onChange({ types, teamId: id })}
             />
-            {squad ? (
-                <ChipChoice
+            {lineUp ? (
+                <SingleChoice
                     title="Player"
                     testID="filter-player"
                     value={playerId}
@@ -94,39 +98,39 @@ function FilterDialog({
             )}
             <AppText variant="caption">Types</AppText>
             <WrapRow>
-                {ACTION_KINDS.map(kind => (
-                    <ChoiceChip
-                        key={kind}
+                {TAPPED_TYPES.map(type => (
+                    <OptionChip
+                        key={type}
                         role="checkbox"
-                        text={KIND_NAMES[kind]}
-                        testID={`filter-type-${kind}`}
-                        chosen={kinds.includes(kind)}
+                        text={TYPE_NAMES[type]}
+                        testID={`filter-type-${type}`}
+                        chosen={types.includes(type)}
                         onPress={() =>
                             onChange({
                                 ...filter,
-                                kinds: kinds.includes(kind)
-                                    ? kinds.filter(one => one !== kind)
-                                    : [...kinds, kind],
+                                types: types.includes(type)
+                                    ? types.filter(one => one !== type)
+                                    : [...types, type],
                             })
                         }
                     />
                 ))}
             </WrapRow>
-        </DialogCard>
+        </DialogPanel>
     )
 }
 
 export function FilterBar({ filter, onChange }: Props): ReactElement {
-    const squads = useMatchSquads()
+    const lineUps = useLineUps()
     const [open, setOpen] = useState(false)
-    const squad = Object.values(squads).find(
+    const lineUp = Object.values(lineUps).find(
         ({ team }) => team.id === filter.teamId,
     )
-    const player = squad && playerOf(squad, filter.playerId)
+    const player = lineUp && playerOf(lineUp, filter.playerId)
     const chosen = [
-        squad?.team.shortName,
+        lineUp?.team.shortName,
         player && numberText(player),
-        ...filter.kinds.map(kind => KIND_NAMES[kind]),
+        ...filter.types.map(type => TYPE_NAMES[type]),
     ].filter(Boolean)
     return (
         <>

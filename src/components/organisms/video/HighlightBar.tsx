@@ -1,20 +1,20 @@
+import { AppIconButton } from '@handball/components/atoms/AppIconButton'
 import { AppText } from '@handball/components/atoms/AppText'
-import { Cue } from '@handball/rules/video-sync'
-import { GlyphButton } from '@handball/components/atoms/GlyphButton'
+import { Highlights } from '@handball/hooks/video/use-highlights'
 import { PillButton } from '@handball/components/atoms/PillButton'
-import { Playback } from '@handball/hooks/use-playback'
+import { Playback } from '@handball/hooks/video/use-playback'
 import { ReactElement } from 'react'
-import { Reel } from '@handball/hooks/use-reel'
 import { SPACE } from '@handball/theme/tokens'
 import { StyleSheet } from 'react-native'
+import { SyncedAction } from '@handball/rules/video/video-sync'
 import { WrapRow } from '@handball/components/atoms/Stacks'
-import { linkLines } from '@handball/rules/action-links'
+import { linkLines } from '@handball/wording/video/action-links'
 import { shareText } from '@handball/services/device/share'
 import { useStoreDispatch } from '@handball/hooks/use-store'
 import { causeText, countText } from '@handball/utils/text'
-import { clipsOf, playProblem } from '@handball/rules/highlights'
+import { clipsOf, playProblem } from '@handball/rules/video/highlights'
 import { errorShown, infoShown } from '@handball/store/notice-state'
-import { useMatchRecord, useMatchSquads } from '@handball/hooks/use-match'
+import { useLineUps, useMatchLog } from '@handball/hooks/match/use-match'
 
 const styles = StyleSheet.create({
     bar: { padding: SPACE.sm },
@@ -23,12 +23,12 @@ const styles = StyleSheet.create({
 })
 
 interface Props {
-    shown: Cue[]
+    shown: SyncedAction[]
     /** If there are any, these are played or shared instead. */
-    selected: Cue[]
+    selected: SyncedAction[]
     onClear: () => void
     playback: Playback
-    reel: Reel
+    highlights: Highlights
 }
 
 export function HighlightBar({
@@ -36,18 +36,19 @@ export function HighlightBar({
     selected,
     onClear,
     playback,
-    reel,
+    highlights,
 }: Props): ReactElement {
-    const cues = selected.length > 0 ? selected : shown
+    const syncedActions = selected.length > 0 ? selected : shown
     const dispatch = useStoreDispatch()
-    const { match, videoLink } = useMatchRecord()
-    const squads = useMatchSquads()
+    const { match, videoLink } = useMatchLog()
+    const lineUps = useLineUps()
     const youtubeId = videoLink?.kind === 'youtube' && videoLink.youtubeId
 
-    const sayLeftOut = (left: Cue[], durationSec: number): void => {
+    const sayLeftOut = (left: SyncedAction[], durationSec: number): void => {
         const [first] = left
         if (first) {
-            const notice = left.length === cues.length ? errorShown : infoShown
+            const notice =
+                left.length === syncedActions.length ? errorShown : infoShown
             dispatch(
                 notice(
                     `${countText(left.length, 'action')} left out. ${playProblem(first, durationSec)}`,
@@ -58,19 +59,26 @@ export function HighlightBar({
     const play = (): void => {
         const { durationSec } = playback.position.current
         sayLeftOut(
-            cues.filter(cue => playProblem(cue, durationSec)),
+            syncedActions.filter(syncedAction =>
+                playProblem(syncedAction, durationSec),
+            ),
             durationSec,
         )
-        reel.playFrom({ clips: clipsOf(cues, durationSec), at: 0 })
+        highlights.playFrom({
+            clips: clipsOf(syncedActions, durationSec),
+            at: 0,
+        })
     }
     const share = async (id: string): Promise<void> => {
-        const lines = linkLines({ match, squads }, id, cues)
+        const lines = linkLines({ match, rosters: lineUps }, id, syncedActions)
         try {
             if (lines.length > 0) {
                 await shareText(lines.join('\n'))
             }
             sayLeftOut(
-                cues.filter(cue => cue.videoSec === undefined),
+                syncedActions.filter(
+                    syncedAction => syncedAction.videoSec === undefined,
+                ),
                 Infinity,
             )
         } catch (error) {
@@ -78,16 +86,16 @@ export function HighlightBar({
         }
     }
 
-    if (reel.place) {
-        const { clips, at } = reel.place
+    if (highlights.place) {
+        const { clips, at } = highlights.place
         return (
             <WrapRow style={styles.bar}>
-                <GlyphButton
+                <AppIconButton
                     icon="skip-previous"
                     label="Previous highlight"
                     testID="reel-previous"
                     onPress={() =>
-                        reel.playFrom({ clips, at: Math.max(0, at - 1) })
+                        highlights.playFrom({ clips, at: Math.max(0, at - 1) })
                     }
                 />
                 <AppText
@@ -96,17 +104,17 @@ export function HighlightBar({
                     style={styles.count}>
                     Clip {at + 1} of {clips.length}
                 </AppText>
-                <GlyphButton
+                <AppIconButton
                     icon="skip-next"
                     label="Next highlight"
                     testID="reel-next"
                     disabled={at === clips.length - 1}
-                    onPress={() => reel.playFrom({ clips, at: at + 1 })}
+                    onPress={() => highlights.playFrom({ clips, at: at + 1 })}
                 />
                 <PillButton
                     label="Stop"
                     testID="reel-stop"
-                    onPress={reel.stop}
+                    onPress={highlights.stop}
                 />
             </WrapRow>
         )
@@ -114,7 +122,7 @@ export function HighlightBar({
     return (
         <WrapRow style={styles.bar}>
             {selected.length > 0 && (
-                <GlyphButton
+                <AppIconButton
                     icon="close"
                     label="Clear the selection"
                     testID="cue-clear"
@@ -129,7 +137,9 @@ export function HighlightBar({
                         : 'Play highlights'
                 }
                 testID="play-highlights"
-                disabled={cues.length === 0 || playback.status !== 'ready'}
+                disabled={
+                    syncedActions.length === 0 || playback.status !== 'ready'
+                }
                 onPress={play}
                 style={styles.grow}
             />
@@ -137,7 +147,7 @@ export function HighlightBar({
                 <PillButton
                     label="Share links"
                     testID="share-links"
-                    disabled={cues.length === 0}
+                    disabled={syncedActions.length === 0}
                     onPress={() => share(youtubeId)}
                     style={styles.grow}
                 />

@@ -1,12 +1,15 @@
 import { AppText } from '@handball/components/atoms/AppText'
 import { FormTextField } from '@handball/components/atoms/FormTextField'
 import { PillButton } from '@handball/components/atoms/PillButton'
-import { VideoPlace } from '@handball/types/video-link'
-import { parseVideoAddress } from '@handball/types/video-address'
+import { VideoPlace } from '@handball/types/video/video-link'
+import { parseVideoAddress } from '@handball/utils/video/video-address'
 import { useForm } from 'react-hook-form'
-import { useMatchId } from '@handball/hooks/use-match'
+import { useMatchId } from '@handball/hooks/match/use-match'
 import { ReactElement, useEffect, useState } from 'react'
-import { pickVideoFile, useLinkVideo } from '@handball/hooks/use-link-video'
+import {
+    pickVideoFile,
+    useLinkVideo,
+} from '@handball/hooks/video/use-link-video'
 
 interface Props {
     onLinked?: () => void

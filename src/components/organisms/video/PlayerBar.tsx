@@ -1,13 +1,13 @@
-import { ChoiceChip } from '@handball/components/atoms/ChoiceChip'
-import { GlyphButton } from '@handball/components/atoms/GlyphButton'
+import { AppIconButton } from '@handball/components/atoms/AppIconButton'
+import { OptionChip } from '@handball/components/atoms/OptionChip'
 import { SPACE } from '@handball/theme/tokens'
 import { StyleSheet } from 'react-native'
 import { WrapRow } from '@handball/components/atoms/Stacks'
-import { Playback, useVideoEvent } from '@handball/hooks/use-playback'
+import { Playback, useVideoEvent } from '@handball/hooks/video/use-playback'
 import { RATES, Rate } from '@handball/services/video/video-source'
 import { ReactElement, useState } from 'react'
 
-const STEP_SEC = 5
+const SKIP_SEC = 5
 
 const styles = StyleSheet.create({
     bar: { justifyContent: 'center', padding: SPACE.xs, columnGap: SPACE.md },
@@ -28,31 +28,31 @@ export function PlayerBar({
     return (
         <WrapRow style={styles.bar}>
             <WrapRow style={styles.group}>
-                <GlyphButton
+                <AppIconButton
                     icon="rewind-5"
-                    label={`Back ${STEP_SEC} seconds`}
+                    label={`Back ${SKIP_SEC} seconds`}
                     testID="video-back"
                     disabled={disabled}
-                    onPress={() => source.seek(position.current.sec - STEP_SEC)}
+                    onPress={() => source.seek(position.current.sec - SKIP_SEC)}
                 />
-                <GlyphButton
+                <AppIconButton
                     icon={runs ? 'pause' : 'play'}
                     label={runs ? 'Pause' : 'Play'}
                     testID="video-toggle"
                     disabled={disabled}
                     onPress={() => (runs ? source.pause() : source.play())}
                 />
-                <GlyphButton
+                <AppIconButton
                     icon="fast-forward-5"
-                    label={`Forward ${STEP_SEC} seconds`}
+                    label={`Forward ${SKIP_SEC} seconds`}
                     testID="video-forward"
                     disabled={disabled}
-                    onPress={() => source.seek(position.current.sec + STEP_SEC)}
+                    onPress={() => source.seek(position.current.sec + SKIP_SEC)}
                 />
             </WrapRow>
             <WrapRow role="radiogroup" aria-label="Speed" style={styles.group}>
                 {RATES.map(one => (
-                    <ChoiceChip
+                    <OptionChip
                         key={one}
                         text={`${one}×`}
                         testID={`video-rate-${one}`}

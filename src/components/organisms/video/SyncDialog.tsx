@@ -1,22 +1,27 @@
 import { AppText } from '@handball/components/atoms/AppText'
-import { ChipChoice } from '@handball/components/molecules/ChipChoice'
-import { ChoiceChip } from '@handball/components/atoms/ChoiceChip'
 import { FormDialog } from '@handball/components/molecules/FormDialog'
 import { FormTextField } from '@handball/components/atoms/FormTextField'
-import { Period } from '@handball/types/match'
+import { OptionChip } from '@handball/components/atoms/OptionChip'
+import { Period } from '@handball/types/match/match'
 import { PillButton } from '@handball/components/atoms/PillButton'
-import { Playback } from '@handball/hooks/use-playback'
+import { Playback } from '@handball/hooks/video/use-playback'
 import { ReactElement } from 'react'
 import { SPACE } from '@handball/theme/tokens'
-import { VideoLink } from '@handball/types/video-link'
+import { SingleChoice } from '@handball/components/molecules/SingleChoice'
+import { VideoLink } from '@handball/types/video/video-link'
 import { countText } from '@handball/utils/text'
-import { saveVideoLink } from '@handball/store/operations/link-video'
+import { parseVideoTime } from '@handball/forms/video/parse-video-time'
+import { saveVideoLink } from '@handball/store/video/link-video'
 import { useForm } from 'react-hook-form'
-import { useKickOffCheck } from '@handball/hooks/use-kick-off-check'
+import { useKickOffCheck } from '@handball/hooks/video/use-kick-off-check'
 import { useStoreDispatch } from '@handball/hooks/use-store'
-import { KickOffs, kickOffsOf, withKickOffs } from '@handball/rules/video-sync'
+import { videoTimeText } from '@handball/utils/video/video-time-text'
+import {
+    KickOffs,
+    kickOffsOf,
+    withKickOffs,
+} from '@handball/rules/video/video-sync'
 import { StyleSheet, View } from 'react-native'
-import { parseVideoTime, videoTimeText } from '@handball/utils/video-time-text'
 
 const HALVES: { period: Period; name: 'first' | 'second'; label: string }[] = [
     { period: 1, name: 'first', label: '1st half kick-off' },
@@ -133,7 +138,7 @@ export function SyncDialog({
                 </View>
             ))}
             {hasStoppages && (
-                <ChipChoice
+                <SingleChoice
                     title="While the match clock stood still, the video"
                     testID="sync-stoppages"
                     choices={[
@@ -145,7 +150,7 @@ export function SyncDialog({
                 />
             )}
             {corrections > 0 && (
-                <ChoiceChip
+                <OptionChip
                     role="checkbox"
                     text={`Remove ${countText(corrections, 'correction')}`}
                     testID="sync-drop-corrections"

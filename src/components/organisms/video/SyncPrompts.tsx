@@ -1,21 +1,21 @@
 // What is still to be done before actions have their times in the video.
 import { AppText } from '@handball/components/atoms/AppText'
-import { Period } from '@handball/types/match'
+import { Period } from '@handball/types/match/match'
 import { PillButton } from '@handball/components/atoms/PillButton'
-import { Playback } from '@handball/hooks/use-playback'
-import { VideoLink } from '@handball/types/video-link'
-import { saveSync } from '@handball/store/operations/link-video'
+import { Playback } from '@handball/hooks/video/use-playback'
+import { VideoLink } from '@handball/types/video/video-link'
+import { saveSync } from '@handball/store/video/link-video'
 import { themedStyles } from '@handball/hooks/use-app-theme'
-import { useKickOffCheck } from '@handball/hooks/use-kick-off-check'
+import { useKickOffCheck } from '@handball/hooks/video/use-kick-off-check'
 import { useStoreDispatch } from '@handball/hooks/use-store'
-import { videoTimeText } from '@handball/utils/video-time-text'
+import { videoTimeText } from '@handball/utils/video/video-time-text'
 import { Column, WrapRow } from '@handball/components/atoms/Stacks'
 import { RADIUS, SPACE } from '@handball/theme/tokens'
 import { ReactElement, ReactNode } from 'react'
-import { kickOffsOf, withKickOffs } from '@handball/rules/video-sync'
+import { kickOffsOf, withKickOffs } from '@handball/rules/video/video-sync'
 
 const useStyles = themedStyles(colors => ({
-    card: {
+    panel: {
         padding: SPACE.md,
         borderWidth: 1,
         borderColor: colors.accent,
@@ -29,7 +29,7 @@ interface PromptProps {
 }
 
 const Prompt = ({ text, children }: PromptProps): ReactElement => (
-    <Column testID="sync-prompt" style={useStyles().card}>
+    <Column testID="sync-prompt" style={useStyles().panel}>
         <AppText>{text}</AppText>
         <WrapRow>{children}</WrapRow>
     </Column>

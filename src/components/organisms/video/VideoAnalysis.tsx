@@ -1,16 +1,16 @@
+import { AppIconButton } from '@handball/components/atoms/AppIconButton'
 import { ChangeVideoDialog } from './ChangeVideoDialog'
-import { CueList } from './CueList'
-import { GlyphButton } from '@handball/components/atoms/GlyphButton'
-import { Overlay } from '@handball/components/atoms/DialogCard'
+import { Overlay } from '@handball/components/atoms/DialogPanel'
 import { PictureSize } from '@handball/services/video/video-source'
 import { PlayerPane } from './PlayerPane'
 import { ScreenFrame } from '@handball/components/molecules/ScreenFrame'
 import { SyncDialog } from './SyncDialog'
-import { VideoLink } from '@handball/types/video-link'
-import { cuesOf } from '@handball/rules/video-sync'
-import { stoppedSec } from '@handball/rules/real-time'
-import { useMatchRecord } from '@handball/hooks/use-match'
-import { usePlayback } from '@handball/hooks/use-playback'
+import { SyncedActionList } from './SyncedActionList'
+import { VideoLink } from '@handball/types/video/video-link'
+import { stoppedSec } from '@handball/rules/video/real-time'
+import { syncedActionsOf } from '@handball/rules/video/video-sync'
+import { useMatchLog } from '@handball/hooks/match/use-match'
+import { usePlayback } from '@handball/hooks/video/use-playback'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { KickOffPrompt, StoppagePrompt } from './SyncPrompts'
 import { MIN_TARGET, SPACE } from '@handball/theme/tokens'
@@ -46,29 +46,31 @@ function useLayout(): { wide: boolean; picture: PictureSize } {
 }
 
 export function VideoAnalysis({ link }: { link: VideoLink }): ReactElement {
-    const { match, actions } = useMatchRecord()
+    const { match, actions } = useMatchLog()
     const playback = usePlayback(link)
     const { wide, picture } = useLayout()
     const [dialog, setDialog] = useState<'sync' | 'change'>()
     const close = (): void => setDialog(undefined)
-    const cues = useMemo(
-        () => cuesOf(match, actions, link),
+    const syncedActions = useMemo(
+        () => syncedActionsOf(match, actions, link),
         [match, actions, link],
     )
     const stopped = useMemo(() => stoppedSec(match), [match])
     const unmarked = link.awaitsKickOff
         ? 1
-        : cues.find(cue => cue.videoSec === undefined)?.action.period
+        : syncedActions.find(
+              syncedAction => syncedAction.videoSec === undefined,
+          )?.action.period
 
     const tools = (
         <>
-            <GlyphButton
+            <AppIconButton
                 icon="timer-sync-outline"
                 label="Sync"
                 testID="video-sync"
                 onPress={() => setDialog('sync')}
             />
-            <GlyphButton
+            <AppIconButton
                 icon="movie-edit-outline"
                 label="Change the video"
                 testID="video-change"
@@ -94,8 +96,8 @@ export function VideoAnalysis({ link }: { link: VideoLink }): ReactElement {
                             <StoppagePrompt link={link} stoppedSec={stopped} />
                         </ScrollView>
                     ) : (
-                        <CueList
-                            cues={cues}
+                        <SyncedActionList
+                            syncedActions={syncedActions}
                             link={link}
                             playback={playback}
                             prompt={

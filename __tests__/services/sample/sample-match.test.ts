@@ -1,0 +1,58 @@
+import { draftOf } from '@handball/rules/match/drafts'
+import { matchLogSchema } from '@handball/types/match/match-log'
+import { randomUUID } from 'node:crypto'
+import { rosterSchema } from '@handball/types/teams/team'
+import { sampleMatch } from '@handball/services/sample/sample-match'
+import { sanctionedPlayerInCorrection } from '@handball/rules/match/corrections'
+import { TAPPED_TYPES, ZONES } from '@handball/types/match/action'
+import { actionProblem, teamsOfPlayers } from '@handball/rules/backup/checks'
+import {
+    isShot,
+    originOf,
+    scoreOf,
+    tappedTypeOf,
+} from '@handball/rules/match/actions'
+
+const { rosters, matchLog } = sampleMatch(randomUUID)
+const { match, actions } = matchLog
+
+it('is the same finished match every time', () => {
+    expect(match).toMatchObject({
+        status: 'finished',
+        clockSec: 3600,
+        isSample: true,
+    })
+    expect(scoreOf(match, actions)).toEqual({ home: 28, away: 26 })
+    const story = list =>
+        list.map(one => [one.clockSec, one.type, one.originZone])
+    expect(story(sampleMatch(randomUUID).matchLog.actions)).toEqual(
+        story(actions),
+    )
+})
+
+it('shows every kind of action, every origin and a change of keeper', () => {
+    const shots = actions.filter(action => isShot(tappedTypeOf(action)))
+    expect(new Set(actions.map(tappedTypeOf))).toEqual(new Set(TAPPED_TYPES))
+    expect(new Set(shots.map(originOf))).toEqual(new Set(ZONES))
+    expect(new Set(shots.map(shot => shot.goalkeeperId)).size).toBe(3)
+})
+
+it('can be stored, and has no action by a suspended player', () => {
+    expect(matchLogSchema.parse(matchLog)).toEqual(matchLog)
+    const teams = Object.values(rosters).map(roster =>
+        rosterSchema.parse(roster),
+    )
+    expect(teams.map(({ team }) => team.isSample)).toEqual([true, true])
+    const teamOf = teamsOfPlayers(teams)
+    expect(
+        actions.filter(
+            action =>
+                actionProblem(match, action, teamOf) ||
+                sanctionedPlayerInCorrection(
+                    matchLog,
+                    draftOf(match, action),
+                    action,
+                ),
+        ),
+    ).toEqual([])
+})

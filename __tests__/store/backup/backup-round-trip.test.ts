@@ -1,0 +1,166 @@
+import { SIDES } from '@handball/types/match/match'
+import { activePlayers } from '@handball/rules/teams/roster'
+import { changeMatch } from '@handball/store/match/change-match'
+import { chooseKeeper } from '@handball/store/tagging/choose-keeper'
+import { clockText } from '@handball/utils/clock-text'
+import { deleteAllData } from '@handball/store/backup/delete-all-data'
+import { draftOf } from '@handball/rules/match/drafts'
+import fc from 'fast-check'
+import { provideSample } from '@handball/store/match/provide-sample'
+import { stagedMatch } from '../../../fixtures/factories'
+import { storeWith } from '../../../fixtures/test-store'
+import { withType } from '@handball/rules/match/corrections'
+import { TAPPED_TYPES, ZONES } from '@handball/types/match/action'
+import {
+    addShirtNumbers,
+    editTeam,
+    retirePlayer,
+    savePlayer,
+} from '@handball/store/teams/keep-teams'
+import {
+    answerOrigin,
+    answerOverride,
+    chooseActor,
+    tagAction,
+} from '@handball/store/tagging/tag-action'
+import {
+    beginSecondHalf,
+    endMatch,
+    moveClockBy,
+    resumeMatch,
+    returnToFirstHalf,
+    tickClock,
+    toggleClock,
+} from '@handball/store/tagging/run-clock'
+import {
+    checkTypedTime,
+    removeAction,
+    saveCorrection,
+} from '@handball/store/match/correct-action'
+import { exportedText, foundIn, importInto } from '../../../fixtures/backups'
+import { redone, undone } from '@handball/rules/match/undo'
+import { selectLineUps, selectMatchLog } from '@handball/store/selectors'
+
+const NAMES = ['Łukasz', '김민지', '<b>&"\\', '\ufffd', '🤾', '\ud83e', 'a\0b']
+
+/** Each is something that a user can do, chosen by `roll`. */
+function stepsFor({ store, time }, id, roll) {
+    const { dispatch } = store
+    const matchLog = selectMatchLog(store.getState(), id)
+    const rosters = selectLineUps(store.getState(), id)
+    const pick = items => items[Math.floor(roll / 2) % items.length]
+    const side = SIDES[roll % 2]
+    const teamId = rosters[side].team.id
+    const player = pick([...activePlayers(rosters[side]), undefined])
+    const action = pick(matchLog.actions.filter(one => !one.deleted))
+    const tag = () => {
+        dispatch(chooseActor({ side, playerId: player?.id }))
+        dispatch(tagAction(id, pick(TAPPED_TYPES)))
+        dispatch(answerOverride(id, true))
+        dispatch(answerOrigin(id, pick(ZONES)))
+    }
+    const correct = actionId => {
+        const moment = dispatch(
+            checkTypedTime(id, clockText(roll % 1300), action),
+        )
+        const draft = withType(
+            draftOf(matchLog.match, action),
+            pick(TAPPED_TYPES),
+            { matchLog, rosters },
+        )
+        dispatch(saveCorrection(id, { ...draft, ...moment.value }, actionId))
+    }
+    return [
+        tag,
+        tag,
+        tag,
+        tag,
+        () => (time.now += roll % 500_000),
+        () => (time.now -= roll % 500_000),
+        () => dispatch(toggleClock(id)),
+        () => dispatch(moveClockBy(id, (roll % 800) - 400)),
+        () =>
+            dispatch(
+                matchLog.match.period === 1
+                    ? beginSecondHalf(id)
+                    : returnToFirstHalf(id),
+            ),
+        () =>
+            dispatch(
+                matchLog.match.status === 'finished'
+                    ? resumeMatch(id)
+                    : endMatch(id),
+            ),
+        () => dispatch(chooseKeeper(id, side, player?.id)),
+        () => dispatch(changeMatch(id, 'undo', undone)),
+        () => dispatch(changeMatch(id, 'redo', redone)),
+        () => action && correct(action.id),
+        () => action && correct(),
+        () => action && dispatch(removeAction(id, action.id)),
+        () => player && dispatch(retirePlayer(teamId, player.id)),
+        () => dispatch(addShirtNumbers(teamId, [roll % 13])),
+        () => {
+            const own = pick(
+                activePlayers(store.getState().data.rosters[teamId]),
+            )
+            return (
+                own &&
+                dispatch(
+                    savePlayer(
+                        teamId,
+                        {
+                            number: own.number,
+                            position: 'PV',
+                            name: pick(NAMES),
+                        },
+                        own.id,
+                    ),
+                )
+            )
+        },
+        () =>
+            dispatch(editTeam(teamId, { name: pick(NAMES), isArchived: true })),
+    ]
+}
+
+it('brings back unchanged whatever the app can store', () =>
+    fc.assert(
+        fc.asyncProperty(
+            fc.array(fc.tuple(fc.noBias(fc.nat()), fc.noBias(fc.nat())), {
+                minLength: 20,
+                maxLength: 90,
+                size: 'max',
+            }),
+            fc.constantFrom('merge', 'replace'),
+            async (rolls, way) => {
+                const staged = stagedMatch({ halfLengthSec: 600 })
+                const { id } = staged.matchLog.match
+                const device = await storeWith([staged])
+                const { store, storage } = device
+                for (const [which, roll] of rolls) {
+                    store.dispatch(tickClock(id))
+                    const steps = stepsFor(device, id, roll)
+                    await steps[which % steps.length]()
+                }
+                await device.settled()
+                const { matchLogs, ...startupData } = await foundIn(
+                    storage.values,
+                )
+                if (rolls.length % 10 === 0) {
+                    await store.dispatch(provideSample())
+                }
+
+                const text = await exportedText(store)
+                await store.dispatch(deleteAllData())
+                expect(await importInto(store, way, text)).toMatch(
+                    /^(Merged|Replaced)/,
+                )
+                const [{ match, actions }] = matchLogs
+                expect(await foundIn(storage.values)).toEqual({
+                    ...startupData,
+                    matchLogs: [{ match, actions, undo: [], redo: [] }],
+                })
+            },
+        ),
+        { seed: 4, numRuns: 120 },
+    ))

@@ -1,0 +1,136 @@
+import { AppText } from './AppText'
+import { WrapRow } from './Stacks'
+import { themedStyles } from '@handball/hooks/use-app-theme'
+import { useBackOrEscape } from '@handball/hooks/use-back-or-escape'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSecondTapGuard } from '@handball/hooks/use-second-tap-guard'
+import {
+    KeyboardAvoidingView,
+    Pressable,
+    ScrollView,
+    StyleSheet,
+    View,
+} from 'react-native'
+import { Portal, ThemeProvider, useTheme } from 'react-native-paper'
+import { RADIUS, SPACE } from '@handball/theme/tokens'
+import { ReactElement, ReactNode, useMemo } from 'react'
+
+const useStyles = themedStyles(colors => ({
+    backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+    room: {
+        flex: 1,
+        margin: SPACE.md,
+        alignItems: 'center',
+        justifyContent: 'center',
+        pointerEvents: 'box-none',
+    },
+    // Within reach of the thumb that holds the phone.
+    low: { justifyContent: 'flex-end' },
+    panel: {
+        width: '100%',
+        maxWidth: 560,
+        flexShrink: 1,
+        paddingVertical: SPACE.lg,
+        gap: SPACE.md,
+        backgroundColor: colors.surface,
+        borderWidth: 1,
+        borderColor: colors.accent,
+        borderRadius: RADIUS.md,
+    },
+    inset: { paddingHorizontal: SPACE.md },
+    scroll: { flexGrow: 0 },
+    body: { paddingHorizontal: SPACE.md, gap: SPACE.md },
+    buttons: { paddingHorizontal: SPACE.md, justifyContent: 'flex-end' },
+}))
+
+interface Props {
+    title: string
+    children?: ReactNode
+    /** They stay in view below the scrolling content. */
+    buttons?: ReactNode
+    /** Called by Android's back button, Escape and a tap beside the card. */
+    onDismiss: () => void
+    low?: boolean
+    /** A tap beside the card does nothing: it may be the rest of a double tap. */
+    insistent?: boolean
+    testID?: string
+}
+
+/** The card itself. Wrap it, with the state of its form, in `Overlay`. */
+export function DialogPanel({
+    title,
+    children,
+    buttons,
+    onDismiss,
+    low,
+    insistent,
+    testID,
+}: Props): ReactElement {
+    const styles = useStyles()
+    const { top, right, bottom, left } = useSafeAreaInsets()
+    const paper = useTheme()
+    // An outlined input cuts its label out of the line with the background colour.
+    const onPanel = useMemo(
+        () => ({
+            ...paper,
+            colors: {
+                ...paper.colors,
+                background: paper.colors.surfaceVariant,
+            },
+        }),
+        [paper],
+    )
+    useBackOrEscape(onDismiss)
+    useSecondTapGuard(!insistent)
+    const safe = {
+        paddingTop: top,
+        paddingRight: right,
+        paddingBottom: bottom,
+        paddingLeft: left,
+    }
+    return (
+        <KeyboardAvoidingView
+            behavior="padding"
+            style={StyleSheet.absoluteFill}>
+            <Pressable
+                aria-hidden
+                tabIndex={-1}
+                style={styles.backdrop}
+                onPress={insistent ? undefined : onDismiss}
+            />
+            <View style={[styles.room, low && styles.low, safe]}>
+                <View
+                    role="dialog"
+                    aria-modal
+                    aria-label={title}
+                    testID={testID}
+                    style={styles.panel}>
+                    <AppText variant="heading" style={styles.inset}>
+                        {title}
+                    </AppText>
+                    <ThemeProvider theme={onPanel}>
+                        <ScrollView
+                            keyboardShouldPersistTaps="handled"
+                            style={styles.scroll}
+                            contentContainerStyle={styles.body}>
+                            {children}
+                        </ScrollView>
+                    </ThemeProvider>
+                    {buttons && (
+                        <WrapRow style={styles.buttons}>{buttons}</WrapRow>
+                    )}
+                </View>
+            </View>
+        </KeyboardAvoidingView>
+    )
+}
+
+/**
+ * Draws above the whole screen. There is no fade, during which taps would be
+ * lost. Keep a form's state inside it, or the cursor jumps while typing.
+ */
+export const Overlay = ({
+    children,
+}: {
+    children: ReactNode
+}): ReactElement => <Portal>{children}</Portal>

@@ -1,0 +1,38 @@
+import { AppText } from '@handball/components/atoms/AppText'
+import { ColorDot } from '@handball/components/atoms/ColorDot'
+import { SPACE } from '@handball/theme/tokens'
+import { Side } from '@handball/types/match/match'
+import { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useLineUps, useTeamPaints } from '@handball/hooks/match/use-match'
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+    name: { flex: 1 },
+})
+
+interface Props {
+    side: Side
+    variant: 'lead' | 'strong' | 'caption'
+    /** Follows the name in its sentence. */
+    suffix?: string
+    /** Drawn at the end of the line. */
+    children?: ReactNode
+}
+
+/** A team of the open match, with its colour. */
+export const SideName = ({
+    side,
+    variant,
+    suffix,
+    children,
+}: Props): ReactElement => (
+    <View style={styles.row}>
+        <ColorDot color={useTeamPaints()[side].mark} />
+        <AppText variant={variant} style={styles.name}>
+            {useLineUps()[side].team.name}
+            {suffix}
+        </AppText>
+        {children}
+    </View>
+)

@@ -1,0 +1,78 @@
+import { AppText } from '@handball/components/atoms/AppText'
+import { CheckedBackup } from '@handball/types/backup/backup'
+import { PillButton } from '@handball/components/atoms/PillButton'
+import { ReactElement } from 'react'
+import { useStoreValue } from '@handball/hooks/use-store'
+import { DialogPanel, Overlay } from '@handball/components/atoms/DialogPanel'
+import {
+    contentsText,
+    countsText,
+} from '@handball/wording/backup/backup-wording'
+import { dateText, isoDateOf } from '@handball/utils/date-text'
+import { selectListings, selectOwnRosters } from '@handball/store/selectors'
+
+interface Props {
+    backup: CheckedBackup
+    onMerge: () => void
+    onReplace: () => void
+    onCancel: () => void
+}
+
+/** The only question before a backup is applied. */
+export function ImportDialog({
+    backup,
+    onMerge,
+    onReplace,
+    onCancel,
+}: Props): ReactElement {
+    const onDevice = useStoreValue(state =>
+        countsText({
+            teams: selectOwnRosters(state).length,
+            matches: selectListings(state).filter(listing => !listing.isSample)
+                .length,
+        }),
+    )
+    const made = dateText(isoDateOf(Date.parse(backup.exportedAt)))
+    return (
+        <Overlay>
+            <DialogPanel
+                title="Import this backup?"
+                testID="import-dialog"
+                onDismiss={onCancel}
+                buttons={
+                    <>
+                        <PillButton
+                            label="Cancel"
+                            testID="import-cancel"
+                            onPress={onCancel}
+                        />
+                        <PillButton
+                            danger
+                            label="Replace"
+                            testID="import-replace"
+                            onPress={onReplace}
+                        />
+                        <PillButton
+                            filled
+                            label="Merge"
+                            testID="import-merge"
+                            onPress={onMerge}
+                        />
+                    </>
+                }>
+                <AppText testID="import-holdings">
+                    It was made on {made} and holds {contentsText(backup)}.
+                </AppText>
+                <AppText>
+                    <AppText variant="strong">Merge</AppText> adds what is new,
+                    and keeps this device's version of anything that is in both.
+                </AppText>
+                <AppText>
+                    <AppText variant="strong">Replace</AppText> first deletes
+                    every team and match on this device, which now holds{' '}
+                    {onDevice}. That cannot be undone.
+                </AppText>
+            </DialogPanel>
+        </Overlay>
+    )
+}

@@ -1,0 +1,119 @@
+import { CorrectionFields } from './CorrectionFields'
+import { FormDialog } from '@handball/components/molecules/FormDialog'
+import { FormTextField } from '@handball/components/atoms/FormTextField'
+import { MatchAction } from '@handball/types/match/action'
+import { defendingSide } from '@handball/rules/match/actions'
+import { overrideQuestion } from '@handball/wording/match/match-wording'
+import { useAsk } from '@handball/hooks/use-ask'
+import { useStoreDispatch } from '@handball/hooks/use-store'
+import { Draft, draftOf } from '@handball/rules/match/drafts'
+import {
+    KeeperChoices,
+    keeperChoicesOf,
+    sanctionedPlayerInCorrection,
+    withKeeper,
+} from '@handball/rules/match/corrections'
+import { ReactElement, useState } from 'react'
+import {
+    checkTypedTime,
+    removeAction,
+    saveCorrection,
+} from '@handball/store/match/correct-action'
+import { clockText, parseClockText } from '@handball/utils/clock-text'
+import { useForm, useWatch } from 'react-hook-form'
+import { useLineUps, useMatchLog } from '@handball/hooks/match/use-match'
+
+const BLANK: Draft = { side: 'home', type: 'goal', period: 1, clockSec: 0 }
+
+interface Props {
+    /** With none, a missed action is inserted. */
+    action?: MatchAction
+    onClose: () => void
+}
+
+/** Corrects an action, during play and in the Action Editor alike. */
+export function CorrectionForm({ action, onClose }: Props): ReactElement {
+    const ask = useAsk()
+    const dispatch = useStoreDispatch()
+    const matchLog = useMatchLog()
+    const lineUps = useLineUps()
+    const matchId = matchLog.match.id
+    const [edited, setEdited] = useState<Draft>()
+    const [keepers, setKeepers] = useState<KeeperChoices>(() =>
+        keeperChoicesOf(matchLog.match, action),
+    )
+    const { control, handleSubmit, setError, formState } = useForm({
+        defaultValues: { time: action ? clockText(action.clockSec) : '' },
+    })
+    const typedSec = parseClockText(useWatch({ control, name: 'time' })).value
+
+    const entered = edited ?? (action ? draftOf(matchLog.match, action) : BLANK)
+    const draft = withKeeper(
+        { ...entered, clockSec: typedSec ?? entered.clockSec },
+        keepers,
+        { matchLog, rosters: lineUps },
+    )
+
+    const save = handleSubmit(async ({ time }) => {
+        const { value: moment, problem } = dispatch(
+            checkTypedTime(matchId, time, action),
+        )
+        if (problem !== undefined) {
+            setError('time', { message: problem }, { shouldFocus: true })
+            return
+        }
+        const corrected = { ...draft, ...moment }
+        const sanctioned = sanctionedPlayerInCorrection(
+            matchLog,
+            corrected,
+            action,
+        )
+        if (
+            sanctioned &&
+            !(await ask(overrideQuestion(lineUps, corrected.type, sanctioned)))
+        ) {
+            return
+        }
+        if (await dispatch(saveCorrection(matchId, corrected, action?.id))) {
+            onClose()
+        }
+    })
+    const change = (next: Draft, keeper?: { playerId?: string }): void => {
+        setEdited(next)
+        if (keeper) {
+            setKeepers({
+                ...keepers,
+                [defendingSide(next.type, next.side)]: keeper,
+            })
+        }
+    }
+    const remove = (actionId: string): void => {
+        dispatch(removeAction(matchId, actionId))
+        onClose()
+    }
+    return (
+        <FormDialog
+            title={action ? 'Correct the action' : 'Add a missed action'}
+            testID="correction"
+            changed={formState.isDirty || edited !== undefined}
+            onSave={save}
+            onDelete={action && (() => remove(action.id))}
+            onClose={onClose}>
+            <FormTextField
+                control={control}
+                name="time"
+                label="Match time"
+                testID="correction-time"
+                placeholder="12:05"
+                keyboardType="decimal-pad"
+                selectTextOnFocus
+                onSubmitEditing={() => save()}
+            />
+            <CorrectionFields
+                inserting={!action}
+                draft={draft}
+                onChange={change}
+            />
+        </FormDialog>
+    )
+}

@@ -1,0 +1,40 @@
+import { MatchListing } from '@handball/types/match/match'
+import { MatchLog } from '@handball/types/match/match-log'
+import { compareText } from '@handball/utils/text'
+import { scoreOf } from './actions'
+
+export const FREE_MATCH_COUNT = 10
+
+export const listingOf = ({ match, actions }: MatchLog): MatchListing => ({
+    id: match.id,
+    homeTeamId: match.homeTeamId,
+    awayTeamId: match.awayTeamId,
+    date: match.date,
+    competition: match.competition,
+    isSample: match.isSample,
+    createdAt: match.createdAt,
+    finishedAt: match.finishedAt,
+    finalScore:
+        match.status === 'finished' ? scoreOf(match, actions) : undefined,
+})
+
+/** By date; within a day, unfinished ones lead, then the last to finish. */
+export const newestFirst = (listings: MatchListing[]): MatchListing[] =>
+    [...listings]
+        .reverse()
+        .sort(
+            (one, other) =>
+                compareText(other.date, one.date) ||
+                Number(!other.finalScore) - Number(!one.finalScore) ||
+                compareText(other.finishedAt, one.finishedAt) ||
+                compareText(other.createdAt, one.createdAt),
+        )
+
+/** The matches that need Pro, given all of them with the newest first. */
+export const beyondFreeHistory = (ordered: MatchListing[]): Set<string> =>
+    new Set(
+        ordered
+            .filter(listing => listing.finalScore && !listing.isSample)
+            .slice(FREE_MATCH_COUNT)
+            .map(listing => listing.id),
+    )

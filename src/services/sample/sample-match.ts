@@ -1,0 +1,168 @@
+import { MatchLog } from '@handball/types/match/match-log'
+import { otherSide } from '@handball/rules/match/sides'
+import { sampleRosters } from './sample-teams'
+import { withInGoal } from '@handball/rules/match/keepers'
+import { LineUps, Match, Side } from '@handball/types/match/match'
+import { Player, Position } from '@handball/types/teams/team'
+import { TappedType, Zone } from '@handball/types/match/action'
+import {
+    caughtUp,
+    finishMatch,
+    readClock,
+    startClock,
+    startSecondHalf,
+} from '@handball/rules/match/clock'
+import { sanctionOn, suspensionsOf } from '@handball/rules/match/suspensions'
+import { tappedDraft, withTag } from '@handball/rules/tagging/tagging'
+
+const THROW_OFF = Date.parse('2026-03-14T18:00:00Z')
+const HALF_SEC = 1800
+const BREAK_SEC = 900
+const SEED = 1972
+
+/** Where each position shoots from. A zone named twice is twice as likely. */
+const SHOOTS_FROM: Record<Position, Zone[]> = {
+    GK: [],
+    LW: ['LW', 'LW', 'fastbreak'],
+    LB: ['L9', 'L9', 'L9', 'C9', 'L6'],
+    CB: ['C9', 'C9', 'C6', 'L6'],
+    RB: ['R9', 'R9', 'R9', 'C9', 'R6'],
+    RW: ['RW', 'RW', 'fastbreak'],
+    PV: ['C6', 'C6', 'R6'],
+}
+
+/** The match in the making, with the real time that it has reached. */
+interface Play {
+    rosters: LineUps
+    matchLog: MatchLog
+    now: number
+    newId: () => string
+    /** From 0 to 1, and the same series every time. */
+    roll: () => number
+}
+
+/** The Park–Miller generator. */
+function seededRolls(seed: number): () => number {
+    const modulus = 2 ** 31 - 1
+    let state = seed
+    return () => (state = (state * 48271) % modulus) / modulus
+}
+
+const pickFrom = <Item>(play: Play, items: Item[]): Item | undefined =>
+    items[Math.floor(play.roll() * items.length)]
+
+/** Not suspended, and mostly of the first line-up. */
+function courtPlayer(play: Play, side: Side): Player | undefined {
+    const { match, actions } = play.matchLog
+    const suspensions = suspensionsOf(actions)
+    const { sec } = readClock(match, play.now)
+    const free = play.rosters[side].players.filter(
+        ({ id, position }) =>
+            position !== 'GK' && !sanctionOn(suspensions, id, sec),
+    )
+    return pickFrom(play, play.roll() < 0.5 ? free.slice(0, 6) : free)
+}
+
+function tag(
+    play: Play,
+    type: TappedType,
+    side: Side,
+    player = courtPlayer(play, side),
+    origin?: Zone,
+): void {
+    const { matchLog, rosters, now } = play
+    const actor = { side, playerId: player?.id }
+    const tapped = tappedDraft(matchLog.match, rosters, { actor, type, now })
+    const draft = { ...tapped, origin }
+    play.matchLog = withTag(matchLog, rosters, { draft, id: play.newId(), now })
+}
+
+function shoot(play: Play, side: Side, penalty: boolean): void {
+    const shooter = courtPlayer(play, side)
+    const origin = penalty
+        ? '7m'
+        : pickFrom(play, SHOOTS_FROM[shooter?.position ?? 'CB'])
+    const goalChance = origin?.endsWith('9') ? 0.48 : 0.72
+    const failure = play.roll() < 0.7 ? 'save' : 'miss'
+    tag(
+        play,
+        play.roll() < goalChance ? 'goal' : failure,
+        side,
+        shooter,
+        origin,
+    )
+}
+
+function attack(play: Play, side: Side): void {
+    const defence = otherSide(side)
+    const fouled = play.roll() < 0.24
+    if (fouled) {
+        tag(play, play.roll() < 0.27 ? 'suspension' : 'foul', defence)
+        play.now += 6000
+    }
+    const penalty = fouled && play.roll() < 0.3
+    if (penalty || play.roll() > 0.18) {
+        shoot(play, side, penalty)
+        return
+    }
+    tag(play, 'turnover', side)
+    if (play.roll() < 0.45) {
+        tag(play, 'interception', defence)
+    }
+}
+
+function playHalf(play: Play, first: Side): void {
+    const end = play.now + HALF_SEC * 1000
+    for (let side = first; play.now < end - 55_000; side = otherSide(side)) {
+        play.now += Math.round(14 + play.roll() * 32) * 1000
+        attack(play, side)
+    }
+    play.now = end
+    play.matchLog.match = caughtUp(play.matchLog.match, end, end)
+}
+
+/** A full match, played attack by attack through the tagging rules. Only its ids vary. */
+export function sampleMatch(newId: () => string): {
+    rosters: LineUps
+    matchLog: MatchLog
+} {
+    const rosters = sampleRosters(newId, THROW_OFF)
+    const planned: Match = {
+        id: newId(),
+        homeTeamId: rosters.home.team.id,
+        awayTeamId: rosters.away.team.id,
+        date: new Date(THROW_OFF).toISOString().slice(0, 10),
+        competition: 'Coastal League',
+        halfLengthSec: HALF_SEC,
+        status: 'setup',
+        clockSec: 0,
+        period: 1,
+        isSample: true,
+    }
+    const match = startClock(planned, THROW_OFF)
+    const play: Play = {
+        rosters,
+        matchLog: { match, actions: [], undo: [], redo: [] },
+        now: THROW_OFF,
+        newId,
+        roll: seededRolls(SEED),
+    }
+    playHalf(play, 'home')
+
+    play.now += BREAK_SEC * 1000
+    const secondKeeper = rosters.away.players.find(
+        ({ position, number }) => position === 'GK' && number !== 1,
+    )
+    play.matchLog.match = withInGoal(
+        startSecondHalf(play.matchLog.match, play.now),
+        'away',
+        { playerId: secondKeeper?.id, empty: false },
+    )
+    playHalf(play, 'away')
+
+    const finished = finishMatch(play.matchLog.match, play.now)
+    return {
+        rosters,
+        matchLog: { ...play.matchLog, match: finished, undo: [] },
+    }
+}

@@ -1,0 +1,76 @@
+import { MatchAction } from '@handball/types/match/action'
+import { MatchLog } from '@handball/types/match/match-log'
+import { Operation } from '@handball/store/types'
+import { Parsed } from '@handball/utils/parsed'
+import { announceSanction } from '@handball/store/tagging/announce-sanctions'
+import { errorShown } from '@handball/store/notice-state'
+import { selectMatchLog } from '@handball/store/selectors'
+import { v4 as uuid } from 'uuid'
+import { Draft, actionLimitProblem } from '@handball/rules/match/drafts'
+import { changeMatch, matchAt } from './change-match'
+import {
+    parseMoment,
+    withDeleted,
+    withEdited,
+    withInserted,
+} from '@handball/rules/match/corrections'
+
+const current = (matchLog: MatchLog, id: string): MatchAction | undefined =>
+    matchLog.actions.find(action => action.id === id && !action.deleted)
+
+/** Checks a typed time against the match's clock as it is now. */
+export const checkTypedTime =
+    (
+        matchId: string,
+        typed: string,
+        original?: MatchAction,
+    ): Operation<Parsed<Pick<Draft, 'period' | 'clockSec'>>> =>
+    (_, getState, tools) => {
+        const now = tools.now()
+        const match = matchAt(getState(), matchId, now)
+        return parseMoment(typed, match, { original, now })
+    }
+
+/** Edits the action `actionId`, or with none inserts a missed one. */
+export const saveCorrection =
+    (
+        matchId: string,
+        draft: Draft,
+        actionId?: string,
+    ): Operation<Promise<boolean>> =>
+    async (dispatch, getState) => {
+        const matchLog = selectMatchLog(getState(), matchId)
+        const before = actionId ? current(matchLog, actionId) : undefined
+        const gone = before
+            ? undefined
+            : 'That action is no longer in the match.'
+        const problem = actionId ? gone : actionLimitProblem(matchLog)
+        if (problem) {
+            dispatch(errorShown(problem))
+            return false
+        }
+        const stored = dispatch(
+            changeMatch(matchId, 'the correction', (latest, now) =>
+                before
+                    ? withEdited(latest, before, draft)
+                    : withInserted(latest, { draft, id: uuid(), now }),
+            ),
+        )
+        if (draft.type === 'suspension') {
+            dispatch(announceSanction(matchId, draft))
+        }
+        return stored
+    }
+
+export const removeAction =
+    (matchId: string, actionId: string): Operation =>
+    (dispatch, getState) => {
+        const before = current(selectMatchLog(getState(), matchId), actionId)
+        if (before) {
+            void dispatch(
+                changeMatch(matchId, 'the deletion', matchLog =>
+                    withDeleted(matchLog, before),
+                ),
+            )
+        }
+    }

@@ -1,0 +1,18 @@
+import { z } from 'zod'
+import { instantSchema, optional } from '@handball/types/fields'
+
+const entitlementSchema = z.object({
+    isPro: z.boolean(),
+    productId: z.string(),
+    verifiedAt: instantSchema,
+})
+export type Entitlement = z.infer<typeof entitlementSchema>
+
+export const settingsSchema = z.object({
+    theme: z.enum(['dark', 'light']),
+    csvSeparator: z.enum([',', ';']),
+    entitlement: optional(entitlementSchema),
+})
+export type Settings = z.infer<typeof settingsSchema>
+
+export const DEFAULT_SETTINGS: Settings = { theme: 'dark', csvSeparator: ',' }

@@ -1,0 +1,11 @@
+import { MatchAction } from '@handball/types/match/action'
+import { Side } from '@handball/types/match/match'
+
+export type TaggingDialog =
+    | { name: 'menu' | 'clock' }
+    | { name: 'keeper' | 'roster'; side: Side }
+    | { name: 'correction'; action: MatchAction }
+
+export interface OpensDialog {
+    onOpen: (dialog: TaggingDialog) => void
+}
