@@ -1,5 +1,6 @@
 import { serveFolder } from '../bin/static-server.mjs'
 import { Driver, SIZES } from './driver'
+import { FontWidth, forceFont } from './fonts'
 import { test as base, expect } from '@playwright/test'
 
 export { expect }
@@ -8,12 +9,15 @@ interface Fixtures {
     app: Driver
     /** Console errors and warnings that a test expects. Any other fails it. */
     expectedLogs: RegExp | undefined
+    /** No test runs in the machine's own font. */
+    font: FontWidth
 }
 
 export const test = base.extend<Fixtures, { appUrl: string }>({
     viewport: SIZES.phone,
     hasTouch: true,
     expectedLogs: [undefined, { option: true }],
+    font: ['wide', { option: true }],
     appUrl: [
         async ({}, provide) => {
             const server = await serveFolder('dist/web', 0)
@@ -22,7 +26,7 @@ export const test = base.extend<Fixtures, { appUrl: string }>({
         },
         { scope: 'worker' },
     ],
-    app: async ({ page, context, appUrl, expectedLogs }, provide) => {
+    app: async ({ page, context, appUrl, expectedLogs, font }, provide) => {
         const logs: string[] = []
         page.on('pageerror', error => logs.push(error.message))
         page.on('console', message => {
@@ -40,6 +44,7 @@ export const test = base.extend<Fixtures, { appUrl: string }>({
                 return route.abort()
             },
         )
+        await forceFont(page, font)
         await provide(new Driver(page, appUrl))
         expect(strays).toEqual([])
         expect(logs.filter(text => !expectedLogs?.test(text))).toEqual([])
