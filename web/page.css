@@ -31,14 +31,14 @@ body,
     pointer-events: none;
 }
 
-/* A browser, unlike a phone, takes no touches in a key's rounded-off corners. */
+/* A browser, unlike a phone, takes no touches in a button's rounded-off corners. */
 [data-touch]::after {
     content: '';
     position: absolute;
     inset: -2px;
 }
 
-.key-text {
+.board-text {
     max-width: 100%;
     overflow: hidden;
     flex-shrink: 0;
@@ -49,12 +49,12 @@ body,
     text-align: center;
 }
 
-.key-text.lines-1 {
+.board-text.lines-1 {
     white-space: nowrap;
     text-overflow: ellipsis;
 }
 
-.key-text.lines-2 {
+.board-text.lines-2 {
     max-height: 2.34em;
     white-space: pre-line;
 }

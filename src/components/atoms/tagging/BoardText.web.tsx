@@ -16,7 +16,7 @@ export function BoardText({
     const fontSize = Math.round(size * useTaggingLayout().textScale)
     return (
         <div
-            className={`key-text lines-${lines}`}
+            className={`board-text lines-${lines}`}
             data-testid={testID}
             style={{ fontSize, color }}>
             {children}

@@ -15,10 +15,12 @@ export function TouchSurface({
     onSlide,
     onLift,
 }: TouchSurfaceProps): ReactElement {
-    // A pan begins when the finger lands, and follows it beyond the key.
+    // A pan begins when the finger lands, and follows it beyond the button.
     const gesture = usePanGesture({
         testID,
         disableReanimated: true,
+        // By default a thumb that rolls would cancel the other thumb's Undo or Pause.
+        cancelsJSResponder: false,
         onBegin: ({ x, y }) => onPress({ x, y }),
         onUpdate: ({ x, y }) => onSlide?.({ x, y }),
         onFinalize: ({ x, y, canceled }) =>

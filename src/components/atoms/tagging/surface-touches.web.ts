@@ -8,7 +8,7 @@ export type SurfaceHandlers = Pick<
 
 interface Surface {
     handlers: { current: SurfaceHandlers }
-    /** Set while a finger may slide from the key. */
+    /** Set while a finger may slide from the button. */
     corner?: Point
 }
 

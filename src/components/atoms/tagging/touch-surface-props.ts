@@ -3,10 +3,10 @@ import { ReactNode } from 'react'
 import { StyleProp, ViewStyle } from 'react-native'
 
 /**
- * A key that acts when a finger lands on it. Each follows its own finger, so
+ * A button that acts when a finger lands on it. Each follows its own finger, so
  * two thumbs that overlap in time both count, which `Pressable` cannot do.
  * What it does is its feedback, so it has no pressed look of its own.
- * Points are measured from the key's top left corner.
+ * Points are measured from the button's top left corner.
  */
 export interface TouchSurfaceProps {
     label: string
@@ -14,7 +14,7 @@ export interface TouchSurfaceProps {
     selected?: boolean
     style: StyleProp<ViewStyle>
     children: ReactNode
-    /** With no point, the key was worked by a screen reader or a keyboard. */
+    /** With no point, the button was worked by a screen reader or a keyboard. */
     onPress: (point?: Point) => void
     onSlide?: (point: Point) => void
     /** With no point, the system took the touch away. */
