@@ -1,5 +1,5 @@
 // The steps of a phone build that need no SDK: autolinking and codegen, and
-// what the libraries would add to the app's permissions.
+// what the libraries ask for in permissions and iOS versions.
 import { join } from 'node:path'
 import { existsSync, readFileSync, readdirSync } from 'node:fs'
 import {
@@ -13,6 +13,7 @@ import {
 
 const PLATFORMS = ['android', 'ios']
 const MANIFEST = 'src/main/AndroidManifest.xml'
+const OLDEST_IOS = 15
 
 const config = JSON.parse(runTool('react-native', ['config'], { quiet: true }))
 const libraries = Object.values(config.dependencies)
@@ -68,10 +69,26 @@ function undecidedPermissions() {
     )
 }
 
+// Xcode 27 refuses an older target, and React Native leaves bundles as they are.
+function outdatedResourceBundles() {
+    const podfile = readFileSync(inProject('ios/Podfile'), 'utf8')
+    if (/resource_bundle_targets.*DEPLOYMENT_TARGET'\] =/s.test(podfile)) {
+        return []
+    }
+    return libraries.flatMap(({ name, platforms }) => {
+        const podspec = readFileSync(platforms.ios.podspecPath, 'utf8')
+        const target = /:ios\W+(\d+)/.exec(podspec)?.[1]
+        return podspec.includes('resource_bundle') && target < OLDEST_IOS
+            ? `${name} has a resource bundle for iOS ${target}: raise it in the Podfile.`
+            : []
+    })
+}
+
 const faults = [
     ...unlinkedPackages(),
     ...PLATFORMS.flatMap(missingGeneratedCode),
     ...undecidedPermissions(),
+    ...outdatedResourceBundles(),
 ]
 if (faults.length > 0) {
     console.error(faults.join('\n'))
