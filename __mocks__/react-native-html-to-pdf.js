@@ -1,5 +1,5 @@
 // Writes the HTML itself as the "PDF", so that tests can read what was shared.
-import { TemporaryDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs'
+import { TemporaryDirectoryPath, fakeDisk } from '@dr.pogodin/react-native-fs'
 
 let converting = false
 let outcome
@@ -38,7 +38,7 @@ export async function generatePDF(options) {
     // Android adds digits to the name.
     const filePath = `${TemporaryDirectoryPath}/${options.fileName ?? 'PDF_'}${++count}.pdf`
     try {
-        await writeFile(filePath, options.html)
+        await fakeDisk.put(filePath, options.html)
     } finally {
         converting = false
     }

@@ -1,4 +1,5 @@
 // `fakeShareSheet.shared` lists what reached another app.
+import { Platform } from 'react-native'
 import { fileURLToPath } from 'node:url'
 import { posix } from 'node:path'
 import { CachesDirectoryPath, fakeDisk } from '@dr.pogodin/react-native-fs'
@@ -10,6 +11,10 @@ export const fakeShareSheet = {
     shared: [],
     willCancel() {
         outcome = 'cancel'
+    },
+    /** As many Android apps do: it takes the file and sets no result. */
+    willGoToSilentApp() {
+        outcome = 'silent'
     },
     willFail(message) {
         outcome = new Error(message)
@@ -37,9 +42,11 @@ async function open({ url, type, message, failOnCancel = true }) {
         throw result
     }
     const item = url ? readSharedFile(url, type) : { message }
-    if (result === 'share') {
+    if (result !== 'cancel') {
         fakeShareSheet.shared.push(item)
-        return { success: true, message: 'OK' }
+        if (result === 'share' || Platform.OS === 'ios') {
+            return { success: true, message: 'OK' }
+        }
     }
     if (failOnCancel) {
         throw new Error('User did not share')

@@ -76,10 +76,20 @@ fakeDisk.reset()
 export const exists = async path => entries.has(plain(path))
 export const stat = async path => describe(path)
 export const mkdir = async path => makeFolder(plain(path))
-export const readFile = async (path, encoding = 'utf8') =>
-    entryAt(path).bytes.toString(encoding)
+
+// The library takes content through base64 in JavaScript, which freezes a phone
+// for seconds on a large file. Here that is a failure.
+function throughJavaScript(bytes) {
+    if (bytes.length > 4096) {
+        throw new Error(`${bytes.length} bytes were encoded in JavaScript`)
+    }
+    return bytes
+}
+
+export const read = async (path, length) =>
+    throughJavaScript(entryAt(path).bytes.subarray(0, length)).toString()
 export const writeFile = async (path, text, encoding = 'utf8') =>
-    write(path, Buffer.from(text, encoding))
+    write(path, throughJavaScript(Buffer.from(text, encoding)))
 
 export async function readDir(folder) {
     entryAt(folder)

@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer'
 import { Platform } from 'react-native'
 import { fakeDisk } from '@dr.pogodin/react-native-fs'
 import { pickTextFile } from '@handball/services/device/pick-text-file'
@@ -29,6 +30,12 @@ describe.each(['ios', 'android'])('on %s', os => {
     it('drops a byte-order mark', async () => {
         fakePicker.willPick({ ...backup, content: '\ufeff{}' })
         expect(await pickTextFile(limit)).toBe('{}')
+    })
+
+    it('marks a file that is not UTF-8, however late it shows', async () => {
+        const text = `{"teams":[${' '.repeat(9000)}"Köln"]}`
+        fakePicker.willPick({ ...backup, content: Buffer.from(text, 'latin1') })
+        expect(await pickTextFile(limit)).toMatch(/^\{"teams".*\ufffd/)
     })
 
     it('gives undefined when the user cancels', async () => {

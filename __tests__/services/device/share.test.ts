@@ -1,3 +1,4 @@
+import { Platform } from 'react-native'
 import { fakeDisk } from '@dr.pogodin/react-native-fs'
 import { fakeShareSheet } from 'react-native-share'
 import fc from 'fast-check'
@@ -12,12 +13,16 @@ beforeEach(() => {
 })
 afterEach(() => jest.useRealTimers())
 
-it('shares a text file as UTF-8, with its byte-order mark', async () => {
-    await shareTextFile(csv)
-    const [file] = fakeShareSheet.shared
-    expect(file).toMatchObject({ name: 'match.csv', type: 'text/csv' })
-    expect(file.bytes.toString('hex')).toBe('efbbbfc38d522cc3a90d0a')
-})
+it.each(['ios', 'android'])(
+    'shares a text file as UTF-8, with its byte-order mark, on %s',
+    async os => {
+        jest.replaceProperty(Platform, 'OS', os)
+        await shareTextFile(csv)
+        const [file] = fakeShareSheet.shared
+        expect(file).toMatchObject({ name: 'match.csv', type: 'text/csv' })
+        expect(file.bytes.toString('hex')).toBe('efbbbfc38d522cc3a90d0a')
+    },
+)
 
 it.each([
     ['Вардар – 大崎 🤾.csv', 'Вардар – 大崎 🤾.csv'],
@@ -60,15 +65,31 @@ it('shares a stored file from outside the cache, twice', async () => {
     expect(fakeDisk.files()).toContain(path)
 })
 
-it('is quiet when the user closes the sheet', async () => {
-    fakeShareSheet.willCancel()
-    await shareTextFile(csv)
+it('writes a large file without encoding it in JavaScript', async () => {
+    const text = csv.text + 'Győr 🤾\r\n'.repeat(10_000)
+    await shareTextFile({ ...csv, text })
+    expect(fakeShareSheet.shared[0].text).toBe(text)
+})
+
+it.each([
+    ['ios', 'reset', 'handedOn'],
+    ['ios', 'willCancel', 'cancelled'],
+    ['android', 'reset', 'handedOn'],
+    ['android', 'willCancel', 'unconfirmed'],
+    ['android', 'willGoToSilentApp', 'unconfirmed'],
+])('claims only what is known: on %s, %s is %s', async (os, prepare, known) => {
+    jest.replaceProperty(Platform, 'OS', os)
+    fakeShareSheet[prepare]()
+    expect(await shareTextFile(csv)).toBe(known)
+})
+
+it('is quiet when the user shares no text after all', async () => {
     fakeShareSheet.willCancel()
     await shareText('Goal')
     expect(fakeShareSheet.shared).toEqual([])
 })
 
-it('reports a sheet that fails and a full disk', async () => {
+it('reports a share sheet that fails and a full disk', async () => {
     fakeShareSheet.willFail('not_available')
     await expect(shareText('Goal')).rejects.toThrow('not_available')
     fakeDisk.fillUp()

@@ -13,11 +13,25 @@ export interface TextFile {
     text: string
 }
 
-/** Sharing resolves also when the user closes the share sheet. */
-export type ShareTextFile = (file: TextFile) => Promise<void>
+/**
+ * All that is known of a shared file afterwards.
+ * - `handedOn`: another app says that it took the file.
+ * - `cancelled`: the user closed the share sheet on iOS.
+ * - `unconfirmed`: Android's answer for a closed share sheet, and also for the
+ *   many apps that take a file without a word.
+ * - `downloadStarted`: a browser, which never says how a download ended.
+ */
+export type ShareOutcome =
+    'handedOn' | 'cancelled' | 'unconfirmed' | 'downloadStarted'
+
+export type ShareTextFile = (file: TextFile) => Promise<ShareOutcome>
+/** Resolves also when the user closes the share sheet. */
 export type ShareText = (text: string) => Promise<void>
 
-/** Resolves to undefined when the user closes the chooser. */
+/**
+ * Resolves to undefined when the user closes the chooser. The text of a file
+ * that is not UTF-8 holds U+FFFD, and may be cut short.
+ */
 export type PickTextFile = (limit: {
     maxBytes: number
 }) => Promise<string | undefined>

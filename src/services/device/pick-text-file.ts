@@ -8,9 +8,10 @@ import {
     pick,
     types,
 } from '@react-native-documents/picker'
-import { stat, unlink } from '@dr.pogodin/react-native-fs'
+import { read, stat, unlink } from '@dr.pogodin/react-native-fs'
 
 const COPY_NAME = 'picked.txt'
+const START_BYTES = 1000
 
 function ignoreCancel(error: unknown): [] {
     if (
@@ -37,6 +38,14 @@ async function copyToCache(uri: string): Promise<string> {
     )
 }
 
+// blob-util decodes natively. react-native-fs does it in JavaScript, through
+// base64 and an array with one entry per character.
+async function readText(path: string): Promise<string> {
+    const text: string | undefined = await BlobUtil.fs.readFile(path, 'utf8')
+    // iOS gives nothing for a file that is not UTF-8. Its start shows what it is.
+    return text ?? `${await read(path, START_BYTES)}\ufffd`
+}
+
 export const pickTextFile: PickTextFile = async ({ maxBytes }) => {
     // No filter: mail and chat apps save .json files under any MIME type.
     const [file] = await pick({ type: types.allFiles }).catch(ignoreCancel)
@@ -49,10 +58,7 @@ export const pickTextFile: PickTextFile = async ({ maxBytes }) => {
     try {
         // A cloud drive may not tell the size before the file is copied.
         refuseOversizeFile((await stat(path)).size, maxBytes)
-        // This library decodes natively. react-native-fs does it in JavaScript,
-        // through base64 and an array with one entry per character.
-        const text: string = await BlobUtil.fs.readFile(path, 'utf8')
-        return text.replace(/^\ufeff/, '')
+        return (await readText(path)).replace(/^\ufeff/, '')
     } finally {
         await unlink(folder)
     }

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native'
+import { ShareOutcome } from './contracts'
 import { safeFileName } from './file-name'
 import { v4 as uuid } from 'uuid'
 import {
@@ -21,8 +23,14 @@ async function removeOldShares(): Promise<void> {
     await Promise.allSettled(old.map(({ path }) => unlink(path)))
 }
 
-export async function openShareSheet(options: ShareOptions): Promise<void> {
-    await Share.open({ ...options, failOnCancel: false })
+export async function openShareSheet(
+    options: ShareOptions,
+): Promise<ShareOutcome> {
+    const { success } = await Share.open({ ...options, failOnCancel: false })
+    if (success) {
+        return 'handedOn'
+    }
+    return Platform.OS === 'android' ? 'unconfirmed' : 'cancelled'
 }
 
 /** Lets `write` put a file at a new path in the cache, and shares that file. */
@@ -30,11 +38,11 @@ export async function shareFromOutbox(
     name: string,
     mimeType: string,
     write: (path: string) => Promise<void>,
-): Promise<void> {
+): Promise<ShareOutcome> {
     const folder = `${OUTBOX}/${uuid()}`
     const path = `${folder}/${safeFileName(name)}`
     await mkdir(folder)
     await removeOldShares()
     await write(path)
-    await openShareSheet({ url: `file://${encodeURI(path)}`, type: mimeType })
+    return openShareSheet({ url: `file://${encodeURI(path)}`, type: mimeType })
 }

@@ -2,7 +2,10 @@ import { copyFile } from '@dr.pogodin/react-native-fs'
 import { shareFromOutbox } from './share-sheet'
 
 /** Phone only. Shares a copy of the file at a plain path, under its name. */
-export function shareStoredFile(path: string, mimeType: string): Promise<void> {
+export async function shareStoredFile(
+    path: string,
+    mimeType: string,
+): Promise<void> {
     const name = path.slice(path.lastIndexOf('/') + 1)
-    return shareFromOutbox(name, mimeType, copy => copyFile(path, copy))
+    await shareFromOutbox(name, mimeType, copy => copyFile(path, copy))
 }

@@ -11,12 +11,14 @@ export const shareTextFile: ShareTextFile = async file => {
     link.download = safeFileName(file.name)
     link.click()
     setTimeout(() => URL.revokeObjectURL(link.href), KEEP_URL_MS)
+    return 'downloadStarted'
 }
 
 export const shareText: ShareText = async text => {
     if (!navigator.share) {
         const name = 'Handball Stats.txt'
-        return shareTextFile({ name, mimeType: 'text/plain', text })
+        await shareTextFile({ name, mimeType: 'text/plain', text })
+        return
     }
     await navigator.share({ text }).catch((error: Error) => {
         if (error.name !== 'AbortError') {
