@@ -45,7 +45,7 @@ function openPage(props) {
     page.window = page
     const run = script => vm.runInContext(script ?? '', page)
     run(props.current.injectedJavaScriptBeforeContentLoaded)
-    run(/<script>(.*)<\/script>/s.exec(source.html)[1])
+    run(/<script>(.*)<\/script>/s.exec(source.html)?.[1])
     run(injectedJavaScript)
     if (scripts.includes('https://www.youtube.com/iframe_api')) {
         fakeYoutubeApi(page, openFakeVideo)

@@ -1,7 +1,9 @@
 import { FINISHED } from '../../../fixtures/factories'
+import { Platform } from 'react-native'
 import { fakeConverter } from 'react-native-html-to-pdf'
 import { fakeDisk } from '@dr.pogodin/react-native-fs'
 import { fakeShareSheet } from 'react-native-share'
+import { openedPages } from 'react-native-webview'
 import { playedMatch } from '../../../fixtures/played-match'
 import { FAKE_PNG, fakeViewShot } from 'react-native-view-shot'
 import { act, fireEvent, screen } from '@testing-library/react-native'
@@ -32,6 +34,7 @@ async function openOptions(match = {}) {
 beforeEach(() =>
     [fakeDisk, fakeShareSheet, fakeConverter].forEach(fake => fake.reset()),
 )
+afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'))
 
 it('starts with page one alone, and shares what it previews', async () => {
     await openOptions()
@@ -49,6 +52,16 @@ it('starts with page one alone, and shares what it previews', async () => {
     ])
     await press('pdf-share')
     expect(fakeShareSheet.shared).toMatchObject([{ text: await previewed() }])
+})
+
+it('on Android, outlives a change of sections and Back', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android')
+    await openOptions()
+    await press('pdf-section-log', 'pdf-share', 'nav-back')
+    const { html } = openedPages.at(-1)
+    expect(headings(html)).toEqual([...FRONT, 'Action log'])
+    expect(fakeShareSheet.shared).toMatchObject([{ text: html }])
+    expect(screen.getByTestId('export-pdf')).toBeVisible()
 })
 
 it('waits for the chart before it offers a PDF with it', async () => {

@@ -7,7 +7,9 @@ import { PdfPreview } from '@handball/components/molecules/reports/PdfPreview'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { RouteProps } from '@handball/types/routes'
 import { SECTION_NAMES } from '@handball/wording/reports/report-wording'
+import { SHARE_PDF_LABEL } from '@handball/services/reports/make-pdf'
 import { ScreenFrame } from '@handball/components/molecules/ScreenFrame'
+import { View } from 'react-native'
 import { causeText } from '@handball/utils/text'
 import { errorShown } from '@handball/store/notice-state'
 import { themedStyles } from '@handball/hooks/use-app-theme'
@@ -18,14 +20,9 @@ import { usePdf } from '@handball/hooks/reports/use-pdf'
 import { useStoreDispatch } from '@handball/hooks/use-store'
 import { Column, WrapRow } from '@handball/components/atoms/Stacks'
 import { PDF_SECTIONS, PdfSection } from '@handball/types/match/match-log'
-import { Platform, View } from 'react-native'
 import { ReactElement, useState } from 'react'
 
 const NO_SECTIONS: PdfSection[] = []
-const SHARE_LABEL = Platform.select({
-    web: 'Print or save as PDF',
-    default: 'Share PDF',
-})
 
 const useStyles = themedStyles(colors => ({
     preview: {
@@ -62,7 +59,7 @@ export function PdfOptionsScreen({
                 <PillButton
                     filled
                     icon="export-variant"
-                    label={SHARE_LABEL}
+                    label={SHARE_PDF_LABEL}
                     testID="pdf-share"
                     disabled={!pdf}
                     busy={sharing}
@@ -97,7 +94,7 @@ export function PdfOptionsScreen({
             <View style={styles.preview} testID="pdf-preview">
                 {pdf && (
                     <PdfPreview
-                        source={pdf.source}
+                        pdf={pdf}
                         onError={complainOf('The preview cannot be shown')}
                     />
                 )}

@@ -5,19 +5,20 @@ import type { View } from 'react-native'
 export type CaptureChart = (holder: View) => Promise<string>
 
 export interface PdfFile {
-    /** What `PdfPreview` shows: a file's URL on a phone, HTML in a browser. */
-    source: string
+    html: string
+    /** A browser has no file until it prints. */
+    fileUri?: string
     /** Opens the share sheet, or the browser's print dialog. */
     share: () => Promise<void>
     discard: () => void
 }
 
-export type MakePdf = (sheet: {
+export type MakePdf = (content: {
     title: string
     html: string
 }) => Promise<PdfFile>
 
 export interface PreviewProps {
-    source: string
+    pdf: PdfFile
     onError: (error: unknown) => void
 }

@@ -11,6 +11,8 @@ import {
 } from '@dr.pogodin/react-native-fs'
 import { PDF_PAGE, PDF_THEME } from './pdf-style'
 
+export const SHARE_PDF_LABEL = 'Share PDF'
+
 // Android gives up after 30 s. iOS never answers if its web view fails.
 const PATIENCE_MS = 45_000
 
@@ -41,12 +43,13 @@ export const makePdf: MakePdf = async ({ title, html }) => {
     lastInLine = Promise.allSettled([converted])
     const temporary = await converted
     // Named here, since Android adds random digits to the library's `fileName`.
-    const folder = `${CachesDirectoryPath}/sheets/${uuid()}`
+    const folder = `${CachesDirectoryPath}/pdf/${uuid()}`
     const path = `${folder}/${safeFileName(`${title}.pdf`)}`
     await mkdir(folder)
     await moveFile(temporary, path)
     return {
-        source: `file://${encodeURI(path)}`,
+        html,
+        fileUri: `file://${encodeURI(path)}`,
         share: () => shareStoredFile(path, 'application/pdf'),
         // The system may have emptied the cache already.
         discard: () => {

@@ -1,6 +1,8 @@
 import type { MakePdf } from './contracts'
 import { safeFileName } from '@handball/services/device/file-name'
 
+export const SHARE_PDF_LABEL = 'Print or save as PDF'
+
 /** Prints from a frame of its own, since the preview's sandbox forbids it. */
 export const makePdf: MakePdf = async ({ title, html }) => {
     const frame = document.createElement('iframe')
@@ -12,7 +14,7 @@ export const makePdf: MakePdf = async ({ title, html }) => {
     frame.srcdoc = html
     let loaded: Promise<unknown> | undefined
     return {
-        source: html,
+        html,
         async share() {
             await (loaded ??= new Promise(resolve => {
                 frame.onload = resolve

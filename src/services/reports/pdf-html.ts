@@ -14,7 +14,7 @@ import {
 } from '@handball/wording/reports/report-wording'
 import { Markup, markup } from './markup'
 import { PDF_SECTIONS, PdfSection } from '@handball/types/match/match-log'
-import { PDF_STYLE, PDF_THEME } from './pdf-style'
+import { PDF_STYLE, PDF_THEME, PDF_WIDTH_PX } from './pdf-style'
 import {
     keepersGrid,
     originsGrid,
@@ -153,6 +153,7 @@ export function pdfHtml(
         sections.includes(section),
     ).flatMap(section => SECTIONS[section](sheet))
     return markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
+<meta name="viewport" content="width=${PDF_WIDTH_PX}">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
 <title>${matchTitle(report)}</title>${PDF_STYLE}</head>
 <body>${frontPage(sheet)}${rest.length > 0 ? markup`<section class="rest">${rest}</section>` : undefined}</body></html>`

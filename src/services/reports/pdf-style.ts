@@ -3,8 +3,9 @@ import { markup } from './markup'
 
 /** A4, in points. */
 export const PDF_PAGE = { width: 595, height: 842, margin: 36 }
+export const PDF_WIDTH_PX = Math.round((PDF_PAGE.width * 96) / 72)
 
-/** A sheet is printed on white, whatever the app's theme. */
+/** The PDF is printed on white, whatever the app's theme. */
 export const PDF_THEME = THEMES.light
 
 const { accent, background, line, mutedText, surface, text } = PDF_THEME.colors
