@@ -2,8 +2,8 @@ import { AppText } from './AppText'
 import { WrapRow } from './Stacks'
 import { themedStyles } from '@handball/hooks/use-app-theme'
 import { useBackOrEscape } from '@handball/hooks/use-back-or-escape'
+import { useCountAsDialog } from '@handball/hooks/use-count-as-dialog'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useSecondTapGuard } from '@handball/hooks/use-second-tap-guard'
 import {
     KeyboardAvoidingView,
     Pressable,
@@ -14,6 +14,10 @@ import {
 import { Portal, ThemeProvider, useTheme } from 'react-native-paper'
 import { RADIUS, SPACE } from '@handball/theme/tokens'
 import { ReactElement, ReactNode, useMemo } from 'react'
+import {
+    useSecondTapGuard,
+    useSinglePress,
+} from '@handball/hooks/use-second-tap-guard'
 
 const useStyles = themedStyles(colors => ({
     backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
@@ -51,7 +55,7 @@ interface Props {
     /** Called by Android's back button, Escape and a tap beside the card. */
     onDismiss: () => void
     low?: boolean
-    /** A tap beside the card does nothing: it may be the rest of a double tap. */
+    /** A tap beside the card does nothing: it must be answered. */
     insistent?: boolean
     testID?: string
 }
@@ -81,7 +85,9 @@ export function DialogPanel({
         [paper],
     )
     useBackOrEscape(onDismiss)
-    useSecondTapGuard(!insistent)
+    useSecondTapGuard()
+    useCountAsDialog()
+    const pressBeside = useSinglePress(onDismiss)
     const safe = {
         paddingTop: top,
         paddingRight: right,
@@ -96,7 +102,7 @@ export function DialogPanel({
                 aria-hidden
                 tabIndex={-1}
                 style={styles.backdrop}
-                onPress={insistent ? undefined : onDismiss}
+                onPress={insistent ? undefined : pressBeside}
             />
             <View style={[styles.room, low && styles.low, safe]}>
                 <View

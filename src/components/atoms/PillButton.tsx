@@ -3,6 +3,10 @@ import { IconName } from './AppIcon'
 import { ReactElement } from 'react'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
 import { MIN_TARGET, RADIUS, SPACE } from '@handball/theme/tokens'
+import {
+    Repeatable,
+    useSinglePress,
+} from '@handball/hooks/use-second-tap-guard'
 import { StyleProp, StyleSheet, ViewStyle } from 'react-native'
 
 const styles = StyleSheet.create({
@@ -11,7 +15,7 @@ const styles = StyleSheet.create({
     label: { fontWeight: '700' },
 })
 
-interface Props {
+interface Props extends Repeatable {
     label: string
     testID: string
     onPress: () => void
@@ -27,6 +31,7 @@ interface Props {
 export function PillButton({
     label,
     onPress,
+    repeatable,
     filled,
     danger,
     busy,
@@ -36,6 +41,7 @@ export function PillButton({
 }: Props): ReactElement {
     const { colors } = useAppTheme()
     const color = danger ? colors.error : colors.accent
+    const press = useSinglePress(onPress, repeatable)
     const off = disabled || busy
     return (
         <Button
@@ -48,7 +54,7 @@ export function PillButton({
             textColor={filled ? colors.onFill : color}
             loading={busy}
             disabled={off}
-            onPress={() => onPress()}
+            onPress={press}
             style={[styles.button, !off && { borderColor: color }, style]}
             contentStyle={styles.content}
             labelStyle={styles.label}

@@ -7,13 +7,19 @@ import {
     StyleSheet,
     ViewStyle,
 } from 'react-native'
+import {
+    Repeatable,
+    useSinglePress,
+} from '@handball/hooks/use-second-tap-guard'
 
 const styles = StyleSheet.create({
     pressed: { opacity: PRESSED_OPACITY },
     disabled: { opacity: 0.4 },
 })
 
-export interface TappableProps extends Omit<PressableProps, 'style'> {
+export interface TappableProps
+    extends Omit<PressableProps, 'style' | 'onPress'>, Repeatable {
+    onPress?: () => void
     label: string
     testID: string
     selected?: boolean
@@ -25,6 +31,8 @@ export const Tappable = ({
     label,
     selected,
     style,
+    onPress,
+    repeatable,
     ...props
 }: TappableProps): ReactElement => (
     <Pressable
@@ -32,6 +40,7 @@ export const Tappable = ({
         aria-label={label}
         aria-selected={selected}
         {...props}
+        onPress={useSinglePress(onPress, repeatable)}
         style={({ pressed }) => [
             style,
             pressed && styles.pressed,
