@@ -14,7 +14,7 @@ export interface Highlights {
     /** Plays from the clip `at`. Past the last one, it stops. */
     playFrom: (place: HighlightsPlace) => void
     stop: () => void
-    /** Ends the reel and lets the video run on. */
+    /** Ends the highlights and lets the video run on. */
     leave: () => void
 }
 
@@ -50,6 +50,7 @@ export function useHighlights(source: VideoSource): Highlights {
     })
     useVideoEvent(source, 'ended', leave)
     useVideoEvent(source, 'error', leave)
+    useVideoEvent(source, 'seekFailed', leave)
     useVideoEvent(source, 'ready', leave)
     return { place, playFrom, stop, leave }
 }

@@ -1,7 +1,10 @@
 import { VideoLink } from '@handball/types/video/video-link'
 import { createVideoSource } from '@handball/services/video/create-video-source'
+import { errorShown } from '@handball/store/notice-state'
+import { useStoreDispatch } from '@handball/hooks/use-store'
 import {
     Position,
+    START_POSITION,
     VideoEvents,
     VideoFault,
     VideoSource,
@@ -16,7 +19,8 @@ import {
     useState,
 } from 'react'
 
-const START: Position = { sec: 0, durationSec: Infinity }
+const CANNOT_SEEK =
+    'This video cannot jump to that moment: its server does not allow it, or the live stream does not hold it. Link the recording as a file.'
 
 export function useVideoEvent<Name extends keyof VideoEvents>(
     source: VideoSource,
@@ -43,12 +47,14 @@ export interface Playback {
 export function usePlayback({ kind, uri, youtubeId }: VideoLink): Playback {
     const [source] = useState(() => createVideoSource())
     const [status, setStatus] = useState<Playback['status']>('loading')
-    const position = useRef(START)
+    const position = useRef(START_POSITION)
+    const dispatch = useStoreDispatch()
     useVideoEvent(source, 'ready', () => setStatus('ready'))
     useVideoEvent(source, 'error', setStatus)
     useVideoEvent(source, 'time', now => (position.current = now))
+    useVideoEvent(source, 'seekFailed', () => dispatch(errorShown(CANNOT_SEEK)))
     const reload = useCallback(() => {
-        position.current = START
+        position.current = START_POSITION
         setStatus('loading')
         source.load({ kind, uri, youtubeId })
     }, [source, kind, uri, youtubeId])

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native'
 import {
     PlayerProps,
     REPORT_EVERY_MS,
@@ -59,7 +60,7 @@ export function YoutubePlayer({
     useImperativeHandle(ref, () => ({
         setRate,
         seek: sec => page.current?.seekTo(sec, true),
-        play: () => setPlay(true),
+        play: () => setPlay(AppState.currentState !== 'background'),
         pause: () => setPlay(false),
     }))
 
@@ -77,6 +78,16 @@ export function YoutubePlayer({
         }, REPORT_EVERY_MS)
         return () => clearInterval(timer)
     }, [ready, report])
+
+    // Android's web view would play on, which YouTube's terms forbid.
+    useEffect(() => {
+        const listening = AppState.addEventListener('change', state => {
+            if (state === 'background') {
+                setPlay(false)
+            }
+        })
+        return () => listening.remove()
+    }, [])
 
     const follow = (state: string): void => {
         if (['playing', 'paused', 'ended'].includes(state)) {

@@ -1,6 +1,7 @@
 import { FilePlayer } from './FilePlayer'
 import { VideoPlace } from '@handball/types/video/video-link'
 import { YoutubePlayer } from './YoutubePlayer'
+import { followPosition } from './follow-position'
 import { isOffline } from './is-offline'
 import { localVideos } from './local-videos'
 import mitt from 'mitt'
@@ -25,8 +26,6 @@ import {
 
 /** A stream or YouTube's page can stay silent for ever. */
 export const LOAD_PATIENCE_MS = 30_000
-const SEEK_PATIENCE_MS = 3000
-const LANDED_WITHIN_SEC = 1.5
 
 type Players = Record<'file' | 'youtube', ComponentType<PlayerProps>>
 
@@ -70,8 +69,7 @@ export function createVideoSource(
     let redraw: (() => void) | undefined
     let rate: Rate = 1
     let wantsPlay = false
-    let durationSec = Infinity
-    let seeking: { sec: number; since: number } | undefined
+    let follower = followPosition()
 
     const controls = (): PlayerControls | null =>
         ready ? player.current : null
@@ -83,18 +81,22 @@ export function createVideoSource(
     }
 
     function seek(wanted: number): void {
-        const sec = Math.min(Math.max(wanted, 0), durationSec)
-        seeking = { sec, since: Date.now() }
+        const sec = follower.startSeek(wanted)
         controls()?.seek(sec)
-        events.emit('time', { sec, durationSec })
+        events.emit('time', follower.position())
+    }
+
+    function pause(): void {
+        wantsPlay = false
+        controls()?.pause()
     }
 
     function onReady(): void {
         if (!ready) {
             ready = true
             controls()?.setRate(rate)
-            if (seeking) {
-                seek(seeking.sec)
+            if (follower.isSeeking()) {
+                seek(follower.position().sec)
             }
             if (wantsPlay) {
                 controls()?.play()
@@ -103,29 +105,33 @@ export function createVideoSource(
         }
     }
 
-    // For a moment after a jump, players still report where they were.
-    function onTime(position: Position): void {
-        durationSec = position.durationSec
-        const stale =
-            seeking &&
-            Math.abs(position.sec - seeking.sec) > LANDED_WITHIN_SEC &&
-            Date.now() - seeking.since < SEEK_PATIENCE_MS
-        if (ready && !stale) {
-            seeking = undefined
-            events.emit('time', position)
+    function onSeekFailed(): void {
+        if (follower.isSeeking()) {
+            follower.giveUpSeek()
+            pause()
+            events.emit('seekFailed')
+            events.emit('time', follower.position())
+        }
+    }
+
+    function onTime(reported: Position): void {
+        if (follower.hear(reported)) {
+            onSeekFailed()
+        } else {
+            events.emit('time', follower.position())
         }
     }
 
     async function load(link: VideoPlace): Promise<void> {
         const key = ++loads
         wantsPlay = false
-        seeking = undefined
-        durationSec = Infinity
+        follower = followPosition()
         show(undefined)
 
         const reports = mitt<VideoEvents>()
         reports.on('ready', onReady)
         reports.on('time', onTime)
+        reports.on('seekFailed', onSeekFailed)
         reports.on('playing', playing => events.emit('playing', playing))
         reports.on('ended', () => events.emit('ended'))
         reports.on('error', async fault => {
@@ -195,9 +201,6 @@ export function createVideoSource(
             wantsPlay = true
             controls()?.play()
         },
-        pause() {
-            wantsPlay = false
-            controls()?.pause()
-        },
+        pause,
     }
 }

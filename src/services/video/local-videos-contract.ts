@@ -4,9 +4,15 @@ export interface KeptVideo {
     uri: string
 }
 
+export type VideoChooser = 'files' | 'photos'
+
 export interface LocalVideos {
+    choosers(): VideoChooser[]
     /** Resolves to undefined when the user closes the chooser. */
-    pick(matchId: string): Promise<{ uri: string; name: string } | undefined>
+    pick(
+        matchId: string,
+        chooser?: VideoChooser,
+    ): Promise<{ uri: string; name: string } | undefined>
     /** What a player can open, or undefined if the file is gone. */
     addressOf(uri: string): Promise<string | undefined>
     kept(): Promise<KeptVideo[]>

@@ -1,5 +1,5 @@
-import type { LocalVideos } from './local-videos-contract'
 import { Platform } from 'react-native'
+import { launchImageLibrary } from 'react-native-image-picker'
 import { v4 as uuid } from 'uuid'
 import {
     DocumentDirectoryPath,
@@ -9,6 +9,7 @@ import {
     readDir,
     unlink,
 } from '@dr.pogodin/react-native-fs'
+import type { LocalVideos, VideoChooser } from './local-videos-contract'
 import {
     errorCodes,
     isErrorWithCode,
@@ -35,9 +36,40 @@ async function pickInPlace(): ReturnType<LocalVideos['pick']> {
     return { uri: file.uri, name: file.name ?? 'Video' }
 }
 
-/** On iOS the picker cannot reopen a file later, so its temporary copy is kept. */
-async function pickCopy(matchId: string): ReturnType<LocalVideos['pick']> {
-    const [file] = await pick({ mode: 'import', type: types.video })
+interface TemporaryCopy {
+    uri: string
+    name?: string | null
+}
+
+async function pickFromPhotos(): Promise<TemporaryCopy | undefined> {
+    const { assets, didCancel, errorMessage } = await launchImageLibrary({
+        mediaType: 'video',
+        // Otherwise iOS may first convert the whole match.
+        assetRepresentationMode: 'current',
+    })
+    if (didCancel) {
+        return undefined
+    }
+    // A video that iCloud does not deliver comes as an asset with no name.
+    const { uri, fileName } = assets?.[0] ?? {}
+    if (!uri || !fileName) {
+        throw new Error(errorMessage ?? 'Photos did not hand it over')
+    }
+    return { uri, name: fileName }
+}
+
+/** On iOS neither chooser can reopen a video later, so its temporary copy is kept. */
+async function pickCopy(
+    matchId: string,
+    chooser?: VideoChooser,
+): ReturnType<LocalVideos['pick']> {
+    const file =
+        chooser === 'photos'
+            ? await pickFromPhotos()
+            : (await pick({ mode: 'import', type: types.video }))[0]
+    if (!file) {
+        return undefined
+    }
     const temporary = decodeURIComponent(file.uri).slice('file://'.length)
     // iOS tells a video's format by its extension.
     const extension = /\.([a-z\d]{1,8})$/i.exec(temporary)?.[1] ?? 'mp4'
@@ -53,11 +85,13 @@ async function pickCopy(matchId: string): ReturnType<LocalVideos['pick']> {
 }
 
 export const localVideos: LocalVideos = {
-    async pick(matchId) {
+    // Android's chooser shows the camera's videos too. That of iOS does not.
+    choosers: () => (Platform.OS === 'ios' ? ['photos', 'files'] : ['files']),
+    async pick(matchId, chooser) {
         try {
             return await (Platform.OS === 'android'
                 ? pickInPlace()
-                : pickCopy(matchId))
+                : pickCopy(matchId, chooser))
         } catch (error) {
             if (
                 isErrorWithCode(error) &&

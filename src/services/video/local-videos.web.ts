@@ -9,6 +9,7 @@ const touch = (file: File): Promise<ArrayBuffer> =>
     file.slice(0, 1).arrayBuffer()
 
 export const localVideos: LocalVideos = {
+    choosers: () => ['files'],
     async pick(matchId) {
         const file = await chooseFile('video/*')
         if (!file) {

@@ -14,6 +14,8 @@ export interface Position {
     durationSec: number
 }
 
+export const START_POSITION: Position = { sec: 0, durationSec: Infinity }
+
 export type VideoFault =
     | 'missing'
     | 'offline'
@@ -29,6 +31,8 @@ export type VideoEvents = {
     /** Also when the user works the player's own controls. */
     playing: boolean
     ended: undefined
+    /** The video cannot go to the time that was asked for, and has paused. */
+    seekFailed: undefined
 }
 
 export interface PlayerControls {
