@@ -2,7 +2,12 @@ import { Driver } from './driver'
 import { PDF_SECTIONS } from '@handball/types/match/match-log'
 import { forceFont } from './fonts'
 import { playedMatch } from '../fixtures/played-match'
-import { FINISHED, addAction, stagedMatch } from '../fixtures/factories'
+import {
+    FINISHED,
+    addAction,
+    lineUpsOf,
+    stagedMatch,
+} from '../fixtures/factories'
 import { expect, test } from './fixture'
 
 const previewOf = (app: Driver) =>
@@ -12,7 +17,7 @@ test('acceptance 6: a goal given to another player shows in the table and the PD
     app,
 }) => {
     const staged = stagedMatch(FINISHED)
-    staged.rosters.home.players.forEach(
+    staged.matchLog.match.lineUps.home.forEach(
         player => (player.name = `Shirt ${player.number}`),
     )
     addAction(staged, 'home', 7, { type: 'goal', clockSec: 300 })
@@ -41,7 +46,9 @@ test('the complete sheet keeps names as text, shows the chart and prints, offlin
     const staged = playedMatch(60, {
         match: { ...FINISHED, competition: '<u>Cup' },
     })
-    names.forEach((name, at) => (staged.rosters.home.players[at]!.name = name))
+    names.forEach(
+        (name, at) => (staged.matchLog.match.lineUps.home[at]!.name = name),
+    )
     Object.assign(staged.rosters.home.team, {
         name: '</title><u>Győr',
         shortName: '<u>',
@@ -80,7 +87,7 @@ test('the essentials fit on one page with the longest names', async ({
     const staged = playedMatch(150, {
         match: { ...FINISHED, competition: 'W'.repeat(60) },
     })
-    for (const { team, players } of Object.values(staged.rosters)) {
+    for (const { team, players } of Object.values(lineUpsOf(staged))) {
         for (const named of [team, ...players]) {
             named.name = 'W'.repeat(40)
         }

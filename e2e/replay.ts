@@ -3,10 +3,10 @@
 import { Driver } from './driver'
 import { Fingers } from './fingers'
 import { MatchAction } from '@handball/types/match/action'
+import { baseTypeOf } from '@handball/rules/match/actions'
 import { clockText } from '@handball/utils/clock-text'
 import { join } from 'node:path'
 import { otherSide } from '@handball/rules/match/sides'
-import { tappedTypeOf } from '@handball/rules/match/actions'
 import { usualPosition } from '@handball/rules/teams/roster'
 import { withApp } from './standalone'
 import { BySide, SIDES, Side } from '@handball/types/match/match'
@@ -69,7 +69,7 @@ async function setUp(app: Driver, { teams, date, halfLengthSec }: Recording) {
 async function tapEvent(app: Driver, fingers: Fingers, event: Event) {
     const touch = async (testId: string) =>
         fingers.tap(await fingers.find(testId))
-    const type = tappedTypeOf(event)
+    const type = baseTypeOf(event)
     if (event.keeper !== undefined) {
         const side = type === 'save' ? event.team : otherSide(event.team)
         const shown = await app.byId(`keeper-${side}`).textContent()

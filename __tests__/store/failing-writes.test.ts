@@ -1,5 +1,4 @@
 import { HandballStore } from '@handball/store/create-store'
-import { answerOrigin } from '@handball/store/tagging/tag-action'
 import { chooseKeeper } from '@handball/store/tagging/choose-keeper'
 import { openMatch } from '@handball/store/match/open-match'
 import { pastMatches } from '../../fixtures/played-match'
@@ -10,11 +9,16 @@ import { storedMatches } from '../../fixtures/stored-matches'
 import { undoOrRedo } from '@handball/store/match/undo-redo'
 import { Sideline, sidelineOn } from '../../fixtures/sideline'
 import { addShirtNumbers, retirePlayer } from '@handball/store/teams/keep-teams'
+import { answerOrigin, tagTimeout } from '@handball/store/tagging/tag-action'
 import {
-    beginSecondHalf,
+    beginExtraTime,
+    beginNextPeriod,
+    beginShootOut,
     endMatch,
     moveClockBy,
+    putClockAt,
     resumeMatch,
+    returnToPreviousPeriod,
     toggleClock,
 } from '@handball/store/tagging/run-clock'
 import { idOf, stagedMatch } from '../../fixtures/factories'
@@ -66,7 +70,18 @@ const SCRIPT: [string, (app: Sideline) => unknown][] = [
     ],
     ['the deletion', app => app.dispatch(removeAction(matchId, firstId(app)))],
     ['setting the clock', app => app.dispatch(moveClockBy(matchId, -10))],
-    ['starting the second half', app => app.dispatch(beginSecondHalf(matchId))],
+    ['Red card SUD #9', app => app.tap('away', away9, 'redCard')],
+    ['Time-out NOR', app => app.dispatch(tagTimeout(matchId, 'home'))],
+    ['setting the clock', app => app.dispatch(putClockAt(matchId, 30))],
+    ['starting the next period', app => app.dispatch(beginNextPeriod(matchId))],
+    ['starting extra time', app => app.dispatch(beginExtraTime(matchId, 300))],
+    ['starting the next period', app => app.dispatch(beginNextPeriod(matchId))],
+    ['starting the shoot-out', app => app.dispatch(beginShootOut(matchId))],
+    ['Goal NOR #7', app => app.tap('home', home7, 'goal')],
+    [
+        'going back a period',
+        app => app.dispatch(returnToPreviousPeriod(matchId)),
+    ],
     ['finishing the match', app => app.dispatch(endMatch(matchId))],
     ['reopening the match', app => app.dispatch(resumeMatch(matchId))],
     [

@@ -2,7 +2,6 @@ import { MatchLog } from '@handball/types/match/match-log'
 import { Roster } from '@handball/types/teams/team'
 import { Settings } from '@handball/types/settings/settings'
 import { StoreState } from './types'
-import { squadAsPlayed } from '@handball/rules/teams/roster'
 import { unreadableRoster } from '@handball/rules/teams/teams'
 import { LineUps, MatchListing } from '@handball/types/match/match'
 import {
@@ -62,12 +61,14 @@ export const selectLineUps: (state: StoreState, matchId: string) => LineUps =
     createSelector(
         (state: StoreState, matchId: string) =>
             opened(state.data.listings[matchId]),
+        (state: StoreState, matchId: string) =>
+            selectMatchLog(state, matchId).match.lineUps,
         (state: StoreState) => state.data.rosters,
-        (listing, rosters) =>
+        (listing, lineUps, rosters) =>
             bySide(side => {
                 const teamId = teamIdOf(listing, side)
                 const roster = rosters[teamId] ?? standInRoster(teamId)
-                return squadAsPlayed(roster, listing)
+                return { team: roster.team, players: lineUps[side] }
             }),
     )
 

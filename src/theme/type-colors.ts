@@ -1,13 +1,26 @@
 import { Colors } from './themes'
-import { TappedType } from '@handball/types/match/action'
+import {
+    ACTION_TRAITS,
+    ActionTraits,
+    ActionType,
+    CardType,
+} from '@handball/types/match/action-types'
 
-/** An action has the same colour on its key, in the status line and in the log. */
-export const TYPE_COLORS: Record<TappedType, keyof Colors> = {
-    goal: 'success',
-    miss: 'error',
-    save: 'secondAccent',
-    turnover: 'error',
-    interception: 'secondAccent',
-    foul: 'text',
-    suspension: 'accent',
+const TONE_COLORS: Record<ActionTraits['tone'], keyof Colors> = {
+    gain: 'success',
+    loss: 'error',
+    defence: 'secondAccent',
+    neutral: 'text',
+    caution: 'accent',
+}
+
+/** An action has the same colour on its button, in the status line and in the log. */
+export const colorOfType = (type: ActionType): keyof Colors =>
+    TONE_COLORS[ACTION_TRAITS[type].tone]
+
+/** The cards themselves look the same in both themes. */
+export const CARD_COLORS: Record<CardType, string> = {
+    yellowCard: '#ffd600',
+    redCard: '#e53935',
+    blueCard: '#1e6fe0',
 }

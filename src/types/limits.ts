@@ -11,4 +11,7 @@ export const LIMITS = {
     shortNameLength: 5,
     competitionLength: 60,
     halfMinutes: 60,
+    extraTimes: 2,
+    /** Three, two extra times and a shoot-out. */
+    periods: 8,
 } as const

@@ -1,5 +1,9 @@
 import { TappedType } from '@handball/types/match/action'
+import { inMatchOrder } from '@handball/rules/match/moments'
+import { parseMoment } from '@handball/forms/match/parse-moment'
 import { randomUUID } from 'node:crypto'
+import { scoreOf } from '@handball/rules/match/actions'
+import { undoneOrRedone } from '@handball/rules/match/undo'
 import { Draft, draftOf } from '@handball/rules/match/drafts'
 import {
     FINISHED,
@@ -9,10 +13,7 @@ import {
     stagedMatch,
     twoRosters,
 } from '../../../fixtures/factories'
-import { inMatchOrder, scoreOf } from '@handball/rules/match/actions'
 import {
-    keeperChoicesOf,
-    parseMoment,
     sanctionedPlayerInCorrection,
     withDeleted,
     withEdited,
@@ -20,7 +21,9 @@ import {
     withKeeper,
     withType,
 } from '@handball/rules/match/corrections'
-import { redone, undone } from '@handball/rules/match/undo'
+
+const undone = matchLog => undoneOrRedone(matchLog, 'undo', THROW_OFF)
+const redone = matchLog => undoneOrRedone(matchLog, 'redo', THROW_OFF)
 
 function withGoal() {
     const staged = stagedMatch(FINISHED, twoRosters([1, 7, 9, 12]))
@@ -28,12 +31,19 @@ function withGoal() {
         type: 'goal',
         clockSec: 300,
         originZone: 'L9',
+        changedAt: new Date(THROW_OFF).toISOString(),
         goalkeeperId: idOf(staged, 'away', 12),
     })
     const draft = draftOf(staged.matchLog.match, goal)
     const edited = (change: Partial<Draft>) =>
-        withEdited(staged.matchLog, goal, { ...draft, ...change })
-    return { staged, goal, draft, edited }
+        withEdited(staged.matchLog, goal, { ...draft, ...change }, THROW_OFF)
+    return {
+        staged,
+        goal,
+        draft,
+        edited,
+        correcting: { ...staged.matchLog, original: goal },
+    }
 }
 
 describe('a typed time', () => {
@@ -76,9 +86,9 @@ test('7m makes a goal a 7-metre goal, and another origin turns it back', () => {
         { ...goal, type: 'sevenMeterGoal', originZone: '7m' },
     ])
     expect(scoreOf(staged.matchLog.match, penalty.actions).home).toBe(1)
-    expect(withEdited(penalty, penalty.actions[0]!, draft).actions).toEqual([
-        goal,
-    ])
+    expect(
+        withEdited(penalty, penalty.actions[0]!, draft, THROW_OFF).actions,
+    ).toEqual([goal])
 })
 
 test('a shot that becomes a foul has no origin or keeper', () => {
@@ -94,10 +104,9 @@ test('a shot that becomes a foul has no origin or keeper', () => {
 })
 
 test('a goal that was in fact saved goes to its keeper, and back to its shooter', () => {
-    const { staged, goal, draft, edited } = withGoal()
-    const keepers = keeperChoicesOf(staged.matchLog.match, goal)
+    const { staged, goal, draft, edited, correcting } = withGoal()
     const as = (from: Draft, type: TappedType) =>
-        withKeeper(withType(from, type, staged), keepers, staged)
+        withKeeper(withType(from, type, correcting), {}, correcting)
     const save = as(draft, 'save')
     expect(edited(save).actions).toEqual([
         {
@@ -111,20 +120,10 @@ test('a goal that was in fact saved goes to its keeper, and back to its shooter'
     expect(as(save, 'goal')).toEqual(draft)
 })
 
-test('an inserted shot faces the keeper of its own time', () => {
-    const { staged, draft } = withGoal()
-    addAction(staged, 'away', 1, { type: 'save', clockSec: 2000 })
-    const keeperAt = (clockSec: number) =>
-        withKeeper({ ...draft, clockSec }, {}, staged).goalkeeperId
-    expect([100, 1999, 2500].map(keeperAt)).toEqual(
-        [12, 12, 1].map(number => idOf(staged, 'away', number)),
-    )
-})
-
-test('an edit and a deletion are one step each; an unchanged action is none', () => {
+test('an edit and a deletion are one undo entry each; an unchanged action is none', () => {
     const { staged, goal, edited } = withGoal()
     const moved = edited({ clockSec: 50 })
-    const deleted = withDeleted(moved, moved.actions[0]!)
+    const deleted = withDeleted(moved, moved.actions[0]!, THROW_OFF)
     expect(inMatchOrder(deleted.actions)).toEqual([])
     expect(undone(deleted).actions).toEqual([{ ...goal, clockSec: 50 }])
     expect(undone(undone(deleted)).actions).toEqual([goal])
@@ -159,11 +158,10 @@ describe('a correction is judged at its own time', () => {
     const [first] = [300, 1000, 1500].map(clockSec =>
         addAction(staged, 'home', 7, { type: 'suspension', clockSec }),
     )
-    const banOn = (change: Partial<Draft>, original?: typeof goal) =>
+    const sanctionFor = (change: Partial<Draft>, original?: typeof goal) =>
         sanctionedPlayerInCorrection(
-            staged.matchLog,
             { ...draft, ...change },
-            original,
+            { ...staged.matchLog, original },
         )?.sanction
 
     test.each([
@@ -172,20 +170,23 @@ describe('a correction is judged at its own time', () => {
         [420, undefined],
         [1700, 'disqualified'],
     ])('a goal at second %i: %s', (clockSec, sanction) => {
-        expect(banOn({ clockSec })).toBe(sanction)
+        expect(sanctionFor({ clockSec })).toBe(sanction)
     })
 
     test('a foul passes; a saved shot does not', () => {
-        expect(banOn({ clockSec: 350, type: 'foul' })).toBeUndefined()
+        expect(sanctionFor({ clockSec: 350, type: 'foul' })).toBeUndefined()
         expect(
-            banOn({ ...withType(draft, 'save', staged), clockSec: 350 }),
+            sanctionFor({
+                ...withType(draft, 'save', staged.matchLog),
+                clockSec: 350,
+            }),
         ).toBe('suspended')
     })
 
     test('a suspension blocks neither itself nor what was logged before it in the same second', () => {
         expect(
-            banOn({ type: 'suspension', clockSec: 310 }, first),
+            sanctionFor({ type: 'suspension', clockSec: 310 }, first),
         ).toBeUndefined()
-        expect(banOn({ origin: 'C9' }, goal)).toBeUndefined()
+        expect(sanctionFor({ origin: 'C9' }, goal)).toBeUndefined()
     })
 })

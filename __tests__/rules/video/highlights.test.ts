@@ -1,5 +1,10 @@
 import { syncedActionsOf } from '@handball/rules/video/video-sync'
-import { addAction, idOf } from '../../../fixtures/factories'
+import {
+    addAction,
+    changePlayer,
+    idOf,
+    lineUpsOf,
+} from '../../../fixtures/factories'
 import { clipsOf, filteredActions } from '@handball/rules/video/highlights'
 import { linkAt, linkLines } from '@handball/wording/video/action-links'
 import { linked, shortMatch } from '../../../fixtures/video-matches'
@@ -82,10 +87,13 @@ test('a link has whole seconds, and none below zero', () => {
 
 test('each synced action is one line, whatever its player is called', () => {
     const staged = linked(shortMatch(), { period2OffsetSec: undefined })
-    staged.rosters.home.players.find(one => one.number === 7).name = 'Ada\nBerg'
-    const { rosters, matchLog } = staged
+    changePlayer(staged, 'home', 7, { name: 'Ada\nBerg' })
     expect(
-        linkLines({ ...matchLog, rosters }, 'id', syncedActionsIn(staged)),
+        linkLines(
+            { ...staged.matchLog, lineUps: lineUpsOf(staged) },
+            'id',
+            syncedActionsIn(staged),
+        ),
     ).toEqual([
         '05:00 Goal · NOR #7 Ada Berg https://youtu.be/id?t=420',
         '05:04 Turnover · SUD #4 https://youtu.be/id?t=424',

@@ -2,7 +2,6 @@ import fc from 'fast-check'
 import { stoppedSec } from '@handball/rules/video/real-time'
 import { THROW_OFF, addAction, stagedMatch } from '../../../fixtures/factories'
 import {
-    backToFirstHalf,
     caughtUp,
     finishMatch,
     nudgeClock,
@@ -10,7 +9,8 @@ import {
     readClock,
     setClock,
     startClock,
-    startSecondHalf,
+    toNextPeriod,
+    toPreviousPeriod,
 } from '@handball/rules/match/clock'
 import { linked, shortMatch } from '../../../fixtures/video-matches'
 import {
@@ -46,11 +46,11 @@ function filmed() {
         pause: step(pauseClock),
         nudge: step(nudgeClock),
         set: step(setClock),
-        back: step(backToFirstHalf),
+        back: step(toPreviousPeriod),
         finish: step(finishMatch),
         secondHalf() {
             matchLog.videoLink.period2OffsetSec = filmMs / 1000
-            return step(startSecondHalf)()
+            return step(toNextPeriod)()
         },
         wait(sec: number) {
             const seenAt = now
@@ -69,7 +69,7 @@ function filmed() {
             const { id } = addAction(staged, 'home', 7, {
                 type: 'foul',
                 period: matchLog.match.period,
-                clockSec: readClock(matchLog.match, now).sec,
+                clockSec: readClock(matchLog.match, now).clockSec,
                 createdAt: new Date(now).toISOString(),
                 ...fields,
             })

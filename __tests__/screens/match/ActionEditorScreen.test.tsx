@@ -82,7 +82,7 @@ test('a deleted action comes back with Undo', async () => {
 })
 
 test.each([
-    ['60:01', /ends at 60:00/, FINISHED],
+    ['60:01', /ended at 60:00/, FINISHED],
     ['5:75', /no second 75/, FINISHED],
     [
         '10:01',

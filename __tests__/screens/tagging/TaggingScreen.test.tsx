@@ -1,7 +1,7 @@
 import * as wording from '@handball/wording/match/match-wording'
 import { State } from 'react-native-gesture-handler'
 import { taggingLayout } from '@handball/layout/tagging/tagging-layout'
-import { tickClock } from '@handball/store/tagging/run-clock'
+import { tickClock } from '@handball/store/tagging/tick-clock'
 import { BackHandler, Dimensions } from 'react-native'
 import { SIXTEEN, stagedMatch, twoRosters } from '../../../fixtures/factories'
 import { act, fireEvent, screen } from '@testing-library/react-native'
@@ -118,12 +118,12 @@ test('a screen reader logs by activating the keys', async () => {
     )
 })
 
-test('an action with no player logs nothing, and says so', async () => {
+test('an action with no player waits for one, and says so', async () => {
     await openMatch()
     await press('action-goal')
     expect(screen.getByTestId('score-home')).toHaveTextContent('0')
     expect(screen.getByTestId('status-line')).toHaveTextContent(
-        'Nothing logged. Tap a player first.',
+        'Goal 00:00: tap the player',
     )
 })
 

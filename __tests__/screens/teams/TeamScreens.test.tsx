@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native'
 import { selectOwnRosters } from '@handball/store/selectors'
 import { storeOn } from '../../../fixtures/test-store'
-import { FINISHED, addAction, stagedMatch } from '../../../fixtures/factories'
+import {
+    FINISHED,
+    addAction,
+    changePlayer,
+    stagedMatch,
+} from '../../../fixtures/factories'
 import { press, renderApp, typeInto } from '../../../fixtures/render-app'
 
 const storedRosters = async app =>
@@ -24,7 +29,7 @@ async function openNewTeam() {
 
 async function openTeamWithMatch() {
     const staged = stagedMatch(FINISHED)
-    staged.rosters.home.players.find(one => one.number === 7)!.name = 'Ada Berg'
+    changePlayer(staged, 'home', 7, { name: 'Ada Berg' })
     addAction(staged, 'home', 7, { type: 'goal' })
     await renderApp([staged])
     await press('home-teams', 'team-row')

@@ -1,3 +1,5 @@
+import { BEFORE_THROW_OFF } from '@handball/rules/match/keepers'
+import { Buffer } from 'node:buffer'
 import { LIMITS } from '@handball/types/limits'
 import { backupOf } from '../../../fixtures/backups'
 import { randomUUID } from 'node:crypto'
@@ -54,7 +56,7 @@ const FAULTS = [
         Buffer.from(clean.replace('Nord', 'Nörd'), 'latin1').toString(),
         'not UTF-8',
     ],
-    ['{"schemaVersion":2}', 'newer version of this app (schemaVersion 2)'],
+    ['{"schemaVersion":3}', 'newer version of this app (schemaVersion 3)'],
     [edited(file => (file.schemaVersion = 0)), 'schemaVersion is 0'],
     [edited(file => delete file.actions), 'actions is missing'],
     [edited(file => (file.teams = {})), 'teams is {} (expected a list)'],
@@ -107,18 +109,27 @@ const FAULTS = [
     ],
     [withFields('matches', 0, { isSample: true }), 'marked as the sample'],
     [withFields('teams', 0, { isSample: true }), 'marked as the sample'],
-    [withFields('matches', 0, { clockSec: 3601 }), '60:01 is outside half 2'],
+    [
+        withFields('matches', 0, { clockSec: 3601 }),
+        '60:01 is outside the second half',
+    ],
     [
         withFields('matches', 0, {
             clockLog: [{ at: 0, period: 2, clockMs: 0, running: true }],
         }),
-        '00:00 is outside half 2',
+        '00:00 is outside the second half',
     ],
     [
         withFields('matches', 0, {
-            keepers: { home: { playerId: awayPlayer, empty: false } },
+            keeperChanges: [
+                {
+                    ...BEFORE_THROW_OFF,
+                    teamId: staged.rosters.home.team.id,
+                    playerId: awayPlayer,
+                },
+            ],
         }),
-        'keepers.home is a player who is not in the home team',
+        'keeperChanges names a player who is not in the home line-up',
     ],
     [
         withFields('actions', 1, { matchId: stranger }),
@@ -128,8 +139,14 @@ const FAULTS = [
         withFields('actions', 0, { teamId: stranger }),
         'teamId is not one of the two teams',
     ],
-    [withFields('actions', 0, { clockSec: 1801 }), '30:01 is outside half 1'],
-    [withFields('actions', 0, { period: 2 }), '00:10 is outside half 2'],
+    [
+        withFields('actions', 0, { clockSec: 1801 }),
+        '30:01 is outside the first half',
+    ],
+    [
+        withFields('actions', 0, { period: 2 }),
+        '00:10 is outside the second half',
+    ],
     [
         withFields('actions', 0, { playerId: stranger }),
         'playerId is a player who is not in the file',

@@ -7,10 +7,10 @@ import { sanctionedPlayerInCorrection } from '@handball/rules/match/corrections'
 import { TAPPED_TYPES, ZONES } from '@handball/types/match/action'
 import { actionProblem, teamsOfPlayers } from '@handball/rules/backup/checks'
 import {
+    baseTypeOf,
     isShot,
     originOf,
     scoreOf,
-    tappedTypeOf,
 } from '@handball/rules/match/actions'
 
 const { rosters, matchLog } = sampleMatch(randomUUID)
@@ -31,8 +31,8 @@ it('is the same finished match every time', () => {
 })
 
 it('shows every kind of action, every origin and a change of keeper', () => {
-    const shots = actions.filter(action => isShot(tappedTypeOf(action)))
-    expect(new Set(actions.map(tappedTypeOf))).toEqual(new Set(TAPPED_TYPES))
+    const shots = actions.filter(action => isShot(baseTypeOf(action)))
+    expect(new Set(actions.map(baseTypeOf))).toEqual(new Set(TAPPED_TYPES))
     expect(new Set(shots.map(originOf))).toEqual(new Set(ZONES))
     expect(new Set(shots.map(shot => shot.goalkeeperId)).size).toBe(3)
 })
@@ -48,11 +48,10 @@ it('can be stored, and has no action by a suspended player', () => {
         actions.filter(
             action =>
                 actionProblem(match, action, teamOf) ||
-                sanctionedPlayerInCorrection(
-                    matchLog,
-                    draftOf(match, action),
-                    action,
-                ),
+                sanctionedPlayerInCorrection(draftOf(match, action), {
+                    ...matchLog,
+                    original: action,
+                }),
         ),
     ).toEqual([])
 })

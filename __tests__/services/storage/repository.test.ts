@@ -5,9 +5,9 @@ import { createRepository } from '@handball/services/storage/create-repository'
 import { memoryStorage } from '../../../fixtures/memory-storage'
 import { pastMatches } from '../../../fixtures/played-match'
 import { randomUUID } from 'node:crypto'
-import { rosterWith } from '../../../fixtures/factories'
 import { storedMatches } from '../../../fixtures/stored-matches'
-import { undone } from '@handball/rules/match/undo'
+import { undoneOrRedone } from '@handball/rules/match/undo'
+import { THROW_OFF, rosterWith } from '../../../fixtures/factories'
 
 // By its full name, since Jest would otherwise pick the phones' twin.
 const {
@@ -18,7 +18,7 @@ const stagedMatches = pastMatches(2, 12)
 const [first, second] = stagedMatches.map(staged => staged.matchLog)
 const [firstId, secondId] = [first.match.id, second.match.id]
 const roster = stagedMatches[0].rosters.home
-const teamKey = `team:${roster.team.id}`
+const teamKey = `roster:${roster.team.id}`
 const LIGHT = { ...DEFAULT_SETTINGS, theme: 'light' }
 
 const DAMAGE = [
@@ -27,7 +27,7 @@ const DAMAGE = [
     ['of another shape', () => '{"formatVersion":1,"value":7}', /damaged/],
     [
         'of a newer format',
-        text => text.replace('"formatVersion":1', '"formatVersion":2'),
+        text => text.replace('"formatVersion":2', '"formatVersion":3'),
         /newer version/,
     ],
 ]
@@ -60,7 +60,7 @@ describe.each([
     })
 
     it('gives back what was saved, with the undo and redo stacks', async () => {
-        const changed = undone(first)
+        const changed = undoneOrRedone(first, 'undo', THROW_OFF)
         await (
             await restart()
         ).repository.save({ matchLogs: { [firstId]: changed } })
@@ -207,7 +207,9 @@ describe.each([
     it('writes a match while it is being read', async () => {
         const { repository } = await restart()
         const reading = repository.loadMatch(firstId)
-        await repository.save({ matchLogs: { [firstId]: undone(first) } })
+        await repository.save({
+            matchLogs: { [firstId]: undoneOrRedone(first, 'undo', THROW_OFF) },
+        })
         await reading
         expect((await repository.loadMatch(firstId)).redo).toHaveLength(1)
     })

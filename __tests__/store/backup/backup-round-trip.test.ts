@@ -1,16 +1,21 @@
+import { BASE_TYPES } from '@handball/types/match/action-types'
 import { SIDES } from '@handball/types/match/match'
+import { ZONES } from '@handball/types/match/action'
 import { activePlayers } from '@handball/rules/teams/roster'
-import { changeMatch } from '@handball/store/match/change-match'
+import { answerOverride } from '@handball/store/tagging/log-tag'
 import { chooseKeeper } from '@handball/store/tagging/choose-keeper'
 import { clockText } from '@handball/utils/clock-text'
 import { deleteAllData } from '@handball/store/backup/delete-all-data'
 import { draftOf } from '@handball/rules/match/drafts'
 import fc from 'fast-check'
+import { periodAfter } from '@handball/rules/match/periods'
 import { provideSample } from '@handball/store/match/provide-sample'
 import { stagedMatch } from '../../../fixtures/factories'
 import { storeWith } from '../../../fixtures/test-store'
+import { tickClock } from '@handball/store/tagging/tick-clock'
+import { tieBreaksOf } from '@handball/rules/match/stages'
+import { undoOrRedo } from '@handball/store/match/undo-redo'
 import { withType } from '@handball/rules/match/corrections'
-import { TAPPED_TYPES, ZONES } from '@handball/types/match/action'
 import {
     addShirtNumbers,
     editTeam,
@@ -19,17 +24,17 @@ import {
 } from '@handball/store/teams/keep-teams'
 import {
     answerOrigin,
-    answerOverride,
     chooseActor,
     tagAction,
 } from '@handball/store/tagging/tag-action'
 import {
-    beginSecondHalf,
+    beginExtraTime,
+    beginNextPeriod,
+    beginShootOut,
     endMatch,
     moveClockBy,
     resumeMatch,
-    returnToFirstHalf,
-    tickClock,
+    returnToPreviousPeriod,
     toggleClock,
 } from '@handball/store/tagging/run-clock'
 import {
@@ -38,7 +43,6 @@ import {
     saveCorrection,
 } from '@handball/store/match/correct-action'
 import { exportedText, foundIn, importInto } from '../../../fixtures/backups'
-import { redone, undone } from '@handball/rules/match/undo'
 import { selectLineUps, selectMatchLog } from '@handball/store/selectors'
 
 const NAMES = ['Łukasz', '김민지', '<b>&"\\', '\ufffd', '🤾', '\ud83e', 'a\0b']
@@ -55,7 +59,7 @@ function stepsFor({ store, time }, id, roll) {
     const action = pick(matchLog.actions.filter(one => !one.deleted))
     const tag = () => {
         dispatch(chooseActor({ side, playerId: player?.id }))
-        dispatch(tagAction(id, pick(TAPPED_TYPES)))
+        dispatch(tagAction(id, pick(BASE_TYPES)))
         dispatch(answerOverride(id, true))
         dispatch(answerOrigin(id, pick(ZONES)))
     }
@@ -65,8 +69,8 @@ function stepsFor({ store, time }, id, roll) {
         )
         const draft = withType(
             draftOf(matchLog.match, action),
-            pick(TAPPED_TYPES),
-            { matchLog, rosters },
+            pick(BASE_TYPES),
+            { ...matchLog, original: action },
         )
         dispatch(saveCorrection(id, { ...draft, ...moment.value }, actionId))
     }
@@ -82,9 +86,17 @@ function stepsFor({ store, time }, id, roll) {
         () =>
             dispatch(
                 matchLog.match.period === 1
-                    ? beginSecondHalf(id)
-                    : returnToFirstHalf(id),
+                    ? beginNextPeriod(id)
+                    : returnToPreviousPeriod(id),
             ),
+        () =>
+            periodAfter(matchLog.match, matchLog.match.period) &&
+            dispatch(beginNextPeriod(id)),
+        () =>
+            tieBreaksOf(matchLog.match).extraTime &&
+            dispatch(beginExtraTime(id, 300)),
+        () =>
+            tieBreaksOf(matchLog.match).shootOut && dispatch(beginShootOut(id)),
         () =>
             dispatch(
                 matchLog.match.status === 'finished'
@@ -92,8 +104,8 @@ function stepsFor({ store, time }, id, roll) {
                     : endMatch(id),
             ),
         () => dispatch(chooseKeeper(id, side, player?.id)),
-        () => dispatch(changeMatch(id, 'undo', undone)),
-        () => dispatch(changeMatch(id, 'redo', redone)),
+        () => dispatch(undoOrRedo(id, 'undo')),
+        () => dispatch(undoOrRedo(id, 'redo')),
         () => action && correct(action.id),
         () => action && correct(),
         () => action && dispatch(removeAction(id, action.id)),

@@ -1,11 +1,10 @@
-import { changeMatch } from '@handball/store/match/change-match'
 import { exportBackup } from '@handball/store/backup/export-backup'
 import { fakeShareSheet } from 'react-native-share'
 import { pastMatches } from '../../../fixtures/played-match'
 import { provideSample } from '@handball/store/match/provide-sample'
 import { selectIsLocked } from '@handball/store/selectors'
 import { storedMatches } from '../../../fixtures/stored-matches'
-import { undone } from '@handball/rules/match/undo'
+import { undoOrRedo } from '@handball/store/match/undo-redo'
 import {
     exportedText,
     foundIn,
@@ -70,8 +69,12 @@ it.each([
     const [staged] = pastMatches(1, 4)
     const { store, storage } = await storeWith([staged])
     storage.faults.set(0, fault)
-    void store.dispatch(changeMatch(staged.matchLog.match.id, 'undo', undone))
-    expect(JSON.parse(await exportedText(store)).actions).toHaveLength(count)
+    void store.dispatch(undoOrRedo(staged.matchLog.match.id, 'undo'))
+    expect(
+        JSON.parse(await exportedText(store)).actions.filter(
+            one => !one.deleted,
+        ),
+    ).toHaveLength(count)
 })
 
 it('names a match that cannot be read, and backs up the rest', async () => {
@@ -107,7 +110,7 @@ it('keeps every action of a team that cannot be read', async () => {
     const [staged] = pastMatches(1, 30)
     const values = await storedMatches([staged])
     const { id } = staged.rosters.home.team
-    values.set(`team:${id}`, '{').set(`spare:team:${id}`, '{')
+    values.set(`roster:${id}`, '{').set(`spare:roster:${id}`, '{')
     const { store } = await storeOn(values)
     const { matchLogs, rosters } = await restored(await exportedText(store))
     expect(noticeOf(store)).toContain('cannot be read: 1 team.')

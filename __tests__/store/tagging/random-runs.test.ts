@@ -1,4 +1,5 @@
-import { SIDES } from '@handball/types/match/match'
+import { BASE_TYPES } from '@handball/types/match/action-types'
+import { ZONES } from '@handball/types/match/action'
 import { chooseKeeper } from '@handball/store/tagging/choose-keeper'
 import { clockText } from '@handball/utils/clock-text'
 import fc from 'fast-check'
@@ -11,16 +12,24 @@ import {
     SHOTS,
     rivalOf,
 } from '../../../fixtures/match-model'
-import { TAPPED_TYPES, ZONES } from '@handball/types/match/action'
+import { PERIOD_COUNTS, SIDES } from '@handball/types/match/match'
 import {
     answerOrigin,
-    answerOverride,
+    chooseActor,
+    tagAction,
+    tagTimeout,
 } from '@handball/store/tagging/tag-action'
 import {
-    beginSecondHalf,
+    answerOverride,
+    answerSaveMeaning,
+} from '@handball/store/tagging/log-tag'
+import {
+    beginExtraTime,
+    beginNextPeriod,
+    beginShootOut,
     moveClockBy,
     putClockAt,
-    returnToFirstHalf,
+    returnToPreviousPeriod,
     toggleClock,
 } from '@handball/store/tagging/run-clock'
 import {
@@ -34,7 +43,7 @@ import {
     selectScore,
 } from '@handball/store/tagging/live-selectors'
 
-const HALF_SEC = 600
+const HALF_SEC = 300
 const NUMBERS = [1, 7, 9, 12]
 const staged = stagedMatch({ halfLengthSec: HALF_SEC }, twoRosters(NUMBERS))
 const matchId = staged.matchLog.match.id
@@ -46,19 +55,20 @@ const anySide = fc.constantFrom(...SIDES)
 const deed = {
     side: anySide,
     player: anybody,
-    type: fc.constantFrom(...TAPPED_TYPES),
+    type: fc.constantFrom(...BASE_TYPES, ...SHOTS, 'save'),
     origin: fc.constantFrom(...ZONES, '7m', undefined, undefined),
+    actionFirst: fc.boolean(),
 }
 const correction = {
     ...deed,
     other: anybody,
-    sec: fc.nat(2 * HALF_SEC),
+    sec: fc.nat(3 * HALF_SEC),
     row: fc.nat(),
 }
 const move = <const Name, Fields>(
     name: Name,
     weight: number,
-    fields: { [Surface in keyof Fields]: fc.Arbitrary<Fields[Surface]> },
+    fields: { [Field in keyof Fields]: fc.Arbitrary<Fields[Field]> },
 ) => ({
     weight,
     arbitrary: fc
@@ -81,31 +91,32 @@ const anyMove = fc.oneof(
     move('undo', 4, {}),
     move('redo', 3, {}),
     move('toggle', 3, {}),
-    move('half', 1, {}),
-    move('set', 1, { sec: fc.nat(2 * HALF_SEC) }),
+    move('onward', 2, { extra: fc.boolean() }),
+    move('back', 1, {}),
+    move('set', 1, { sec: fc.nat(3 * HALF_SEC) }),
     move('nudge', 1, { sec: fc.constantFrom(-10, -1, 1, 10) }),
     move('wait', 4, { ms: fc.integer({ min: -30_000, max: 200_000 }) }),
     move('restart', 2, { ms: fc.nat(400_000) }),
 )
 type Move = typeof anyMove extends fc.Arbitrary<infer Value> ? Value : never
 
-function storedAs({
-    side,
-    type,
-    player,
-    origin,
-    keeper,
-    shooter,
-    sec,
-    period,
-}: Entry) {
+function storedAs(
+    { enters, side, type, player, origin, keeper, shooter, sec, period }: Entry,
+    inShootOut: boolean,
+) {
+    const thrown = {
+        goal: 'shootOutGoal',
+        miss: 'shootOutMiss',
+        save: 'shootOutSave',
+    }[type as string]
     const penalty = { goal: 'sevenMeterGoal', miss: 'sevenMeterMiss' }[
         type as string
     ]
     return {
         teamId: staged.rosters[side].team.id,
         playerId: id(side, player),
-        type: (origin === '7m' && penalty) || type,
+        entersGoal: enters,
+        type: (inShootOut && thrown) || (origin === '7m' && penalty) || type,
         originZone: origin,
         goalkeeperId: id(type === 'save' ? side : rivalOf(side), keeper),
         shooterId: id(rivalOf(side), shooter),
@@ -114,9 +125,10 @@ function storedAs({
     }
 }
 
-async function play(moves: Move[]) {
+async function play(periodCount: 1 | 2 | 3, moves: Move[]) {
+    staged.matchLog.match.periodCount = periodCount
     const values = await storedMatches([staged])
-    const model = new MatchModel(HALF_SEC)
+    const model = new MatchModel(HALF_SEC, periodCount)
     let app = await sidelineOn(values, staged)
     const counting = () =>
         app.matchLog().actions.filter(action => !action.deleted)
@@ -128,19 +140,37 @@ async function play(moves: Move[]) {
         type,
         origin,
         anyway,
+        actionFirst,
     }: Move & { name: 'tag' }) {
+        if (type === 'timeout') {
+            app.dispatch(tagTimeout(matchId, side))
+            return model.tap(side, undefined, type)
+        }
+        // Too late to be a double tap, or to go on with the last shot.
+        app.wait(3001)
+        model.pass(3001)
+        const touches = [
+            chooseActor({ side, playerId: id(side, player) }),
+            tagAction(matchId, type),
+        ]
+        for (const touch of actionFirst ? touches.reverse() : touches) {
+            app.dispatch(touch)
+        }
+        const asked = app.getState().live.tag.awaits === 'saveMeaning'
+        expect(asked && model.goalOf(side).keeper).toBeFalsy()
+        app.dispatch(answerSaveMeaning(matchId, anyway))
+        const saver: ReturnType<MatchModel['saver']> =
+            asked && anyway ? [side, player] : model.saver(side, player)
         const objected =
             (type !== 'foul' && model.isSanctioned(side, player)) ||
-            (type === 'save' &&
-                model.isSanctioned(...model.saver(side, player)))
-        app.tap(side, id(side, player), type)
-        expect(app.getState().live.tag.step === 'override').toBe(objected)
+            (type === 'save' && model.isSanctioned(...saver))
+        expect(app.getState().live.tag.awaits === 'override').toBe(objected)
         app.dispatch(answerOverride(matchId, anyway))
         if (origin) {
             app.dispatch(answerOrigin(matchId, origin))
         }
         if (anyway || !objected) {
-            model.tap(side, player, type, origin)
+            model.tap(side, player, type, origin, saver)
         }
     }
 
@@ -174,15 +204,21 @@ async function play(moves: Move[]) {
             shooterId: rival,
         }
         void app.dispatch(saveCorrection(matchId, draft, action?.id))
-        const keepsHalf = old && (sec === old.sec || sec === HALF_SEC)
+        const holds = (period: number) =>
+            model.ends[period - 1]! <= sec && sec <= model.ends[period]!
+        const period =
+            old && holds(old.period)
+                ? old.period
+                : model.ends.findIndex((_, one) => holds(one))
         const entry: Entry = {
             side,
             type,
             player,
             sec,
-            period: keepsHalf ? old.period : 1 + Number(sec > HALF_SEC),
-            ...(SHOTS.includes(type) && { origin, keeper: other }),
-            ...(type === 'save' && { keeper: player, shooter: other }),
+            period,
+            origin,
+            keeper: other,
+            shooter: other,
         }
         return old ? model.edit(old, entry) : model.insert(entry)
     }
@@ -213,23 +249,37 @@ async function play(moves: Move[]) {
             case 'undo':
             case 'redo':
                 app.dispatch(undoOrRedo(matchId, next.name))
-                return model.step(next.name)
+                return model.undoOrRedo(next.name)
             case 'toggle':
                 app.dispatch(toggleClock(matchId))
                 return model.toggle()
-            case 'half':
-                void app.dispatch(
-                    (model.period === 1 ? beginSecondHalf : returnToFirstHalf)(
-                        matchId,
-                    ),
-                )
-                return model.otherHalf()
+            case 'onward':
+                if (!model.isLastPeriod) {
+                    void app.dispatch(beginNextPeriod(matchId))
+                    model.turn(1)
+                } else if (!model.shootOut) {
+                    const extraHalfSec =
+                        next.extra && model.extraTimes < 2 ? 60 : undefined
+                    void app.dispatch(
+                        extraHalfSec
+                            ? beginExtraTime(matchId, extraHalfSec)
+                            : beginShootOut(matchId),
+                    )
+                    model.goOn(extraHalfSec)
+                }
+                return undefined
+            case 'back':
+                if (model.period > 1 && !model.opensStage) {
+                    void app.dispatch(returnToPreviousPeriod(matchId))
+                    model.turn(-1)
+                }
+                return undefined
             case 'set':
                 void app.dispatch(putClockAt(matchId, next.sec))
-                return model.setClock(next.sec * 1000)
+                return model.setByHand(next.sec * 1000)
             case 'nudge':
                 void app.dispatch(moveClockBy(matchId, next.sec))
-                return model.setClock(model.ms + next.sec * 1000)
+                return model.setByHand(model.ms + next.sec * 1000)
             case 'wait':
                 app.wait(next.ms)
                 return model.pass(next.ms)
@@ -255,33 +305,41 @@ async function play(moves: Move[]) {
         })
         const [state, matchLog] = [app.getState(), app.matchLog()]
         expect({
-            actions,
+            actions: actions.map(action => ({
+                ...action,
+                changedAt: undefined,
+            })),
             clock: [
                 matchLog.match.period,
-                state.live.clock.sec,
+                state.live.clock.clockSec,
                 state.live.clock.phase === 'running',
             ],
-            steps: [matchLog.undo.length, matchLog.redo.length],
+            history: [matchLog.undo.length, matchLog.redo.length],
             score: SIDES.map(side => selectScore(state, matchId)[side]),
-            goals: SIDES.map(side => selectInGoal(state, matchId, side)),
+            goals: SIDES.map(side => ({
+                ...selectInGoal(state, matchId, side),
+                from: undefined,
+            })),
         }).toEqual({
             actions: model.rows.map(row => ({
-                ...storedAs(row),
+                ...storedAs(row, model.isShootOut(row.period)),
                 ...identities.get(row.serial),
-                matchId,
                 deleted: false,
             })),
             clock: [model.period, model.sec, model.running],
-            steps: [model.steps.undo.length, model.steps.redo.length],
+            history: [model.history.undo.length, model.history.redo.length],
             score: SIDES.map(
                 side =>
                     model.rows.filter(
-                        row => row.side === side && row.type === 'goal',
+                        row =>
+                            row.side === side &&
+                            row.type === 'goal' &&
+                            !model.isShootOut(row.period),
                     ).length,
             ),
             goals: SIDES.map(side => ({
-                playerId: id(side, model.goals[side].keeper),
-                empty: model.goals[side].empty,
+                playerId: id(side, model.goalOf(side).keeper),
+                emptyGoal: model.goalOf(side).empty,
             })),
         })
     }
@@ -290,6 +348,7 @@ async function play(moves: Move[]) {
 test('any run of tags, corrections, undo, clock changes and restarts agrees with the model', () =>
     fc.assert(
         fc.asyncProperty(
+            fc.constantFrom(...PERIOD_COUNTS),
             fc.noBias(fc.array(anyMove, { maxLength: 80, size: 'max' })),
             play,
         ),

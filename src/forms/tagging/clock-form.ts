@@ -1,20 +1,19 @@
 import { Match } from '@handball/types/match/match'
 import { Parsed } from '@handball/utils/parsed'
+import { periodOf } from '@handball/rules/match/periods'
 import { z } from 'zod'
 import { Form, typedField } from '@handball/forms/typed-field'
 import { clockText, parseClockText } from '@handball/utils/clock-text'
-import { periodEndSec, periodStartSec } from '@handball/rules/match/clock'
 
 function parseClockSetting(
     text: string,
     match: Match,
 ): Parsed<number | undefined> {
     const read = text === '' ? { value: undefined } : parseClockText(text)
-    const start = periodStartSec(match, match.period)
-    const end = periodEndSec(match, match.period)
+    const { startSec: start, endSec: end } = periodOf(match, match.period)
     return read.value !== undefined && (read.value < start || read.value > end)
         ? {
-              problem: `This half runs from ${clockText(start)} to ${clockText(end)}. The match menu changes the half.`,
+              problem: `This period runs from ${clockText(start)} to ${clockText(end)}. The match menu changes the period.`,
           }
         : read
 }

@@ -1,4 +1,5 @@
 import { MatchReport } from '@handball/rules/reports/report'
+import { periodsOf } from '@handball/rules/match/periods'
 import { SIDES, Side } from '@handball/types/match/match'
 import { leadText, runText } from '@handball/wording/reports/report-wording'
 
@@ -51,7 +52,7 @@ export function flowLayout(
     const bottom = height - MARGIN.lanes - MARGIN.minutes
     const up = Math.max(flow.lead.home?.goals ?? 0, MIN_REACH)
     const down = Math.max(flow.lead.away?.goals ?? 0, MIN_REACH)
-    const fullSec = 2 * match.halfLengthSec
+    const fullSec = periodsOf(match).at(-1)?.endSec ?? 0
     const endSec =
         match.status === 'finished'
             ? fullSec

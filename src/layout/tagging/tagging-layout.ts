@@ -103,7 +103,11 @@ function padIn(rect: Rect): Pad {
                 RW: EVEN,
             }),
             ...cutColumns(far, { L9: EVEN, C9: EVEN, R9: EVEN }),
-            ...cutRows(side, { '7m': EVEN, fastbreak: EVEN }),
+            ...cutRows(side, {
+                '7m': EVEN,
+                breakthrough: EVEN,
+                fastbreak: EVEN,
+            }),
         },
         ...cutColumns(steps, { undo: EVEN, clockButton: EVEN, redo: EVEN }),
     }

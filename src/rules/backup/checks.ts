@@ -6,14 +6,20 @@ import { MatchLog } from '@handball/types/match/match-log'
 import { Roster } from '@handball/types/teams/team'
 import { activePlayers } from '@handball/rules/teams/roster'
 import { clockText } from '@handball/utils/clock-text'
-import { Match, Period, SIDES, Side } from '@handball/types/match/match'
-import { defendingSide, tappedTypeOf } from '@handball/rules/match/actions'
-import { otherSide, sideOf, teamIdOf } from '@handball/rules/match/sides'
-import { periodEndSec, periodStartSec } from '@handball/rules/match/clock'
+import { Match, Side } from '@handball/types/match/match'
+import {
+    Pairing,
+    bySide,
+    otherSide,
+    sideOf,
+    teamIdOf,
+} from '@handball/rules/match/sides'
+import { PeriodPlan, periodsOf } from '@handball/rules/match/periods'
+import { baseTypeOf, defendingSide } from '@handball/rules/match/actions'
 
 // Each check gives the cause, or nothing if all is well. None may refuse what
 // the app itself can store: an action can lie beyond the match's clock, say,
-// because the clock can be set back.
+// because a period can be taken back.
 type Problem = string | undefined
 
 export function firstProblem<Item>(
@@ -49,15 +55,15 @@ export interface PlayerReference {
     side: Side
 }
 
-export const keeperReferences = (match: Match): PlayerReference[] =>
-    SIDES.map(side => ({
-        field: `keepers.${side}`,
-        playerId: match.keepers?.[side]?.playerId,
-        side,
+const keeperReferences = (match: Match): PlayerReference[] =>
+    match.keeperChanges.map(({ teamId, playerId }) => ({
+        field: 'keeperChanges',
+        playerId,
+        side: sideOf(match, teamId),
     }))
 
 export function playerReferences(
-    match: Match,
+    match: Pairing,
     action: MatchAction,
 ): PlayerReference[] {
     const side = sideOf(match, action.teamId)
@@ -66,7 +72,7 @@ export function playerReferences(
         {
             field: 'goalkeeperId',
             playerId: action.goalkeeperId,
-            side: defendingSide(tappedTypeOf(action), side),
+            side: defendingSide(baseTypeOf(action), side),
         },
         {
             field: 'shooterId',
@@ -77,7 +83,7 @@ export function playerReferences(
 }
 
 const referenceProblem = (
-    match: Match,
+    match: Pairing,
     references: PlayerReference[],
     teamOf: ById<string>,
 ): Problem =>
@@ -90,11 +96,30 @@ const referenceProblem = (
             : `${field} is a player who is not in the file`
     })
 
-function timeProblem(match: Match, period: Period, sec: number): Problem {
-    const start = periodStartSec(match, period)
-    const end = periodEndSec(match, period)
-    return sec < start || sec > end
-        ? `the clock time ${clockText(Math.floor(sec))} is outside half ${period}, which runs from ${clockText(start)} to ${clockText(end)}`
+const lineUpProblem = (match: Match, actions: MatchAction[]): Problem => {
+    const playing = bySide(
+        side => new Set(match.lineUps[side].map(player => player.id)),
+    )
+    return firstProblem(
+        [
+            ...keeperReferences(match),
+            ...actions.flatMap(action => playerReferences(match, action)),
+        ],
+        ({ field, playerId, side }) =>
+            playerId && !playing[side].has(playerId)
+                ? `${field} names a player who is not in the ${side} line-up`
+                : undefined,
+    )
+}
+
+function timeProblem(match: PeriodPlan, number: number, sec: number): Problem {
+    const period = periodsOf(match)[number - 1]
+    if (!period) {
+        return `period is ${number}, and the match has no such period`
+    }
+    const { name, startSec, endSec } = period
+    return sec < startSec || sec > endSec
+        ? `the clock time ${clockText(Math.floor(sec))} is outside the ${name.toLowerCase()}, which runs from ${clockText(startSec)} to ${clockText(endSec)}`
         : undefined
 }
 
@@ -118,7 +143,7 @@ export function rosterProblem(roster: Roster): Problem {
 }
 
 export function actionProblem(
-    match: Match,
+    match: Pairing & PeriodPlan,
     action: MatchAction,
     teamOf: ById<string>,
 ): Problem {
@@ -132,16 +157,15 @@ export function actionProblem(
 }
 
 /** Of the match as a whole. `actionProblem` checks each action. */
-export function matchLogProblem(
-    { match, actions, videoLink }: MatchLog,
-    teamOf: ById<string>,
-): Problem {
+export function matchLogProblem({
+    match,
+    actions,
+    videoLink,
+}: MatchLog): Problem {
     if (match.isSample) {
         return SAMPLE_PROBLEM
     }
-    if (match.homeTeamId === match.awayTeamId) {
-        return 'it needs two different teams'
-    }
+
     if (actions.length > LIMITS.actionsPerMatch) {
         return `it has ${actions.length} actions, and the limit is ${LIMITS.actionsPerMatch}`
     }
@@ -154,7 +178,7 @@ export function matchLogProblem(
         firstProblem(match.clockLog ?? [], ({ period, clockMs }) =>
             timeProblem(match, period, clockMs / 1000),
         ) ??
-        referenceProblem(match, keeperReferences(match), teamOf) ??
+        lineUpProblem(match, actions) ??
         sizeProblem({ match, videoLink })
     )
 }

@@ -3,8 +3,8 @@ import { LIMITS } from '@handball/types/limits'
 import { MatchLog } from '@handball/types/match/match-log'
 import { Parsed } from '@handball/utils/parsed'
 import { Roster } from '@handball/types/teams/team'
+import { bySide } from '@handball/rules/match/sides'
 import { dateText } from '@handball/utils/date-text'
-import { inLoggingOrder } from './unpack'
 import { wearerOf } from '@handball/rules/teams/roster'
 import { BACKUP_LIMITS, TeamsAndMatches } from '@handball/types/backup/backup'
 import { firstProblem, teamsOfPlayers } from './checks'
@@ -70,9 +70,18 @@ function addMatchLog(merge: Merge, offered: MatchLog, own?: MatchLog): void {
     } else if (added.length > 0 || linked) {
         merge.matchLogs.push({
             ...own,
-            actions: inLoggingOrder([...own.actions, ...added]),
-            // Undo finds its actions by id, so it still holds. Redo could log
-            // an added action a second time.
+            match: {
+                ...own.match,
+                lineUps: bySide(side => [
+                    ...own.match.lineUps[side],
+                    ...lackedBy(
+                        own.match.lineUps[side],
+                        offered.match.lineUps[side],
+                    ).map(player => ({ ...player, active: false })),
+                ]),
+            },
+            // At the end, since undo finds its actions by their places.
+            actions: [...own.actions, ...added],
             redo: added.length > 0 ? [] : own.redo,
             videoLink: own.videoLink ?? offered.videoLink,
         })

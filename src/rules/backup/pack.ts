@@ -1,4 +1,5 @@
 import { MatchLog } from '@handball/types/match/match-log'
+import { Roster } from '@handball/types/teams/team'
 import { SIDES } from '@handball/types/match/match'
 import { teamIdOf } from '@handball/rules/match/sides'
 import { unreadableRoster } from '@handball/rules/teams/teams'
@@ -7,23 +8,7 @@ import {
     Backup,
     TeamsAndMatches,
 } from '@handball/types/backup/backup'
-import { Player, Roster } from '@handball/types/teams/team'
-import {
-    actionProblem,
-    keeperReferences,
-    matchLogProblem,
-    playerReferences,
-    teamsOfPlayers,
-} from './checks'
-
-const unknownPlayer = (id: string, teamId: string): Player => ({
-    id,
-    teamId,
-    number: 0,
-    name: 'Unreadable player',
-    position: 'CB',
-    active: false,
-})
+import { actionProblem, matchLogProblem, teamsOfPlayers } from './checks'
 
 /**
  * Adds a stand-in for each team and player that a match needs and that could
@@ -37,18 +22,16 @@ function withStandIns({ rosters, matchLogs }: TeamsAndMatches): Roster[] {
         ]),
     )
     const teamOf = teamsOfPlayers(rosters)
-    for (const { match, actions } of matchLogs) {
-        for (const teamId of SIDES.map(side => teamIdOf(match, side))) {
-            whole.set(teamId, whole.get(teamId) ?? unreadableRoster(teamId))
-        }
-        for (const { playerId, side } of [
-            ...keeperReferences(match),
-            ...actions.flatMap(action => playerReferences(match, action)),
-        ]) {
-            if (playerId && !teamOf[playerId]) {
-                const teamId = teamIdOf(match, side)
-                teamOf[playerId] = teamId
-                whole.get(teamId)?.players.push(unknownPlayer(playerId, teamId))
+    for (const { match } of matchLogs) {
+        for (const side of SIDES) {
+            const teamId = teamIdOf(match, side)
+            const roster = whole.get(teamId) ?? unreadableRoster(teamId)
+            whole.set(teamId, roster)
+            for (const player of match.lineUps[side].filter(
+                ({ id }) => !teamOf[id],
+            )) {
+                teamOf[player.id] = teamId
+                roster.players.push({ ...player, teamId, active: false })
             }
         }
     }
@@ -60,7 +43,7 @@ export function packable(contents: TeamsAndMatches): TeamsAndMatches {
     const rosters = withStandIns(contents)
     const teamOf = teamsOfPlayers(rosters)
     const isSound = (matchLog: MatchLog): boolean =>
-        !matchLogProblem(matchLog, teamOf) &&
+        !matchLogProblem(matchLog) &&
         !matchLog.actions.some(one =>
             actionProblem(matchLog.match, one, teamOf),
         )
@@ -77,7 +60,9 @@ export function backupText(
         teams: rosters.map(roster => roster.team),
         players: rosters.flatMap(roster => roster.players),
         matches: matchLogs.map(matchLog => matchLog.match),
-        actions: matchLogs.flatMap(matchLog => matchLog.actions),
+        actions: matchLogs.flatMap(({ match, actions }) =>
+            actions.map(action => ({ ...action, matchId: match.id })),
+        ),
         videoLinks: matchLogs.flatMap(matchLog => matchLog.videoLink ?? []),
     }
     // An import takes this character, unescaped, as a sign of a wrong encoding.

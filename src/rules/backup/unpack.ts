@@ -1,11 +1,13 @@
 import { MatchAction } from '@handball/types/match/action'
 import { MatchLog } from '@handball/types/match/match-log'
 import { Parsed } from '@handball/utils/parsed'
-import { Roster } from '@handball/types/teams/team'
 import { SIDES } from '@handball/types/match/match'
 import { dateText } from '@handball/utils/date-text'
-import { teamIdOf } from '@handball/rules/match/sides'
 import { Backup, CheckedBackup } from '@handball/types/backup/backup'
+import {
+    Version1MatchLog,
+    Version1Roster,
+} from '@handball/types/backup/version-1'
 import {
     actionProblem,
     firstProblem,
@@ -14,6 +16,8 @@ import {
     rosterProblem,
     teamsOfPlayers,
 } from './checks'
+import { bySide, teamIdOf } from '@handball/rules/match/sides'
+import { upgradedMatchLog, upgradedRoster } from './version-1'
 
 export const ENTRY_NAMES = {
     teams: 'team',
@@ -49,10 +53,10 @@ const repeatedIdProblem = (backup: Backup): string | undefined =>
 
 /** Sorts the file's lists into teams and matches, checking every reference. */
 export function unpackBackup(backup: Backup): Parsed<CheckedBackup> {
-    const rosters = new Map<string, Roster>(
+    const rosters = new Map<string, Version1Roster>(
         backup.teams.map(team => [team.id, { team, players: [] }]),
     )
-    const matchLogs = new Map<string, MatchLog>(
+    const matchLogs = new Map<string, Version1MatchLog>(
         backup.matches.map(match => [
             match.id,
             { match, actions: [], undo: [], redo: [] },
@@ -92,14 +96,17 @@ export function unpackBackup(backup: Backup): Parsed<CheckedBackup> {
         eachOf(
             'matches',
             match =>
-                firstProblem(SIDES, side =>
-                    rosters.has(teamIdOf(match, side))
-                        ? undefined
-                        : `${side}TeamId is a team that is not in the file`,
-                ),
+                match.homeTeamId === match.awayTeamId
+                    ? 'it needs two different teams'
+                    : firstProblem(SIDES, side =>
+                          rosters.has(teamIdOf(match, side))
+                              ? undefined
+                              : `${side}TeamId is a team that is not in the file`,
+                      ),
             match => dateText(match.date),
         )
     const teamOf = teamsOfPlayers([...rosters.values()])
+    const upgraded: MatchLog[] = []
     const problem =
         teamsProblem ??
         eachOf('videoLinks', link => {
@@ -110,15 +117,8 @@ export function unpackBackup(backup: Backup): Parsed<CheckedBackup> {
             matchLog.videoLink = link
             return undefined
         }) ??
-        eachOf('actions', action =>
-            matchLogs.get(action.matchId)?.actions.push(action)
-                ? undefined
-                : NO_MATCH,
-        ) ??
-        eachOf(
-            'matches',
-            match => matchLogProblem(matchLogs.get(match.id)!, teamOf),
-            match => dateText(match.date),
+        eachOf('actions', ({ matchId, ...action }) =>
+            matchLogs.get(matchId)?.actions.push(action) ? undefined : NO_MATCH,
         ) ??
         eachOf(
             'actions',
@@ -129,6 +129,19 @@ export function unpackBackup(backup: Backup): Parsed<CheckedBackup> {
                     teamOf,
                 ),
             action => action.id,
+        ) ??
+        eachOf(
+            'matches',
+            match => {
+                const read = matchLogs.get(match.id)!
+                const matchLog = upgradedMatchLog(
+                    { ...read, actions: inLoggingOrder(read.actions) },
+                    bySide(side => rosters.get(teamIdOf(match, side))!.players),
+                )
+                upgraded.push(matchLog)
+                return matchLogProblem(matchLog)
+            },
+            match => dateText(match.date),
         )
     if (problem) {
         return { problem }
@@ -136,11 +149,8 @@ export function unpackBackup(backup: Backup): Parsed<CheckedBackup> {
     return {
         value: {
             exportedAt: backup.exportedAt,
-            rosters: [...rosters.values()],
-            matchLogs: [...matchLogs.values()].map(matchLog => ({
-                ...matchLog,
-                actions: inLoggingOrder(matchLog.actions),
-            })),
+            rosters: [...rosters.values()].map(upgradedRoster),
+            matchLogs: upgraded,
         },
     }
 }

@@ -1,55 +1,102 @@
+import {
+    ACTION_TRAITS,
+    ACTION_TYPES,
+    ActionTraits,
+    ActionType,
+    BaseType,
+    CountedFigure,
+} from '@handball/types/match/action-types'
 import { BySide, Match, Side } from '@handball/types/match/match'
-import { MatchAction, TappedType, Zone } from '@handball/types/match/action'
-import { otherSide, sideOf } from './sides'
+import { MatchAction, Zone } from '@handball/types/match/action'
+import { Pairing, otherSide, sideOf } from './sides'
 
-type Moment = Pick<MatchAction, 'period' | 'clockSec'>
+type Typed = Pick<MatchAction, 'type'>
 
-export function tappedTypeOf({ type }: Pick<MatchAction, 'type'>): TappedType {
-    if (type === 'sevenMeterGoal') {
-        return 'goal'
-    }
-    return type === 'sevenMeterMiss' ? 'miss' : type
+/** A player of one side or, with no `playerId`, its Team tile. */
+export interface Actor {
+    side: Side
+    playerId?: string
 }
 
-export const isShot = (type: TappedType): boolean =>
-    type === 'goal' || type === 'miss' || type === 'save'
+export const traitsOf = ({ type }: Typed): ActionTraits => ACTION_TRAITS[type]
 
-/** A 7-metre type says where it came from, even with no zone stored. */
+export const baseTypeOf = ({ type }: Typed): BaseType =>
+    (ACTION_TRAITS[type].outcome ?? type) as BaseType
+
+/** Shoot-out throws too. */
+export const isShot = (type: ActionType): boolean =>
+    ACTION_TRAITS[type].outcome !== undefined
+
+/** It enters neither the score nor any figure. */
+export const isShootOutThrow = (action: Typed): boolean =>
+    traitsOf(action).setPiece === 'shootOut'
+
+/** A set piece's type says where it came from, even with no zone stored. */
 export const originOf = (action: MatchAction): Zone | undefined =>
-    action.type === tappedTypeOf(action) ? action.originZone : '7m'
+    traitsOf(action).setPiece ? '7m' : action.originZone
 
-export function typeFor(type: TappedType, origin?: Zone): MatchAction['type'] {
-    if (origin === '7m' && type === 'goal') {
-        return 'sevenMeterGoal'
-    }
-    return origin === '7m' && type === 'miss' ? 'sevenMeterMiss' : type
-}
+/** There is no type for a saved 7-metre throw: it stays a save. */
+export const typeFor = (
+    base: BaseType,
+    setPiece?: ActionTraits['setPiece'],
+): ActionType =>
+    ACTION_TYPES.find(
+        type =>
+            ACTION_TRAITS[type].outcome === base &&
+            ACTION_TRAITS[type].setPiece === setPiece,
+    ) ?? base
 
 /** A save belongs to the defending team; any other shot to the attacking one. */
-export const defendingSide = (type: TappedType, side: Side): Side =>
+export const defendingSide = (type: BaseType, side: Side): Side =>
     type === 'save' ? side : otherSide(side)
+
+export const actorOf = (match: Pairing, action: MatchAction): Actor => ({
+    side: sideOf(match, action.teamId),
+    playerId: action.playerId,
+})
+
+export const shooterOfSave = (save: {
+    side: Side
+    shooterId?: string
+}): Actor => ({
+    side: otherSide(save.side),
+    playerId: save.shooterId,
+})
+
+/** Who shot. For any other action, who did it. */
+export const shooterOf = (match: Pairing, action: MatchAction): Actor =>
+    baseTypeOf(action) === 'save'
+        ? shooterOfSave({
+              side: sideOf(match, action.teamId),
+              shooterId: action.shooterId,
+          })
+        : actorOf(match, action)
 
 /** The keeper who faced a shot, if anybody was in goal. */
 export const keeperOf = (shot: MatchAction): string | undefined =>
-    shot.type === 'save'
+    baseTypeOf(shot) === 'save'
         ? (shot.playerId ?? shot.goalkeeperId)
         : shot.goalkeeperId
 
-export const compareMoments = (one: Moment, other: Moment): number =>
-    one.period - other.period || one.clockSec - other.clockSec
+export const isShotAt = (
+    match: Pairing,
+    side: Side,
+    action: MatchAction,
+): boolean =>
+    isShot(action.type) &&
+    defendingSide(baseTypeOf(action), sideOf(match, action.teamId)) === side
 
-/** The actions that count, by period, clock, then the order of logging. */
-export const inMatchOrder = (actions: MatchAction[]): MatchAction[] =>
-    actions
-        .filter(action => !action.deleted)
-        .map((action, position) => ({ action, position }))
-        // Older Hermes releases do not sort stably.
-        .sort(
-            (one, other) =>
-                compareMoments(one.action, other.action) ||
-                one.position - other.position,
-        )
-        .map(({ action }) => action)
+/** The ids of everybody who is named in these actions. */
+export function playersNamedIn(
+    actions: MatchAction[],
+): Set<string | undefined> {
+    const named = new Set<string | undefined>()
+    for (const { playerId, goalkeeperId, shooterId } of actions) {
+        named.add(playerId).add(goalkeeperId).add(shooterId)
+    }
+    named.delete(undefined)
+    return named
+}
 
 /** The newest first. Reads only as far back as it needs to. */
 export function lastLogged(
@@ -66,12 +113,51 @@ export function lastLogged(
     return found
 }
 
-export function scoreOf(match: Match, actions: MatchAction[]): BySide<number> {
-    const score = { home: 0, away: 0 }
+function goalsOf(
+    match: Pairing,
+    actions: MatchAction[],
+    inShootOut: boolean,
+): BySide<number> {
+    const goals = { home: 0, away: 0 }
     for (const action of actions) {
-        if (!action.deleted && tappedTypeOf(action) === 'goal') {
-            score[sideOf(match, action.teamId)] += 1
+        if (
+            !action.deleted &&
+            baseTypeOf(action) === 'goal' &&
+            isShootOutThrow(action) === inShootOut
+        ) {
+            goals[sideOf(match, action.teamId)] += 1
         }
     }
-    return score
+    return goals
+}
+
+export const scoreOf = (
+    match: Pairing,
+    actions: MatchAction[],
+): BySide<number> => goalsOf(match, actions, false)
+
+export const shootOutScoreOf = (
+    match: Match,
+    actions: MatchAction[],
+): BySide<number> | undefined =>
+    match.hasShootOut ? goalsOf(match, actions, true) : undefined
+
+type FigureCounts = Partial<Record<CountedFigure, number>>
+
+/** By the id of a player or a team. */
+export function figureCountsOf(
+    actions: MatchAction[],
+): Map<string | undefined, FigureCounts> {
+    const counts = new Map<string | undefined, FigureCounts>()
+    for (const action of actions) {
+        const { figure } = traitsOf(action)
+        if (figure && !action.deleted) {
+            for (const id of [action.playerId, action.teamId]) {
+                const own = counts.get(id) ?? {}
+                own[figure] = (own[figure] ?? 0) + 1
+                counts.set(id, own)
+            }
+        }
+    }
+    return counts
 }

@@ -1,21 +1,23 @@
-import { ClockMark, Match, Period } from '@handball/types/match/match'
+import { Moment } from '@handball/types/match/moment'
+import { ClockMark, Match } from '@handball/types/match/match'
+import { periodAfter, periodOf } from './periods'
 
+/** A break follows a period that has another after it; full time follows the last. */
 export type ClockPhase =
-    'ready' | 'running' | 'paused' | 'halftime' | 'fulltime' | 'finished'
+    | 'ready'
+    | 'running'
+    | 'paused'
+    | 'break'
+    | 'fulltime'
+    | 'shootOut'
+    | 'finished'
 
-export interface ClockReading {
-    sec: number
+export interface ClockReading extends Moment {
     phase: ClockPhase
 }
 
-/** The clock is cumulative: the second half starts where the first ends. */
-export const periodStartSec = (match: Match, period: Period): number =>
-    (period - 1) * match.halfLengthSec
-
-export const periodEndSec = (match: Match, period: Period): number =>
-    period * match.halfLengthSec
-
-const endMs = (match: Match): number => periodEndSec(match, match.period) * 1000
+const endMs = (match: Match): number =>
+    periodOf(match, match.period).endSec * 1000
 
 const lastMark = (match: Match): ClockMark =>
     match.clockLog?.at(-1) ?? {
@@ -35,8 +37,11 @@ function phaseOf(match: Match, now: number): ClockPhase {
     if (match.status === 'finished') {
         return 'finished'
     }
+    if (periodOf(match, match.period).stage === 'shootOut') {
+        return 'shootOut'
+    }
     if (clockMs(match, now) >= endMs(match) || match.status === 'halftime') {
-        return match.period === 1 ? 'halftime' : 'fulltime'
+        return periodAfter(match, match.period) ? 'break' : 'fulltime'
     }
     if (lastMark(match).running) {
         return 'running'
@@ -45,21 +50,35 @@ function phaseOf(match: Match, now: number): ClockPhase {
 }
 
 export const readClock = (match: Match, now: number): ClockReading => ({
-    sec: Math.floor(clockMs(match, now) / 1000),
+    period: match.period,
+    clockSec: Math.floor(clockMs(match, now) / 1000),
     phase: phaseOf(match, now),
 })
 
 export const msToNextSecond = (match: Match, now: number): number =>
     1000 - (clockMs(match, now) % 1000)
 
-/** Puts the clock at a time within `period`. At the half's end it stands. */
-function withClockMark(match: Match, wanted: ClockMark): Match {
+/** Logs a change of the clock, kept within its period. At the period's end it stands. */
+function withClockMark(
+    match: Match,
+    now: number,
+    change: Partial<ClockMark>,
+): Match {
+    const wanted = {
+        ...lastMark(match),
+        at: now,
+        clockMs: clockMs(match, now),
+        ...change,
+    }
     const { period } = wanted
-    const end = periodEndSec(match, period) * 1000
-    const start = periodStartSec(match, period) * 1000
-    const ms = Math.min(Math.max(wanted.clockMs, start), end)
-    const running = wanted.running && ms < end
-    const stopped = period === 1 && ms === end ? 'halftime' : 'paused'
+    const { startSec, endSec } = periodOf(match, period)
+    const ms = Math.min(
+        Math.max(wanted.clockMs, startSec * 1000),
+        endSec * 1000,
+    )
+    const isOver = ms === endSec * 1000
+    const running = wanted.running && !isOver
+    const stopped = isOver && periodAfter(match, period) ? 'halftime' : 'paused'
     return {
         ...match,
         status: running ? 'live' : stopped,
@@ -72,22 +91,17 @@ function withClockMark(match: Match, wanted: ClockMark): Match {
     }
 }
 
-const withClockAt = (
+/** The device's time leapt from `from` to `now`. The clock goes on from where it was. */
+export const withoutTimeLeap = (
     match: Match,
+    from: number,
     now: number,
-    to: Partial<ClockMark>,
-): Match =>
-    withClockMark(match, {
-        ...lastMark(match),
-        at: now,
-        clockMs: clockMs(match, now),
-        ...to,
-    })
+): Match => withClockMark(match, now, { clockMs: clockMs(match, from) })
 
 /**
  * Records what happened to a running clock since it was seen at `seenAt`: the
- * half ended, or the device's time was set back, which must not turn it back.
- * Every other step here expects a match that has been caught up.
+ * period ended, or the device's time was set back, which must not turn it back.
+ * Every other change here expects a match that has been caught up.
  */
 export function caughtUp(match: Match, seenAt: number, now: number): Match {
     const mark = lastMark(match)
@@ -96,65 +110,62 @@ export function caughtUp(match: Match, seenAt: number, now: number): Match {
     }
     const endsAt = mark.at + endMs(match) - mark.clockMs
     if (Math.max(now, seenAt) >= endsAt) {
-        return withClockAt(match, endsAt, { running: false })
+        return pauseClock(match, endsAt)
     }
-    return now < seenAt
-        ? withClockAt(match, now, { clockMs: clockMs(match, seenAt) })
-        : match
+    return now < seenAt ? withoutTimeLeap(match, seenAt, now) : match
 }
 
 export const startClock = (match: Match, now: number): Match =>
-    withClockAt(match, now, { running: true })
+    withClockMark(match, now, { running: true })
 
 export const pauseClock = (match: Match, now: number): Match =>
-    withClockAt(match, now, { running: false })
+    withClockMark(match, now, { running: false })
 
-export const setClock = (match: Match, now: number, sec: number): Match =>
-    withClockAt(match, now, { clockMs: sec * 1000 })
-
-export const nudgeClock = (match: Match, now: number, bySec: number): Match =>
-    withClockAt(match, now, { clockMs: clockMs(match, now) + bySec * 1000 })
-
-const withClockStopped = (match: Match, now: number): Match =>
+export const pauseIfRunning = (match: Match, now: number): Match =>
     lastMark(match).running ? pauseClock(match, now) : match
 
-const leftAtMs = (match: Match, period: Period): number | undefined =>
+export const setClock = (match: Match, now: number, sec: number): Match =>
+    withClockMark(match, now, { clockMs: sec * 1000 })
+
+export const nudgeClock = (match: Match, now: number, bySec: number): Match =>
+    withClockMark(match, now, { clockMs: clockMs(match, now) + bySec * 1000 })
+
+const leftAtMs = (match: Match, period: number): number | undefined =>
     match.clockLog?.filter(mark => mark.period === period).at(-1)?.clockMs
 
-/** With `resume`, a second half that was taken back goes on where it was left. */
-export function startSecondHalf(
+/** With `resume`, a period that was taken back goes on where it was left. */
+export function toNextPeriod(
     match: Match,
     now: number,
-    resume = false,
+    { running = true, resume = false } = {},
 ): Match {
-    // Taking this back needs a mark of the first half, even if it never ran.
+    // Taking this back needs a mark of the period that is left, even if it never ran.
     const left = match.clockLog
-        ? withClockStopped(match, now)
+        ? pauseIfRunning(match, now)
         : pauseClock(match, now)
-    const fromMs = resume ? leftAtMs(match, 2) : undefined
-    return withClockAt(left, now, {
-        period: 2,
-        clockMs: fromMs ?? 0,
-        running: true,
-    })
+    const period = match.period + 1
+    const fromMs = resume ? leftAtMs(match, period) : undefined
+    return withClockMark(left, now, { period, clockMs: fromMs ?? 0, running })
 }
 
-/** Returns to where the first half was left, with the clock stopped. */
-export function backToFirstHalf(match: Match, now: number): Match {
-    return withClockAt(withClockStopped(match, now), now, {
-        period: 1,
-        clockMs: leftAtMs(match, 1) ?? match.halfLengthSec * 1000,
+/** Returns to where the last period was left, with the clock stopped. */
+export function toPreviousPeriod(match: Match, now: number): Match {
+    const period = match.period - 1
+    return withClockMark(pauseIfRunning(match, now), now, {
+        period,
+        clockMs: leftAtMs(match, period) ?? Infinity,
         running: false,
     })
 }
 
 export const finishMatch = (match: Match, now: number): Match => ({
-    ...withClockStopped(match, now),
+    ...pauseIfRunning(match, now),
     status: 'finished',
     finishedAt: new Date(now).toISOString(),
 })
 
 export const reopenMatch = (match: Match, now: number): Match => ({
     ...pauseClock(match, now),
-    finishedAt: undefined,
+    // An imported match may not say when it was finished.
+    finishedAt: match.finishedAt ?? new Date(0).toISOString(),
 })

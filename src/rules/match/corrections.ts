@@ -1,104 +1,76 @@
-import { MatchLog } from '@handball/types/match/match-log'
-import { Parsed } from '@handball/utils/parsed'
-import { playerOf } from '@handball/rules/teams/roster'
+import { BaseType } from '@handball/types/match/action-types'
+import { MatchAction } from '@handball/types/match/action'
+import { Moment } from '@handball/types/match/moment'
 import { suspensionsOf } from './suspensions'
-import { withUndoEntry } from './undo'
-import { BySide, LineUps, Match, Side } from '@handball/types/match/match'
+import { withChange } from './undo'
+import { BySide, Side } from '@handball/types/match/match'
 import {
     Draft,
     SanctionedPlayer,
     actionFrom,
-    nextCreatedAt,
     sanctionedPlayerIn,
-    shooterOfSave,
 } from './drafts'
-import { MatchAction, TappedType } from '@handball/types/match/action'
-import { clockText, parseClockText } from '@handball/utils/clock-text'
+import { MatchLog, MatchPlay, UndoEntry } from '@handball/types/match/match-log'
+import { PointInMatch, isBefore, momentOf, nextCreatedAt } from './moments'
 import {
-    compareMoments,
     defendingSide,
-    inMatchOrder,
     isShot,
+    isShotAt,
     keeperOf,
-    tappedTypeOf,
+    shooterOfSave,
 } from './actions'
-import { inGoalOf, isKeeper } from './keepers'
+import {
+    inGoalAt,
+    isKeeper,
+    keeperFacing,
+    keeperSpellsOf,
+    shotsWithNewKeeper,
+    spellAt,
+} from './keepers'
 import { otherSide, sideOf } from './sides'
-import { periodEndSec, readClock } from './clock'
 
-type Moment = Pick<Draft, 'period' | 'clockSec'>
-
-/** Reads the time typed for `original`, or for a missed action. */
-export function parseMoment(
-    typed: string,
-    match: Match,
-    { original, now }: { original?: MatchAction; now: number },
-): Parsed<Moment> {
-    const { value: clockSec, problem } = parseClockText(typed)
-    if (problem !== undefined) {
-        return { problem }
-    }
-    // The clock may have been set back since; the action keeps its time.
-    if (clockSec === original?.clockSec) {
-        return { value: { period: original.period, clockSec } }
-    }
-    const fullTime = periodEndSec(match, 2)
-    if (clockSec > fullTime) {
-        return { problem: `The match ends at ${clockText(fullTime)}.` }
-    }
-    const clock = readClock(match, now)
-    if (clock.phase !== 'finished' && clockSec > clock.sec) {
-        return {
-            problem: `That is beyond the match clock, which shows ${clockText(clock.sec)}.`,
-        }
-    }
-    const lateHalf = clockSec === match.halfLengthSec ? original?.period : 2
-    const period = clockSec < match.halfLengthSec ? 1 : (lateHalf ?? 1)
-    return { value: { period, clockSec } }
+/** A match, and the action of it that is corrected. With none, a missed one is added. */
+export interface Correcting extends MatchPlay {
+    original?: MatchAction
 }
 
-interface Setting {
-    matchLog: MatchLog
-    rosters: LineUps
-}
-
-/** Per goal, the keeper that the action had or the user chose; maybe nobody. */
+/** Per goal, the keeper whom the user picked; maybe nobody. */
 export type KeeperChoices = Partial<BySide<{ playerId?: string }>>
 
-const goalUnderFire = (match: Match, shot: MatchAction): Side =>
-    defendingSide(tappedTypeOf(shot), sideOf(match, shot.teamId))
+/** A correction is judged by all else that happened before its own time. */
+const othersOf = ({ match, actions, original }: Correcting): MatchPlay => ({
+    match,
+    actions: actions.filter(action => action.id !== original?.id),
+})
 
-export const keeperChoicesOf = (
-    match: Match,
-    action?: MatchAction,
-): KeeperChoices =>
-    action && isShot(tappedTypeOf(action))
-        ? { [goalUnderFire(match, action)]: { playerId: keeperOf(action) } }
-        : {}
+const pointOf = (moment: Moment, { original }: Correcting): PointInMatch => ({
+    ...momentOf(moment),
+    createdAt: original?.createdAt,
+})
 
-/** Who faced the last shot on `side`'s goal up to a time, else the next one. */
-function likelyKeeper(
+/** The keeper of the shot's time. One that stays in the same keeper's time keeps its own. */
+function keeperOfItsTime(
+    draft: Draft,
     side: Side,
-    clockSec: number,
-    { matchLog: { match, actions }, rosters }: Setting,
+    correcting: Correcting,
 ): string | undefined {
-    const faced = inMatchOrder(actions).filter(
-        action =>
-            keeperOf(action) !== undefined &&
-            goalUnderFire(match, action) === side,
-    )
-    const nearest =
-        faced.filter(shot => shot.clockSec <= clockSec).at(-1) ?? faced[0]
-    return nearest
-        ? keeperOf(nearest)
-        : inGoalOf(match, side, rosters[side]).playerId
+    const { match, original } = correcting
+    const spells = keeperSpellsOf(othersOf(correcting), side)
+    const inGoal = spellAt(spells, pointOf(draft, correcting))
+    const stays =
+        original &&
+        isShotAt(match, side, original) &&
+        spellAt(spells, original).playerId === inGoal.playerId
+    return stays && (keeperOf(original) || draft.type !== 'save')
+        ? keeperOf(original)
+        : keeperFacing(draft.type, inGoal)
 }
 
 /** Gives a shot its keeper: the chosen one, else whoever was in goal at its time. */
 export function withKeeper(
     draft: Draft,
     chosen: KeeperChoices,
-    setting: Setting,
+    correcting: Correcting,
 ): Draft {
     if (!isShot(draft.type)) {
         return draft
@@ -106,7 +78,7 @@ export function withKeeper(
     const side = defendingSide(draft.type, draft.side)
     const goalkeeperId = chosen[side]
         ? chosen[side].playerId
-        : likelyKeeper(side, draft.clockSec, setting)
+        : keeperOfItsTime(draft, side, correcting)
     return {
         ...draft,
         goalkeeperId,
@@ -115,28 +87,37 @@ export function withKeeper(
 }
 
 /**
- * Changes a draft's kind. A save belongs to the other team than the shot, so
+ * Changes a draft's type. A save belongs to the other team than the shot, so
  * "that goal was in fact saved" makes the player the shooter, and back.
  */
 export function withType(
     draft: Draft,
-    type: TappedType,
-    { matchLog, rosters }: Setting,
+    type: BaseType,
+    correcting: Correcting,
 ): Draft {
     const { side, playerId, shooterId } = draft
-    if (draft.type === 'save' && type !== 'save') {
+    const [wasSave, isSave] = [draft.type === 'save', type === 'save']
+    // Until a missed action has a player, its team is the one that was chosen.
+    const isBlank = !correcting.original && !playerId && !shooterId
+    if (wasSave === isSave || isBlank) {
+        return { ...draft, type }
+    }
+    if (wasSave) {
         const actor =
             isShot(type) || shooterId
                 ? shooterOfSave(draft)
                 : { side, playerId }
         return { ...draft, ...actor, type, shooterId: undefined }
     }
-    if (draft.type === 'save' || type !== 'save') {
-        return { ...draft, type }
-    }
-    const player = playerOf(rosters[side], playerId)
-    return player &&
-        isKeeper(player, inGoalOf(matchLog.match, side, rosters[side]))
+    const inGoal = inGoalAt(
+        othersOf(correcting),
+        side,
+        pointOf(draft, correcting),
+    )
+    const isOwnSave = playerId
+        ? isKeeper(correcting.match, draft, inGoal)
+        : !isShot(draft.type)
+    return isOwnSave
         ? { ...draft, type }
         : {
               ...draft,
@@ -147,23 +128,37 @@ export function withType(
           }
 }
 
-/** Judges a correction by the suspensions given before its own time. */
-export function sanctionedPlayerInCorrection(
-    { actions }: MatchLog,
+export const sanctionedPlayerInCorrection = (
     draft: Draft,
-    original?: MatchAction,
-): SanctionedPlayer | undefined {
-    const place = actions.findIndex(action => action.id === original?.id)
-    const earlier = suspensionsOf(
-        actions.filter((action, position) => {
-            const loggedBefore = place < 0 || position < place
-            const order = compareMoments(action, draft)
-            return (
-                position !== place && (order === 0 ? loggedBefore : order < 0)
-            )
-        }),
+    correcting: Correcting,
+): SanctionedPlayer | undefined =>
+    sanctionedPlayerIn(
+        draft,
+        suspensionsOf(othersOf(correcting).actions),
+        pointOf(draft, correcting),
     )
-    return sanctionedPlayerIn(draft, earlier)
+
+/** One undo entry, with the later shots that the correction gives another keeper. */
+function withCorrection(
+    matchLog: MatchLog,
+    op: UndoEntry['op'],
+    corrected: MatchAction,
+    now: number,
+): MatchLog {
+    const { match, actions } = matchLog
+    const index = actions.findIndex(action => action.id === corrected.id)
+    const after = actions.map((action, at) =>
+        at === index ? corrected : action,
+    )
+    const versions = [
+        ...(op === 'edit' ? [corrected] : []),
+        ...shotsWithNewKeeper(matchLog, { match, actions: after }),
+    ]
+    return withChange(
+        matchLog,
+        { op, index, versions: versions.length > 0 ? versions : undefined },
+        now,
+    )
 }
 
 export function withInserted(
@@ -171,29 +166,50 @@ export function withInserted(
     { draft, id, now }: { draft: Draft; id: string; now: number },
 ): MatchLog {
     const createdAt = nextCreatedAt(matchLog, now)
-    const after = actionFrom(matchLog.match, draft, { id, createdAt })
-    return withUndoEntry(matchLog, { op: 'add', after })
+    const action = actionFrom(matchLog.match, draft, { id, createdAt })
+    const actions = [...matchLog.actions, { ...action, deleted: true }]
+    return withCorrection({ ...matchLog, actions }, 'add', action, now)
 }
 
-/** Saving an action as it is costs no undo step, and keeps redo. */
+/** A save that goes to another keeper still says who is in goal only if no shot has followed. */
+function stillEntersGoal(
+    { match, actions }: MatchPlay,
+    before: MatchAction,
+    after: MatchAction,
+): boolean {
+    const side = sideOf(match, after.teamId)
+    return (
+        after.playerId === before.playerId ||
+        (after.teamId === before.teamId &&
+            !actions.some(
+                action =>
+                    !action.deleted &&
+                    isShotAt(match, side, action) &&
+                    isBefore(before, action),
+            ))
+    )
+}
+
+/** Saving an action as it is costs no undo entry, and keeps redo. */
 export function withEdited(
     matchLog: MatchLog,
     before: MatchAction,
     draft: Draft,
+    now: number,
 ): MatchLog {
     const after = actionFrom(matchLog.match, draft, before)
+    if (!stillEntersGoal(matchLog, before, after)) {
+        after.entersGoal = undefined
+    }
     const fields = Object.keys(after) as (keyof MatchAction)[]
     return fields.every(field => after[field] === before[field])
         ? matchLog
-        : withUndoEntry(matchLog, { op: 'edit', before, after })
+        : withCorrection(matchLog, 'edit', after, now)
 }
 
 export const withDeleted = (
     matchLog: MatchLog,
-    before: MatchAction,
+    action: MatchAction,
+    now: number,
 ): MatchLog =>
-    withUndoEntry(matchLog, {
-        op: 'delete',
-        before,
-        after: { ...before, deleted: true },
-    })
+    withCorrection(matchLog, 'delete', { ...action, deleted: true }, now)

@@ -1,73 +1,78 @@
+import { BaseType } from '@handball/types/match/action-types'
 import { LIMITS } from '@handball/types/limits'
-import { MatchLog } from '@handball/types/match/match-log'
-import { Match, Period, Side } from '@handball/types/match/match'
-import { MatchAction, TappedType, Zone } from '@handball/types/match/action'
+import { Match } from '@handball/types/match/match'
+import { MatchPlay } from '@handball/types/match/match-log'
+import { Moment } from '@handball/types/match/moment'
+import { periodOf } from './periods'
+import {
+    Actor,
+    baseTypeOf,
+    isShot,
+    keeperOf,
+    originOf,
+    shooterOfSave,
+    traitsOf,
+    typeFor,
+} from './actions'
+import { MatchAction, Zone } from '@handball/types/match/action'
+import { PointInMatch, momentOf } from './moments'
 import { Sanction, Suspension, sanctionOn } from './suspensions'
-import { isShot, keeperOf, originOf, tappedTypeOf, typeFor } from './actions'
-import { otherSide, sideOf, teamIdOf } from './sides'
-
-/** A player of one side or, with no `playerId`, its Team tile. */
-export interface Actor {
-    side: Side
-    playerId?: string
-}
+import { sideOf, teamIdOf } from './sides'
 
 /** An action as it is entered, whether tapped live or typed as a correction. */
-export interface Draft extends Actor {
-    type: TappedType
+export interface Draft extends Actor, Moment {
+    type: BaseType
     origin?: Zone
     goalkeeperId?: string
     shooterId?: string
-    period: Period
-    clockSec: number
+    entersGoal?: boolean
 }
 
 export const draftOf = (match: Match, action: MatchAction): Draft => ({
+    ...momentOf(action),
     side: sideOf(match, action.teamId),
-    playerId: action.type === 'save' ? keeperOf(action) : action.playerId,
-    type: tappedTypeOf(action),
+    playerId:
+        baseTypeOf(action) === 'save' ? keeperOf(action) : action.playerId,
+    type: baseTypeOf(action),
     origin: originOf(action),
     goalkeeperId: keeperOf(action),
     shooterId: action.shooterId,
-    period: action.period,
-    clockSec: action.clockSec,
+    entersGoal: action.entersGoal,
 })
 
-/** Drops whatever the draft holds that its kind has no use for. */
+export const isInShootOut = (match: Match, { period }: Moment): boolean =>
+    periodOf(match, period).stage === 'shootOut'
+
+/** Drops what the draft's type has no use for. Of `base`, it keeps what a draft does not hold. */
 export function actionFrom(
     match: Match,
     draft: Draft,
-    { id, createdAt }: Pick<MatchAction, 'id' | 'createdAt'>,
+    base: Pick<MatchAction, 'id' | 'createdAt'>,
 ): MatchAction {
-    const { type, playerId } = draft
-    const originZone = isShot(type) ? draft.origin : undefined
-    const keeperId = type === 'save' ? playerId : draft.goalkeeperId
+    const { type } = draft
+    const [shot, save] = [isShot(type), type === 'save']
+    const playerId = traitsOf(draft).ofTeam ? undefined : draft.playerId
+    const keeperId = save ? playerId : draft.goalkeeperId
+    const inPlay = draft.origin === '7m' ? 'sevenMeter' : undefined
+    const setPiece = isInShootOut(match, draft) ? 'shootOut' : inPlay
+    const origin = setPiece ? '7m' : draft.origin
     return {
-        id,
-        matchId: match.id,
+        ...base,
+        ...momentOf(draft),
         teamId: teamIdOf(match, draft.side),
         playerId,
-        type: typeFor(type, originZone),
-        originZone,
-        goalkeeperId: isShot(type) ? keeperId : undefined,
-        shooterId: type === 'save' ? draft.shooterId : undefined,
-        clockSec: draft.clockSec,
-        period: draft.period,
-        createdAt,
+        type: typeFor(type, setPiece),
+        originZone: shot ? origin : undefined,
+        goalkeeperId: shot ? keeperId : undefined,
+        shooterId: save ? draft.shooterId : undefined,
+        entersGoal: save && playerId ? draft.entersGoal : undefined,
         deleted: false,
     }
 }
 
-/** Always later than the last one's, so that it also gives the logging order. */
-export function nextCreatedAt({ actions }: MatchLog, now: number): string {
-    const last = actions.at(-1)
-    const earliest = last ? Date.parse(last.createdAt) + 1 : now
-    return new Date(Math.max(now, earliest)).toISOString()
-}
-
 export const actionLimitProblem = ({
     actions,
-}: MatchLog): string | undefined =>
+}: MatchPlay): string | undefined =>
     actions.length < LIMITS.actionsPerMatch
         ? undefined
         : `A match holds at most ${LIMITS.actionsPerMatch} actions.`
@@ -81,19 +86,16 @@ export interface SanctionedPlayer extends Actor {
 export function sanctionedPlayerIn(
     draft: Draft,
     suspensions: Suspension[],
+    at: PointInMatch = draft,
 ): SanctionedPlayer | undefined {
     const actors =
         draft.type === 'save' ? [shooterOfSave(draft), draft] : [draft]
-    for (const { side, playerId } of draft.type === 'foul' ? [] : actors) {
-        const sanction = sanctionOn(suspensions, playerId, draft.clockSec)
+    const { offCourt, ofTeam } = traitsOf(draft)
+    for (const { side, playerId } of offCourt || ofTeam ? [] : actors) {
+        const sanction = sanctionOn(suspensions, playerId, at)
         if (sanction) {
             return { side, playerId, sanction }
         }
     }
     return undefined
 }
-
-export const shooterOfSave = (save: Draft): Actor => ({
-    side: otherSide(save.side),
-    playerId: save.shooterId,
-})

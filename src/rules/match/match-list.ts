@@ -1,22 +1,26 @@
 import { MatchListing } from '@handball/types/match/match'
-import { MatchLog } from '@handball/types/match/match-log'
+import { MatchPlay } from '@handball/types/match/match-log'
 import { compareText } from '@handball/utils/text'
-import { scoreOf } from './actions'
+import { scoreOf, shootOutScoreOf } from './actions'
 
 export const FREE_MATCH_COUNT = 10
 
-export const listingOf = ({ match, actions }: MatchLog): MatchListing => ({
-    id: match.id,
-    homeTeamId: match.homeTeamId,
-    awayTeamId: match.awayTeamId,
-    date: match.date,
-    competition: match.competition,
-    isSample: match.isSample,
-    createdAt: match.createdAt,
-    finishedAt: match.finishedAt,
-    finalScore:
-        match.status === 'finished' ? scoreOf(match, actions) : undefined,
-})
+export function listingOf({ match, actions }: MatchPlay): MatchListing {
+    const isFinished = match.status === 'finished'
+    return {
+        id: match.id,
+        homeTeamId: match.homeTeamId,
+        awayTeamId: match.awayTeamId,
+        date: match.date,
+        competition: match.competition,
+        isSample: match.isSample,
+        createdAt: match.createdAt,
+        finishedAt: match.finishedAt,
+        isFinished,
+        finalScore: isFinished ? scoreOf(match, actions) : undefined,
+        shootOutScore: isFinished ? shootOutScoreOf(match, actions) : undefined,
+    }
+}
 
 /** By date; within a day, unfinished ones lead, then the last to finish. */
 export const newestFirst = (listings: MatchListing[]): MatchListing[] =>
@@ -25,7 +29,7 @@ export const newestFirst = (listings: MatchListing[]): MatchListing[] =>
         .sort(
             (one, other) =>
                 compareText(other.date, one.date) ||
-                Number(!other.finalScore) - Number(!one.finalScore) ||
+                Number(one.isFinished) - Number(other.isFinished) ||
                 compareText(other.finishedAt, one.finishedAt) ||
                 compareText(other.createdAt, one.createdAt),
         )
@@ -34,7 +38,7 @@ export const newestFirst = (listings: MatchListing[]): MatchListing[] =>
 export const beyondFreeHistory = (ordered: MatchListing[]): Set<string> =>
     new Set(
         ordered
-            .filter(listing => listing.finalScore && !listing.isSample)
+            .filter(listing => listing.isFinished && !listing.isSample)
             .slice(FREE_MATCH_COUNT)
             .map(listing => listing.id),
     )

@@ -1,50 +1,69 @@
 import { MatchAction } from '@handball/types/match/action'
-import { inMatchOrder } from './actions'
+import { Moment } from '@handball/types/match/moment'
+import { traitsOf } from './actions'
+import { PointInMatch, inMatchOrder, isBefore } from './moments'
 
 const SUSPENSION_SEC = 120
-const DISQUALIFYING_COUNT = 3
+export const DISQUALIFYING_SUSPENSIONS = 3
 
+/** Two minutes that a team plays short, after a suspension or a red card. */
 export interface Suspension {
-    actionId: string
-    teamId: string
-    playerId?: string
+    action: MatchAction
     startClockSec: number
     endClockSec: number
+    /** The player does not come back. */
     disqualifies: boolean
 }
 
 /** One that is given during another of the same player follows it (2+2). */
 export function suspensionsOf(actions: MatchAction[]): Suspension[] {
-    const served = new Map<string, { count: number; endClockSec: number }>()
-    const given = actions.filter(action => action.type === 'suspension')
-    return inMatchOrder(given).map(({ id, teamId, playerId, clockSec }) => {
-        // Team-tile suspensions are of different people: each stands alone.
-        const who = playerId ?? id
-        const earlier = served.get(who) ?? { count: 0, endClockSec: 0 }
-        const startClockSec = Math.max(clockSec, earlier.endClockSec)
-        const endClockSec = startClockSec + SUSPENSION_SEC
-        const count = earlier.count + 1
-        served.set(who, { count, endClockSec })
-        return {
-            actionId: id,
-            teamId,
-            playerId,
-            startClockSec,
-            endClockSec,
-            disqualifies: count >= DISQUALIFYING_COUNT,
+    const suspensions: Suspension[] = []
+    const latest = new Map<string, Suspension & { count: number }>()
+    const given = actions.filter(action => traitsOf(action).punishment)
+    for (const action of inMatchOrder(given)) {
+        // Those of the Team tile are of different people: each stands alone.
+        const who = action.playerId ?? action.id
+        const earlier = latest.get(who)
+        const isCard = traitsOf(action).punishment === 'disqualification'
+        const count = (earlier?.count ?? 0) + Number(!isCard)
+        const startClockSec = Math.max(
+            action.clockSec,
+            earlier?.endClockSec ?? 0,
+        )
+        const isThirdWithCard =
+            count === DISQUALIFYING_SUSPENSIONS &&
+            startClockSec > action.clockSec
+        // A third suspension and the cards shown with it are one punishment, in any order.
+        if (earlier?.disqualifies && (isCard || isThirdWithCard)) {
+            earlier.count = count
+            continue
         }
-    })
+        const suspension = {
+            action,
+            startClockSec,
+            endClockSec: startClockSec + SUSPENSION_SEC,
+            disqualifies:
+                isCard ||
+                count >= DISQUALIFYING_SUSPENSIONS ||
+                Boolean(earlier?.disqualifies),
+        }
+        suspensions.push(suspension)
+        latest.set(who, { ...suspension, count })
+    }
+    return suspensions
 }
 
 /** Per suspended player, the suspension with which their absence ends. */
 export function runningSuspensions(
     suspensions: Suspension[],
-    clockSec: number,
+    at: Moment,
 ): Suspension[] {
-    const running = suspensions.filter(one => one.endClockSec > clockSec)
+    const running = suspensions.filter(
+        one => one.endClockSec > at.clockSec && isBefore(one.action, at),
+    )
     return [
         ...new Map(
-            running.map(one => [one.playerId ?? one.actionId, one]),
+            running.map(one => [one.action.playerId ?? one.action.id, one]),
         ).values(),
     ]
 }
@@ -54,40 +73,18 @@ export type Sanction = 'suspended' | 'disqualified'
 export function sanctionOn(
     suspensions: Suspension[],
     playerId: string | undefined,
-    clockSec: number,
+    at: PointInMatch,
 ): Sanction | undefined {
     let sanction: Sanction | undefined
-    for (const suspension of suspensions) {
-        if (playerId !== undefined && suspension.playerId === playerId) {
-            if (suspension.disqualifies) {
+    for (const { action, disqualifies, endClockSec } of suspensions) {
+        if (playerId && action.playerId === playerId && isBefore(action, at)) {
+            if (disqualifies) {
                 return 'disqualified'
             }
-            if (suspension.endClockSec > clockSec) {
+            if (endClockSec > at.clockSec) {
                 sanction = 'suspended'
             }
         }
     }
     return sanction
-}
-
-/** With the clock set back to before it was given, a suspension waits at its full length. */
-export function secondsToServe(
-    suspensions: Suspension[],
-    last: Suspension,
-    clockSec: number,
-): number {
-    const own = suspensions.filter(
-        one =>
-            one.actionId === last.actionId ||
-            (last.playerId !== undefined && one.playerId === last.playerId),
-    )
-    return own.reduce(
-        (sum, one) =>
-            sum +
-            Math.max(
-                0,
-                one.endClockSec - Math.max(clockSec, one.startClockSec),
-            ),
-        0,
-    )
 }

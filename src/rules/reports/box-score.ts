@@ -1,13 +1,9 @@
+import { LineUpPlayer } from '@handball/types/match/line-up'
 import { MatchAction } from '@handball/types/match/action'
-import { byNumber } from '@handball/rules/teams/roster'
+import { Pairing } from '@handball/rules/match/sides'
+import { Side } from '@handball/types/match/match'
 import { suspensionsOf } from '@handball/rules/match/suspensions'
-import { Player, Roster } from '@handball/types/teams/team'
-import {
-    isShot,
-    keeperOf,
-    originOf,
-    tappedTypeOf,
-} from '@handball/rules/match/actions'
+import { originOf, shooterOf, traitsOf } from '@handball/rules/match/actions'
 
 const NOTHING = {
     goals: 0,
@@ -18,22 +14,14 @@ const NOTHING = {
     interceptions: 0,
     fouls: 0,
     suspensions: 0,
+    yellowCards: 0,
+    timeouts: 0,
 }
 export type Tally = typeof NOTHING
 
-const COUNTED_AS = {
-    goal: 'goals',
-    turnover: 'turnovers',
-    interception: 'interceptions',
-    foul: 'fouls',
-    suspension: 'suspensions',
-    miss: undefined,
-    save: undefined,
-} as const
-
 export interface PlayerLine {
     /** Left out on the Team row, which holds unknown players and officials. */
-    player?: Player
+    player?: LineUpPlayer
     tally: Tally
     disqualified: boolean
 }
@@ -43,50 +31,32 @@ export interface BoxScore {
     total: Tally
 }
 
-/** Active players and all who took part, by number. Taking part wins a number. */
-export function listedPlayers(
-    lineUp: Roster,
-    actions: MatchAction[],
-): Player[] {
-    const named = new Set<string | undefined>()
-    for (const action of actions) {
-        named.add(action.playerId).add(action.shooterId).add(keeperOf(action))
-    }
-    const taken = new Set(
-        lineUp.players.filter(one => named.has(one.id)).map(one => one.number),
-    )
-    return lineUp.players
-        .filter(
-            one => named.has(one.id) || (one.active && !taken.has(one.number)),
-        )
-        .sort(byNumber)
-}
-
 function count(tally: Tally, action: MatchAction): void {
-    const type = tappedTypeOf(action)
-    const figure = COUNTED_AS[type]
+    const { figure, outcome } = traitsOf(action)
     if (figure) {
         tally[figure] += 1
     }
-    if (isShot(type)) {
+    if (outcome) {
         tally.shots += 1
+        tally.goals += Number(outcome === 'goal')
         if (originOf(action) === '7m') {
             tally.sevenMeterShots += 1
-            tally.sevenMeterGoals += Number(type === 'goal')
+            tally.sevenMeterGoals += Number(outcome === 'goal')
         }
     }
 }
 
 /** One team's figures, from both teams' actions that count. */
 export function boxScoreOf(
-    teamId: string,
-    players: Player[],
+    match: Pairing,
+    side: Side,
+    players: LineUpPlayer[],
     actions: MatchAction[],
 ): BoxScore {
     const sentOff = new Set(
         suspensionsOf(actions)
             .filter(one => one.disqualifies)
-            .map(one => one.playerId),
+            .map(one => one.action.playerId),
     )
     const lines = new Map<string | undefined, PlayerLine>(
         players.map(player => [
@@ -102,10 +72,11 @@ export function boxScoreOf(
     const total = { ...NOTHING }
     for (const action of actions) {
         // A save is the keeper's action, but the other team's shot.
-        const saved = action.type === 'save'
-        if ((action.teamId === teamId) !== saved) {
-            const playerId = saved ? action.shooterId : action.playerId
-            count((lines.get(playerId) ?? unknown).tally, action)
+        const actor = shooterOf(match, action)
+        if (actor.side === side) {
+            if (!traitsOf(action).ofTeam) {
+                count((lines.get(actor.playerId) ?? unknown).tally, action)
+            }
             count(total, action)
         }
     }

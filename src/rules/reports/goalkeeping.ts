@@ -1,6 +1,6 @@
-import { Player } from '@handball/types/teams/team'
+import { LineUpPlayer } from '@handball/types/match/line-up'
 import { MatchAction, ZONES } from '@handball/types/match/action'
-import { keeperOf, originOf, tappedTypeOf } from '@handball/rules/match/actions'
+import { baseTypeOf, keeperOf, originOf } from '@handball/rules/match/actions'
 
 export const ORIGINS = [...ZONES, 'unknown'] as const
 export type Origin = (typeof ORIGINS)[number]
@@ -13,7 +13,7 @@ export interface SaveCount {
 
 export interface KeeperLine {
     /** Left out for shots with nobody in goal, and on the total. */
-    player?: Player
+    player?: LineUpPlayer
     from: Record<Origin | 'all', SaveCount>
 }
 
@@ -22,7 +22,7 @@ export interface Goalkeeping {
     total: KeeperLine
 }
 
-const emptyLine = (player?: Player): KeeperLine => ({
+const emptyLine = (player?: LineUpPlayer): KeeperLine => ({
     player,
     from: Object.fromEntries(
         [...ORIGINS, 'all'].map(origin => [origin, { saves: 0, faced: 0 }]),
@@ -32,7 +32,7 @@ const emptyLine = (player?: Player): KeeperLine => ({
 /** Every GK of a team, and anybody else who faced a shot. */
 export function goalkeepingOf(
     teamId: string,
-    players: Player[],
+    players: LineUpPlayer[],
     actions: MatchAction[],
 ): Goalkeeping {
     const lines = new Map<string | undefined, KeeperLine>(
@@ -42,7 +42,7 @@ export function goalkeepingOf(
     const total = emptyLine()
     for (const action of actions) {
         const own = action.teamId === teamId
-        if (tappedTypeOf(action) === (own ? 'save' : 'goal')) {
+        if (baseTypeOf(action) === (own ? 'save' : 'goal')) {
             const origin = originOf(action) ?? 'unknown'
             const line = lines.get(keeperOf(action)) ?? nobody
             for (const { from } of [line, total]) {

@@ -1,10 +1,16 @@
 import { MatchAction } from '@handball/types/match/action'
-import { BoxScore, boxScoreOf, listedPlayers } from './box-score'
+import { inMatchOrder } from '@handball/rules/match/moments'
+import { listedPlayers } from '@handball/rules/match/line-ups'
+import { BoxScore, boxScoreOf } from './box-score'
 import { BySide, LineUps, Match } from '@handball/types/match/match'
 import { Goalkeeping, goalkeepingOf } from './goalkeeping'
 import { ScoreFlow, scoreFlowOf } from './score-flow'
 import { bySide, teamIdOf } from '@handball/rules/match/sides'
-import { inMatchOrder, scoreOf } from '@handball/rules/match/actions'
+import {
+    isShootOutThrow,
+    scoreOf,
+    shootOutScoreOf,
+} from '@handball/rules/match/actions'
 
 /** All figures of a match: what the summary, the CSV and the PDF are made from. */
 export interface MatchReport {
@@ -13,6 +19,7 @@ export interface MatchReport {
     /** Those that count, in match order. */
     actions: MatchAction[]
     score: BySide<number>
+    shootOutScore?: BySide<number>
     firstHalf: BySide<number>
     box: BySide<BoxScore>
     goalkeeping: BySide<Goalkeeping>
@@ -25,21 +32,21 @@ export function reportOf(
     logged: MatchAction[],
 ): MatchReport {
     const actions = inMatchOrder(logged)
+    const inPlay = actions.filter(action => !isShootOutThrow(action))
     const players = bySide(side => listedPlayers(lineUps[side], actions))
     return {
         match,
         lineUps,
         actions,
         score: scoreOf(match, actions),
+        shootOutScore: shootOutScoreOf(match, actions),
         firstHalf: scoreOf(
             match,
             actions.filter(action => action.period === 1),
         ),
-        box: bySide(side =>
-            boxScoreOf(teamIdOf(match, side), players[side], actions),
-        ),
+        box: bySide(side => boxScoreOf(match, side, players[side], inPlay)),
         goalkeeping: bySide(side =>
-            goalkeepingOf(teamIdOf(match, side), players[side], actions),
+            goalkeepingOf(teamIdOf(match, side), players[side], inPlay),
         ),
         flow: scoreFlowOf(match, actions),
     }

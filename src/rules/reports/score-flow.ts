@@ -1,6 +1,6 @@
 import { MatchAction } from '@handball/types/match/action'
-import { tappedTypeOf } from '@handball/rules/match/actions'
 import { BySide, Match, Side } from '@handball/types/match/match'
+import { baseTypeOf, isShootOutThrow } from '@handball/rules/match/actions'
 import { otherSide, sideOf } from '@handball/rules/match/sides'
 
 export interface ScoreChange {
@@ -35,7 +35,9 @@ export function scoreFlowOf(match: Match, actions: MatchAction[]): ScoreFlow {
     const flow: ScoreFlow = { changes: [], lead: {}, run: {} }
     let score = { home: 0, away: 0 }
     let run: Peak | undefined
-    for (const action of actions.filter(one => tappedTypeOf(one) === 'goal')) {
+    for (const action of actions.filter(
+        one => baseTypeOf(one) === 'goal' && !isShootOutThrow(one),
+    )) {
         const { id, clockSec } = action
         const side = sideOf(match, action.teamId)
         const moment = { fromSec: clockSec, toSec: clockSec }

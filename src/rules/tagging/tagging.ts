@@ -1,105 +1,115 @@
-import { MatchLog } from '@handball/types/match/match-log'
-import { playerOf } from '@handball/rules/teams/roster'
-import { readClock } from '@handball/rules/match/clock'
+import { BaseType } from '@handball/types/match/action-types'
+import { Moment } from '@handball/types/match/moment'
+import { Zone } from '@handball/types/match/action'
+import { pauseIfRunning } from '@handball/rules/match/clock'
+import { withAdded } from '@handball/rules/match/undo'
+import { Actor, traitsOf } from '@handball/rules/match/actions'
+import { BySide, Match } from '@handball/types/match/match'
+import { Draft, actionFrom, draftOf } from '@handball/rules/match/drafts'
 import {
-    Actor,
-    Draft,
-    actionFrom,
-    nextCreatedAt,
-} from '@handball/rules/match/drafts'
-import { LineUps, Match } from '@handball/types/match/match'
-import { TappedType, Zone } from '@handball/types/match/action'
-import { bySide, otherSide } from '@handball/rules/match/sides'
-import {
-    defendingSide,
-    isShot,
-    tappedTypeOf,
-    typeFor,
-} from '@handball/rules/match/actions'
-import {
-    inGoalOf,
+    InGoal,
+    KeeperSpell,
     isKeeper,
+    keeperFacing,
     keeperInGoal,
-    sameInGoal,
-    withInGoal,
 } from '@handball/rules/match/keepers'
-import {
-    withLastActionAmended,
-    withUndoEntry,
-} from '@handball/rules/match/undo'
+import { MatchLog, MatchPlay } from '@handball/types/match/match-log'
+import { isBefore, nextCreatedAt } from '@handball/rules/match/moments'
+import { otherSide, teamIdOf } from '@handball/rules/match/sides'
 
-export type SaveCredit = Pick<Draft, 'side' | 'playerId' | 'shooterId'>
+export type SaveCredit = Pick<
+    Draft,
+    'side' | 'playerId' | 'shooterId' | 'entersGoal'
+>
 
-/** Whose save it is when Save follows a tap on `actor`. */
+export const ownSave = (keeper: Actor): SaveCredit => ({
+    ...keeper,
+    shooterId: undefined,
+    entersGoal: true,
+})
+
+/** Whose save it is when Save goes with a tap on `actor`. */
 export function saveCredit(
     match: Match,
-    lineUps: LineUps,
-    { side, playerId }: Actor,
+    inGoal: BySide<InGoal>,
+    actor: Actor,
 ): SaveCredit {
-    const covers = bySide(each => inGoalOf(match, each, lineUps[each]))
-    const player = playerOf(lineUps[side], playerId)
-    if (!player) {
-        return { side, playerId: keeperInGoal(covers[side]) }
+    if (isKeeper(match, actor, inGoal[actor.side])) {
+        return ownSave(actor)
     }
-    const noKeepers = !covers.home.playerId && !covers.away.playerId
-    if (noKeepers || isKeeper(player, covers[side])) {
-        return { side, playerId }
-    }
+    const side = actor.playerId ? otherSide(actor.side) : actor.side
     return {
-        side: otherSide(side),
-        playerId: keeperInGoal(covers[otherSide(side)]),
-        shooterId: playerId,
+        side,
+        playerId: keeperFacing('save', inGoal[side]),
+        shooterId: actor.playerId,
     }
 }
 
-/** What a tap on `actor` and then on `kind` means at this moment. */
-export function tappedDraft(
+/** An action's button, with the clock's time of the tap. */
+export interface TappedAction extends Moment {
+    type: BaseType
+    origin?: Zone
+}
+
+/** What a tap on `actor` and one on an action mean, in either order. */
+export const tappedDraft = (
     match: Match,
-    lineUps: LineUps,
-    { actor, type, now }: { actor: Actor; type: TappedType; now: number },
-): Draft {
-    const facing = otherSide(actor.side)
-    return {
-        ...(type === 'save' ? saveCredit(match, lineUps, actor) : actor),
-        type,
-        goalkeeperId: keeperInGoal(inGoalOf(match, facing, lineUps[facing])),
-        period: match.period,
-        clockSec: readClock(match, now).sec,
-    }
-}
+    inGoal: BySide<InGoal>,
+    actor: Actor,
+    tapped: TappedAction,
+): Draft => ({
+    ...tapped,
+    ...(tapped.type === 'save' ? saveCredit(match, inGoal, actor) : actor),
+    goalkeeperId: keeperInGoal(inGoal[otherSide(actor.side)]),
+})
 
-/** Logs a draft. A shot ends an empty goal, and a save puts its keeper in. */
-export function withTag(
-    matchLog: MatchLog,
-    lineUps: LineUps,
-    { draft, id, now }: { draft: Draft; id: string; now: number },
-): MatchLog {
-    const createdAt = nextCreatedAt(matchLog, now)
-    const action = actionFrom(matchLog.match, draft, { id, createdAt })
-    if (!isShot(draft.type)) {
-        return withUndoEntry(matchLog, { op: 'add', after: action })
-    }
-    const side = defendingSide(draft.type, draft.side)
-    const before = inGoalOf(matchLog.match, side, lineUps[side])
-    const after = {
-        playerId: action.goalkeeperId ?? before.playerId,
-        empty: false,
-    }
-    // Storing the default keeper keeps a GK added later from replacing them.
-    const match = withInGoal(matchLog.match, side, before)
-    const goal = sameInGoal(before, after) ? undefined : { side, before, after }
-    return withUndoEntry(
-        { ...matchLog, match },
-        { op: 'add', after: action, goal },
+/** With nobody in their goal, the shooter of a save may be meant as its keeper. A logged one settles it. */
+export function mayBeOwnSave(
+    { match, actions }: MatchPlay,
+    inGoal: BySide<KeeperSpell>,
+    save: Draft,
+): boolean {
+    const { playerId, from } = inGoal[otherSide(save.side)]
+    return (
+        save.shooterId !== undefined &&
+        playerId === undefined &&
+        !actions.some(
+            action =>
+                !action.deleted &&
+                action.shooterId &&
+                action.teamId === teamIdOf(match, save.side) &&
+                isBefore(from, action),
+        )
     )
 }
 
-export const withOriginOfLastTag = (
+export function withTag(
     matchLog: MatchLog,
-    originZone: Zone,
-): MatchLog =>
-    withLastActionAmended(matchLog, action => ({
-        ...action,
-        originZone,
-        type: typeFor(tappedTypeOf(action), originZone),
-    }))
+    { draft, id, now }: { draft: Draft; id: string; now: number },
+): MatchLog {
+    const createdAt = nextCreatedAt(matchLog, now)
+    const match = traitsOf(draft).stopsClock
+        ? pauseIfRunning(matchLog.match, now)
+        : matchLog.match
+    return withAdded(
+        { ...matchLog, match },
+        actionFrom(match, draft, { id, createdAt }),
+    )
+}
+
+/** Amends a shot that was just logged, within the same undo entry. */
+export function withOrigin(
+    matchLog: MatchLog,
+    actionId: string,
+    origin: Zone,
+): MatchLog {
+    const { match, actions } = matchLog
+    return {
+        ...matchLog,
+        actions: actions.map(shot =>
+            shot.id === actionId
+                ? actionFrom(match, { ...draftOf(match, shot), origin }, shot)
+                : shot,
+        ),
+    }
+}

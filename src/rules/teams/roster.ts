@@ -1,5 +1,5 @@
 import { LIMITS } from '@handball/types/limits'
-import { MatchListing } from '@handball/types/match/match'
+import { LineUpPlayer } from '@handball/types/match/line-up'
 import { Parsed } from '@handball/utils/parsed'
 import { Player, Position, Roster } from '@handball/types/teams/team'
 
@@ -15,20 +15,30 @@ export const hasOwnName = ({
 export const usualPosition = (number: number): Position =>
     KEEPER_NUMBERS.includes(number) ? 'GK' : 'CB'
 
-export const byNumber = (one: Player, other: Player): number =>
+/** A roster or a line-up. */
+interface HasPlayers<Member> {
+    players: Member[]
+}
+
+export const byNumber = (one: LineUpPlayer, other: LineUpPlayer): number =>
     one.number - other.number
 
-/** The players who can be tagged, by shirt number. */
-export const activePlayers = (roster: Roster): Player[] =>
-    roster.players.filter(player => player.active).sort(byNumber)
+/** By shirt number. */
+export const activePlayers = <Member extends LineUpPlayer>({
+    players,
+}: HasPlayers<Member>): Member[] =>
+    players.filter(player => player.active).sort(byNumber)
 
-export const playerOf = (
-    roster: Roster,
+export const playerOf = <Member extends LineUpPlayer>(
+    { players }: HasPlayers<Member>,
     playerId?: string,
-): Player | undefined => roster.players.find(player => player.id === playerId)
+): Member | undefined => players.find(player => player.id === playerId)
 
-export const wearerOf = (roster: Roster, number: number): Player | undefined =>
-    roster.players.find(player => player.active && player.number === number)
+export const wearerOf = <Member extends LineUpPlayer>(
+    { players }: HasPlayers<Member>,
+    number: number,
+): Member | undefined =>
+    players.find(player => player.active && player.number === number)
 
 /** Reads a line such as `1 4 7 12, 23`. A number typed twice counts once. */
 export function parseShirtNumbers(typed: string): Parsed<number[]> {
@@ -69,46 +79,3 @@ export const withShirtNumbers = (
 })
 
 export type PlayerDetails = Pick<Player, 'number' | 'name' | 'position'>
-
-/** Keeps the name and number that matches finished until now were played with. */
-export function editedPlayer(
-    player: Player,
-    details: PlayerDetails,
-    now: number,
-): Player {
-    const { name, number } = player
-    if (name === details.name && number === details.number) {
-        return { ...player, ...details }
-    }
-    const until = new Date(now).toISOString()
-    return {
-        ...player,
-        ...details,
-        formerly: [...(player.formerly ?? []), { until, name, number }],
-    }
-}
-
-function asOf(player: Player, finishedAt: number): Player {
-    const since = (player.formerly ?? []).filter(
-        ({ until }) => Date.parse(until) > finishedAt,
-    )
-    const then = since[0]
-    if (!then) {
-        return player
-    }
-    // A player known only by number gets the first name given afterwards.
-    const named = [...since, player].find(hasOwnName) ?? then
-    return { ...player, number: then.number, name: named.name }
-}
-
-/** A finished match shows the names and numbers that it was played with. */
-export function squadAsPlayed(roster: Roster, listing: MatchListing): Roster {
-    if (!listing.finalScore) {
-        return roster
-    }
-    const finishedAt = listing.finishedAt ? Date.parse(listing.finishedAt) : 0
-    return {
-        ...roster,
-        players: roster.players.map(player => asOf(player, finishedAt)),
-    }
-}

@@ -24,7 +24,10 @@ const abbreviated = (word: string): string =>
     lettersOf(word).slice(0, SHORT_NAME_LETTERS).join('')
 
 const longestWordsFirst = (text: string): string[] =>
-    text.split(/[ -]/).sort((one, other) => other.length - one.length)
+    text
+        .split(/[ -]/)
+        .filter(Boolean)
+        .sort((one, other) => other.length - one.length)
 
 /** The first letter, past the shared start, in which `word` is not `rival`. */
 function tellingLetter(word: string, rival = ''): string {

@@ -1,6 +1,6 @@
+import { BaseType } from '@handball/types/match/action-types'
 import { SyncedAction } from './video-sync'
-import { TappedType } from '@handball/types/match/action'
-import { keeperOf, tappedTypeOf } from '@handball/rules/match/actions'
+import { baseTypeOf, keeperOf } from '@handball/rules/match/actions'
 
 /** A tap comes a moment after the action, and the build-up matters. */
 export const LEAD_IN_SEC = 6
@@ -10,7 +10,7 @@ export interface VideoFilter {
     teamId?: string
     playerId?: string
     /** None means all. */
-    types: TappedType[]
+    types: BaseType[]
 }
 
 /** A player's actions include their saved shots, and a keeper's the shots faced. */
@@ -25,8 +25,7 @@ export function filteredActions(
             ? playerId === actorId || playerId === keeperOf(action)
             : !teamId || teamId === action.teamId
         return (
-            byThem &&
-            (types.length === 0 || types.includes(tappedTypeOf(action)))
+            byThem && (types.length === 0 || types.includes(baseTypeOf(action)))
         )
     })
 }

@@ -1,7 +1,7 @@
 // How long after its half's kick-off an action happened, stoppages included.
 import { MatchAction } from '@handball/types/match/action'
-import { periodStartSec } from '@handball/rules/match/clock'
-import { ClockMark, Match, Period } from '@handball/types/match/match'
+import { ClockMark, Match } from '@handball/types/match/match'
+import { periodOf, periodsOf } from '@handball/rules/match/periods'
 
 export type TaggedMoment = Pick<
     MatchAction,
@@ -80,8 +80,8 @@ function kickOffOf(played: Stretch[], startClockMs: number): number {
     return kickOffMs
 }
 
-function halfOf(match: Match, period: Period): Half | undefined {
-    const startClockMs = periodStartSec(match, period) * 1000
+function halfOf(match: Match, period: number): Half | undefined {
+    const startClockMs = periodOf(match, period).startSec * 1000
     const stretches = stretchesOf(match.clockLog ?? []).filter(
         stretch => stretch.period === period,
     )
@@ -140,13 +140,13 @@ function reachedMs({ played, lastRun }: Half, clockSec: number): number {
 }
 
 export const playedSec = (match: Match, moment: TaggedMoment): number =>
-    moment.clockSec - periodStartSec(match, moment.period)
+    moment.clockSec - periodOf(match, moment.period).startSec
 
 /** Makes a function for the seconds between a moment and its half's kick-off. */
 export function realSecondsIn(match: Match): (moment: TaggedMoment) => number {
-    const halves = { 1: halfOf(match, 1), 2: halfOf(match, 2) }
+    const halves = periodsOf(match).map(({ number }) => halfOf(match, number))
     return moment => {
-        const half = halves[moment.period]
+        const half = halves[moment.period - 1]
         if (!half) {
             return playedSec(match, moment)
         }

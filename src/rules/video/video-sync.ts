@@ -1,8 +1,8 @@
+import { Match } from '@handball/types/match/match'
 import { MatchAction } from '@handball/types/match/action'
 import { Parsed } from '@handball/utils/parsed'
-import { inMatchOrder } from '@handball/rules/match/actions'
+import { inMatchOrder } from '@handball/rules/match/moments'
 import { videoTimeText } from '@handball/utils/video/video-time-text'
-import { Match, Period } from '@handball/types/match/match'
 import { TaggedMoment, playedSec, realSecondsIn } from './real-time'
 import {
     VIDEO_LIMITS,
@@ -16,7 +16,7 @@ export interface SyncedAction {
     videoSec: number | undefined
 }
 
-export type KickOffs = Partial<Record<Period, number>>
+export type KickOffs = Partial<Record<number, number>>
 
 export const kickOffsOf = (link: VideoLink): KickOffs => ({
     1: link.awaitsKickOff ? undefined : link.offsetSec,

@@ -1,7 +1,7 @@
 import { AppIconButton } from '@handball/components/atoms/AppIconButton'
 import { AppText } from '@handball/components/atoms/AppText'
 import { CorrectionForm } from '@handball/components/organisms/match/CorrectionForm'
-import { Direction } from '@handball/store/match/undo-redo'
+import { Direction } from '@handball/rules/match/undo'
 import { EditableActions } from '@handball/components/organisms/match/EditableActions'
 import { MatchAction } from '@handball/types/match/action'
 import { Overlay } from '@handball/components/atoms/DialogPanel'

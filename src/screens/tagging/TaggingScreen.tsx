@@ -1,23 +1,25 @@
 import { Overlay } from '@handball/components/atoms/DialogPanel'
-import { OverrideQuestion } from '@handball/components/organisms/tagging/OverrideQuestion'
 import { RouteProps } from '@handball/types/routes'
+import { TagQuestion } from '@handball/components/organisms/tagging/TagQuestion'
 import { TaggingBoard } from '@handball/components/organisms/tagging/TaggingBoard'
 import { TaggingDialog } from '@handball/types/tagging/tagging-dialog'
 import { TaggingDialogs } from '@handball/components/organisms/tagging/TaggingDialogs'
 import { WhileInFront } from '@handball/components/organisms/tagging/WhileInFront'
 import { useIsFocused } from '@react-navigation/native'
 import { useRunningClock } from '@handball/hooks/tagging/use-running-clock'
+import { useTaggingTimers } from '@handball/hooks/tagging/use-tagging-timers'
 import { ReactElement, useState } from 'react'
 
 export function TaggingScreen({ route }: RouteProps<'Tagging'>): ReactElement {
     const [dialog, setDialog] = useState<TaggingDialog>()
     const inFront = useIsFocused()
     useRunningClock(route.params.matchId)
+    useTaggingTimers()
     return (
         <>
             <TaggingBoard onOpen={setDialog} />
             {inFront && <WhileInFront />}
-            <OverrideQuestion />
+            <TagQuestion />
             {dialog && (
                 <Overlay>
                     <TaggingDialogs

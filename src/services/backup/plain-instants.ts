@@ -1,7 +1,13 @@
 import { instantSchema } from '@handball/types/fields'
 
-const INSTANT_FIELDS = ['exportedAt', 'createdAt', 'finishedAt', 'until']
-const LIST_FIELDS = ['formerly', 'syncPoints']
+const INSTANT_FIELDS = [
+    'exportedAt',
+    'createdAt',
+    'changedAt',
+    'finishedAt',
+    'until',
+]
+const LIST_FIELDS = ['formerly', 'syncPoints', 'keeperChanges']
 const PLAIN = /^.{10}T.{12}Z$/
 
 function plainInstant(text: string): string {

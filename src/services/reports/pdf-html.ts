@@ -3,7 +3,7 @@ import { actionText } from '@handball/wording/match/match-wording'
 import { bySide } from '@handball/rules/match/sides'
 import { clockText } from '@handball/utils/clock-text'
 import { teamPaints } from '@handball/theme/team-paint'
-import { BySide, Period, SIDES } from '@handball/types/match/match'
+import { BySide, SIDES } from '@handball/types/match/match'
 import { FigureGrid, FigureRow } from '@handball/types/reports/figure-grid'
 import {
     LEAD_NOTES,
@@ -97,7 +97,7 @@ const chart = ({ report, names, chartUri }: Sheet): Markup[] => [
     ),
 ]
 
-const HALVES: [Period, string][] = [
+const HALVES: [number, string][] = [
     [1, 'First half'],
     [2, 'Second half'],
 ]

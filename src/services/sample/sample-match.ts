@@ -1,17 +1,20 @@
+import { BaseType } from '@handball/types/match/action-types'
 import { MatchLog } from '@handball/types/match/match-log'
-import { otherSide } from '@handball/rules/match/sides'
+import { Zone } from '@handball/types/match/action'
 import { sampleRosters } from './sample-teams'
-import { withInGoal } from '@handball/rules/match/keepers'
-import { LineUps, Match, Side } from '@handball/types/match/match'
-import { Player, Position } from '@handball/types/teams/team'
-import { TappedType, Zone } from '@handball/types/match/action'
+import { wholeLineUp } from '@handball/rules/match/line-ups'
+import { BySide, Match, Side } from '@handball/types/match/match'
+import { Player, Position, Roster } from '@handball/types/teams/team'
+import { bySide, otherSide } from '@handball/rules/match/sides'
 import {
     caughtUp,
     finishMatch,
     readClock,
     startClock,
-    startSecondHalf,
+    toNextPeriod,
 } from '@handball/rules/match/clock'
+import { inGoalAt, withKeeperChange } from '@handball/rules/match/keepers'
+import { momentOf, nextCreatedAt } from '@handball/rules/match/moments'
 import { sanctionOn, suspensionsOf } from '@handball/rules/match/suspensions'
 import { tappedDraft, withTag } from '@handball/rules/tagging/tagging'
 
@@ -25,7 +28,7 @@ const SHOOTS_FROM: Record<Position, Zone[]> = {
     GK: [],
     LW: ['LW', 'LW', 'fastbreak'],
     LB: ['L9', 'L9', 'L9', 'C9', 'L6'],
-    CB: ['C9', 'C9', 'C6', 'L6'],
+    CB: ['C9', 'C9', 'breakthrough', 'L6'],
     RB: ['R9', 'R9', 'R9', 'C9', 'R6'],
     RW: ['RW', 'RW', 'fastbreak'],
     PV: ['C6', 'C6', 'R6'],
@@ -33,7 +36,7 @@ const SHOOTS_FROM: Record<Position, Zone[]> = {
 
 /** The match in the making, with the real time that it has reached. */
 interface Play {
-    rosters: LineUps
+    rosters: BySide<Roster>
     matchLog: MatchLog
     now: number
     newId: () => string
@@ -55,26 +58,31 @@ const pickFrom = <Item>(play: Play, items: Item[]): Item | undefined =>
 function courtPlayer(play: Play, side: Side): Player | undefined {
     const { match, actions } = play.matchLog
     const suspensions = suspensionsOf(actions)
-    const { sec } = readClock(match, play.now)
+    const clock = readClock(match, play.now)
     const free = play.rosters[side].players.filter(
         ({ id, position }) =>
-            position !== 'GK' && !sanctionOn(suspensions, id, sec),
+            position !== 'GK' && !sanctionOn(suspensions, id, clock),
     )
     return pickFrom(play, play.roll() < 0.5 ? free.slice(0, 6) : free)
 }
 
 function tag(
     play: Play,
-    type: TappedType,
+    type: BaseType,
     side: Side,
     player = courtPlayer(play, side),
     origin?: Zone,
 ): void {
-    const { matchLog, rosters, now } = play
+    const { matchLog, now } = play
     const actor = { side, playerId: player?.id }
-    const tapped = tappedDraft(matchLog.match, rosters, { actor, type, now })
-    const draft = { ...tapped, origin }
-    play.matchLog = withTag(matchLog, rosters, { draft, id: play.newId(), now })
+    const moment = momentOf(readClock(matchLog.match, now))
+    const inGoal = bySide(goal => inGoalAt(matchLog, goal, moment))
+    const draft = tappedDraft(matchLog.match, inGoal, actor, {
+        ...moment,
+        type,
+        origin,
+    })
+    play.matchLog = withTag(matchLog, { draft, id: play.newId(), now })
 }
 
 function shoot(play: Play, side: Side, penalty: boolean): void {
@@ -123,7 +131,7 @@ function playHalf(play: Play, first: Side): void {
 
 /** A full match, played attack by attack through the tagging rules. Only its ids vary. */
 export function sampleMatch(newId: () => string): {
-    rosters: LineUps
+    rosters: BySide<Roster>
     matchLog: MatchLog
 } {
     const rosters = sampleRosters(newId, THROW_OFF)
@@ -138,6 +146,8 @@ export function sampleMatch(newId: () => string): {
         clockSec: 0,
         period: 1,
         isSample: true,
+        lineUps: bySide(side => wholeLineUp(rosters[side])),
+        keeperChanges: [],
     }
     const match = startClock(planned, THROW_OFF)
     const play: Play = {
@@ -153,10 +163,15 @@ export function sampleMatch(newId: () => string): {
     const secondKeeper = rosters.away.players.find(
         ({ position, number }) => position === 'GK' && number !== 1,
     )
-    play.matchLog.match = withInGoal(
-        startSecondHalf(play.matchLog.match, play.now),
+    play.matchLog.match = withKeeperChange(
+        toNextPeriod(play.matchLog.match, play.now),
         'away',
-        { playerId: secondKeeper?.id, empty: false },
+        {
+            playerId: secondKeeper?.id,
+            period: 2,
+            clockSec: HALF_SEC,
+            createdAt: nextCreatedAt(play.matchLog, play.now),
+        },
     )
     playHalf(play, 'away')
 

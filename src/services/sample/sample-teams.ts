@@ -1,6 +1,6 @@
-import { LineUps } from '@handball/types/match/match'
-import { POSITIONS } from '@handball/types/teams/team'
+import { BySide } from '@handball/types/match/match'
 import { bySide } from '@handball/rules/match/sides'
+import { POSITIONS, Roster } from '@handball/types/teams/team'
 import { TEAM_COLORS, newRoster } from '@handball/rules/teams/teams'
 
 // Invented clubs and players: two line-ups each, in the order of POSITIONS.
@@ -29,7 +29,10 @@ const CLUBS = {
     },
 }
 
-export const sampleRosters = (newId: () => string, now: number): LineUps =>
+export const sampleRosters = (
+    newId: () => string,
+    now: number,
+): BySide<Roster> =>
     bySide(side => {
         const { team } = newRoster({ id: newId(), ...CLUBS[side].team }, now)
         const players = CLUBS[side].lineUps.flatMap(lineUp =>

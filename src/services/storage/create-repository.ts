@@ -7,6 +7,7 @@ import {
     SETTINGS_KEY,
     SPARE_PREFIX,
     TEAM_PREFIX,
+    VERSION_1_TEAM_PREFIX,
     encodeMatchLog,
     encodeValue,
 } from './stored-format'
@@ -45,6 +46,9 @@ export function createRepository(storage: KeyValueStorage): Repository {
         }
         for (const [id, roster] of Object.entries(change.rosters ?? {})) {
             put(twice(TEAM_PREFIX + id), roster ? encodeValue(roster) : REMOVED)
+            if (!roster) {
+                put(twice(VERSION_1_TEAM_PREFIX + id), REMOVED)
+            }
         }
         if (change.settings) {
             put(twice(SETTINGS_KEY), encodeValue(change.settings))
@@ -90,7 +94,9 @@ export function createRepository(storage: KeyValueStorage): Repository {
     return {
         save,
         unreadableIds: () => ({
-            teams: unreadableUnder(TEAM_PREFIX),
+            teams: [TEAM_PREFIX, VERSION_1_TEAM_PREFIX].flatMap(
+                unreadableUnder,
+            ),
             matches: unreadableUnder(MATCH_PREFIX),
         }),
         async loadStartupData() {

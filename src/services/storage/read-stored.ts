@@ -13,12 +13,24 @@ import {
     SETTINGS_KEY,
     SPARE_PREFIX,
     TEAM_PREFIX,
+    VERSION_1_TEAM_PREFIX,
     decodeValue,
 } from './stored-format'
 import { KeyValueStorage, inBatches } from './repository'
 import { MatchListing, matchListingSchema } from '@handball/types/match/match'
 import { MatchLog, matchLogSchema } from '@handball/types/match/match-log'
 import { Roster, rosterSchema } from '@handball/types/teams/team'
+import {
+    Version1MatchLog,
+    version1ListingSchema,
+    version1MatchLogSchema,
+    version1RosterSchema,
+} from '@handball/types/backup/version-1'
+import { bySide, teamIdOf } from '@handball/rules/match/sides'
+import {
+    upgradedMatchLog,
+    upgradedRoster,
+} from '@handball/rules/backup/version-1'
 
 const indexSchema = z.array(matchListingSchema)
 
@@ -31,6 +43,32 @@ export interface Reader {
 const isPresent = (text?: string | null): text is string =>
     typeof text === 'string' && text !== REMOVED
 
+async function upgraded(
+    storage: KeyValueStorage,
+    old: Version1MatchLog,
+): Promise<MatchLog> {
+    const copies = bySide(side => {
+        const key = VERSION_1_TEAM_PREFIX + teamIdOf(old.match, side)
+        return [key, SPARE_PREFIX + key]
+    })
+    const texts = await storage.getMany([...copies.home, ...copies.away])
+    return upgradedMatchLog(
+        old,
+        bySide(
+            side =>
+                copies[side]
+                    .map(
+                        key =>
+                            decodeValue(texts[key] ?? '', version1RosterSchema)
+                                .value,
+                    )
+                    .find(Boolean)?.players ?? [],
+        ),
+    )
+}
+
+const markedAsOld = version1MatchLogSchema.transform(old => ({ old }))
+
 export async function readMatch(
     { storage, unreadableKeys }: Reader,
     matchId: string,
@@ -39,13 +77,15 @@ export async function readMatch(
     try {
         const text = (await storage.getMany([key]))[key]
         const read = isPresent(text)
-            ? decodeValue(text, matchLogSchema)
+            ? decodeValue(text, matchLogSchema, markedAsOld)
             : undefined
         if (read?.problem !== undefined) {
             throw new Error(read.problem)
         }
         unreadableKeys.delete(key)
-        return read?.value
+        return read && 'old' in read.value
+            ? await upgraded(storage, read.value.old)
+            : (read?.value as MatchLog | undefined)
     } catch (error) {
         unreadableKeys.add(key)
         throw error
@@ -92,6 +132,7 @@ export async function readStartupData(
         key: string,
         schema: z.ZodType<Value>,
         subject: string,
+        version1Schema?: z.ZodType<Value>,
     ): Value | undefined {
         const [main, spare] = [key, SPARE_PREFIX + key]
         let problem: string | undefined
@@ -100,7 +141,9 @@ export async function readStartupData(
             ? [main]
             : [spare, main]) {
             const text = texts[copy]
-            const read = isPresent(text) ? decodeValue(text, schema) : undefined
+            const read = isPresent(text)
+                ? decodeValue(text, schema, version1Schema)
+                : undefined
             found = read?.value ?? found
             if (read?.problem !== undefined) {
                 problem = read.problem
@@ -122,9 +165,18 @@ export async function readStartupData(
     }
 
     const rosters: ById<Roster> = {}
-    for (const key of new Set(keys.map(one => one.replace(SPARE_PREFIX, '')))) {
-        const roster = key.startsWith(TEAM_PREFIX)
-            ? eitherCopy(key, rosterSchema, 'a team')
+    const mainKeys = new Set(keys.map(one => one.replace(SPARE_PREFIX, '')))
+    for (const key of mainKeys) {
+        const isTeam = key.startsWith(VERSION_1_TEAM_PREFIX)
+            ? !mainKeys.has(key.replace(VERSION_1_TEAM_PREFIX, TEAM_PREFIX))
+            : key.startsWith(TEAM_PREFIX)
+        const roster = isTeam
+            ? eitherCopy(
+                  key,
+                  rosterSchema,
+                  'a team',
+                  version1RosterSchema.transform(upgradedRoster),
+              )
             : undefined
         if (roster) {
             rosters[roster.team.id] = roster
@@ -136,7 +188,9 @@ export async function readStartupData(
 
     const indexText = texts[INDEX_KEY]
     const indexed: MatchListing[] =
-        (isPresent(indexText) && decodeValue(indexText, indexSchema).value) ||
+        (isPresent(indexText) &&
+            decodeValue(indexText, indexSchema, z.array(version1ListingSchema))
+                .value) ||
         []
     const listings = Object.fromEntries(
         indexed.map(listing => [listing.id, listing]),

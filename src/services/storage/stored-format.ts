@@ -2,11 +2,13 @@ import { MatchLog } from '@handball/types/match/match-log'
 import { Parsed } from '@handball/utils/parsed'
 import { z } from 'zod'
 
-const FORMAT_VERSION = 1
+const FORMAT_VERSION = 2
 
 export const INDEX_KEY = 'index'
 export const SETTINGS_KEY = 'settings'
-export const TEAM_PREFIX = 'team:'
+export const TEAM_PREFIX = 'roster:'
+/** Never rewritten: a match that version 1 stored takes its line-ups from there. */
+export const VERSION_1_TEAM_PREFIX = 'team:'
 export const MATCH_PREFIX = 'match:'
 /** Teams and settings are stored twice: losing one would cost many matches. */
 export const SPARE_PREFIX = 'spare:'
@@ -42,17 +44,26 @@ export function encodeMatchLog(matchLog: MatchLog): string {
     )
 }
 
-const envelopeSchema = z.object({ formatVersion: z.int(), value: z.unknown() })
+const envelopeSchema = z.object({
+    formatVersion: z.int().min(1),
+    value: z.unknown(),
+})
 
-export function decodeValue<Value>(
+export function decodeValue<Value, Older = Value>(
     text: string,
     schema: z.ZodType<Value>,
-): Parsed<Value> {
+    version1Schema?: z.ZodType<Older>,
+): Parsed<Value | Older> {
     try {
         const { formatVersion, value } = envelopeSchema.parse(JSON.parse(text))
-        return formatVersion === FORMAT_VERSION
-            ? { value: schema.parse(value) }
-            : { problem: 'it was stored by a newer version of this app' }
+        return formatVersion > FORMAT_VERSION
+            ? { problem: 'it was stored by a newer version of this app' }
+            : {
+                  value: (
+                      (formatVersion === 1 && version1Schema) ||
+                      schema
+                  ).parse(value),
+              }
     } catch {
         return { problem: 'its stored data is damaged' }
     }

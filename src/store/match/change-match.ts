@@ -1,16 +1,14 @@
 import { Match } from '@handball/types/match/match'
 import { MatchLog } from '@handball/types/match/match-log'
-import { announceReturns } from '@handball/store/tagging/announce-sanctions'
+import { Moment } from '@handball/types/match/moment'
 import { commit } from '@handball/store/commit'
-import { errorShown } from '@handball/store/notice-state'
+import { momentOf } from '@handball/rules/match/moments'
 import { selectMatchLog } from '@handball/store/selectors'
-import {
-    IDLE,
-    clockSeen,
-    tagProgressed,
-} from '@handball/store/tagging/live-state'
+import { showClock } from '@handball/store/tagging/show-clock'
+import { IDLE, tagProgressed } from '@handball/store/tagging/live-state'
 import { Operation, StoreState } from '@handball/store/types'
 import { caughtUp, readClock } from '@handball/rules/match/clock'
+import { errorShown, infoCleared } from '@handball/store/notice-state'
 
 /** The last device time at which the match's clock was read. */
 export const lastSeenAt = (state: StoreState, matchId: string): number =>
@@ -29,17 +27,12 @@ export const matchAt = (
         now,
     )
 
-/** Brings the tagging screen's clock up to date. */
-export const showClock =
-    (match: Match, now: number): Operation =>
-    (dispatch, getState) => {
-        const shown = getState().live.clock
-        const clock = readClock(match, now)
-        dispatch(clockSeen({ clock, seenAt: now }))
-        if (clock.sec > shown.sec) {
-            dispatch(announceReturns(match.id, shown.sec, clock.sec))
-        }
-    }
+/** The time that an action tapped at `now` gets. */
+export const momentAt = (
+    state: StoreState,
+    matchId: string,
+    now: number,
+): Moment => momentOf(readClock(matchAt(state, matchId, now), now))
 
 /**
  * The one way to change an open match's actions or clock. `change` gets the
@@ -65,11 +58,12 @@ export const changeMatch =
             commit({ matchLogs: { [matchId]: next } }, subject),
         )
         if (state.live.matchId === matchId) {
-            dispatch(showClock(next.match, now))
-            // The origin being asked is of an action that may have just gone.
-            if (next.undo !== matchLog.undo) {
+            // What was asked or announced may be of an action that has just gone.
+            if (next.actions !== matchLog.actions) {
                 dispatch(tagProgressed(IDLE))
+                dispatch(infoCleared())
             }
+            dispatch(showClock(next.match, now))
         }
         return stored
     }

@@ -1,15 +1,16 @@
 import { MatchAction } from '@handball/types/match/action'
 import { MatchLog } from '@handball/types/match/match-log'
+import { Moment } from '@handball/types/match/moment'
 import { Operation } from '@handball/store/types'
 import { Parsed } from '@handball/utils/parsed'
-import { announceSanction } from '@handball/store/tagging/announce-sanctions'
+import { announcePunishment } from '@handball/store/tagging/announce-sanctions'
 import { errorShown } from '@handball/store/notice-state'
+import { parseMoment } from '@handball/forms/match/parse-moment'
 import { selectMatchLog } from '@handball/store/selectors'
 import { v4 as uuid } from 'uuid'
 import { Draft, actionLimitProblem } from '@handball/rules/match/drafts'
 import { changeMatch, matchAt } from './change-match'
 import {
-    parseMoment,
     withDeleted,
     withEdited,
     withInserted,
@@ -24,11 +25,12 @@ export const checkTypedTime =
         matchId: string,
         typed: string,
         original?: MatchAction,
-    ): Operation<Parsed<Pick<Draft, 'period' | 'clockSec'>>> =>
+        period?: number,
+    ): Operation<Parsed<Moment>> =>
     (_, getState, tools) => {
         const now = tools.now()
         const match = matchAt(getState(), matchId, now)
-        return parseMoment(typed, match, { original, now })
+        return parseMoment(typed, match, { original, period, now })
     }
 
 /** Edits the action `actionId`, or with none inserts a missed one. */
@@ -49,16 +51,15 @@ export const saveCorrection =
             dispatch(errorShown(problem))
             return false
         }
+        const id = actionId ?? uuid()
         const stored = dispatch(
             changeMatch(matchId, 'the correction', (latest, now) =>
                 before
-                    ? withEdited(latest, before, draft)
-                    : withInserted(latest, { draft, id: uuid(), now }),
+                    ? withEdited(latest, before, draft, now)
+                    : withInserted(latest, { draft, id, now }),
             ),
         )
-        if (draft.type === 'suspension') {
-            dispatch(announceSanction(matchId, draft))
-        }
+        dispatch(announcePunishment(matchId, id))
         return stored
     }
 
@@ -68,8 +69,8 @@ export const removeAction =
         const before = current(selectMatchLog(getState(), matchId), actionId)
         if (before) {
             void dispatch(
-                changeMatch(matchId, 'the deletion', matchLog =>
-                    withDeleted(matchLog, before),
+                changeMatch(matchId, 'the deletion', (matchLog, now) =>
+                    withDeleted(matchLog, before, now),
                 ),
             )
         }

@@ -8,6 +8,7 @@ import { commit } from '@handball/store/commit'
 import { errorShown } from '@handball/store/notice-state'
 import { selectOwnRosters } from '@handball/store/selectors'
 import { v4 as uuid } from 'uuid'
+import { wholeLineUp } from '@handball/rules/match/line-ups'
 import { withShirtNumbers } from '@handball/rules/teams/roster'
 import {
     TEAM_COLORS,
@@ -60,6 +61,8 @@ export const setUpMatch =
             clockSec: 0,
             period: 1,
             isSample: false,
+            lineUps: { home: wholeLineUp(home), away: wholeLineUp(away) },
+            keeperChanges: [],
             createdAt: new Date(now).toISOString(),
         }
         const stored = await dispatch(

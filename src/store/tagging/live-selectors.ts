@@ -1,22 +1,39 @@
+import { MatchPlay } from '@handball/types/match/match-log'
+import { Moment } from '@handball/types/match/moment'
 import { StoreState } from '@handball/store/types'
-import { inGoalOf } from '@handball/rules/match/keepers'
+import { lruMemoize } from '@reduxjs/toolkit'
 import { numberText } from '@handball/wording/match/match-wording'
 import { playerOf } from '@handball/rules/teams/roster'
 import { saveCredit } from '@handball/rules/tagging/tagging'
-import { scoreOf } from '@handball/rules/match/actions'
-import { BySide, InGoal, Side } from '@handball/types/match/match'
+import { BaseType, CountedFigure } from '@handball/types/match/action-types'
+import { BySide, Side } from '@handball/types/match/match'
+import {
+    KeeperSpell,
+    keeperSpellsOf,
+    spellAt,
+} from '@handball/rules/match/keepers'
+import { MatchAction, Zone } from '@handball/types/match/action'
 import {
     Sanction,
     Suspension,
     sanctionOn,
     suspensionsOf,
 } from '@handball/rules/match/suspensions'
-import { createSelector, lruMemoize } from '@reduxjs/toolkit'
+import { ShootOut, shootOutOf } from '@handball/rules/match/shoot-out'
+import { bySide, teamIdOf } from '@handball/rules/match/sides'
+import { figureCountsOf, isShot, scoreOf } from '@handball/rules/match/actions'
+import { lastTimeoutOf, timeoutMsLeft } from '@handball/rules/match/timeouts'
 import { selectLineUps, selectMatchLog } from '@handball/store/selectors'
 
 // Every tile asks on every tap and tick, so each is worked out once.
 const latestSuspensions = lruMemoize(suspensionsOf)
 const latestScore = lruMemoize(scoreOf)
+const latestTimeout = lruMemoize(lastTimeoutOf)
+const latestCounts = lruMemoize(figureCountsOf)
+const latestShootOut = lruMemoize(shootOutOf)
+const latestSpells = lruMemoize((play: MatchPlay) =>
+    bySide(side => keeperSpellsOf(play, side)),
+)
 
 export const selectSuspensions = (
     state: StoreState,
@@ -36,24 +53,74 @@ export const selectSanction = (
     matchId: string,
     playerId?: string,
 ): Sanction | undefined =>
-    sanctionOn(
-        selectSuspensions(state, matchId),
-        playerId,
-        state.live.clock.sec,
-    )
+    sanctionOn(selectSuspensions(state, matchId), playerId, state.live.clock)
 
-export const selectInGoal: (
+/** A player's or a team's count so far, by the id of either. */
+export const selectCount = (
+    state: StoreState,
+    matchId: string,
+    id: string,
+    figure: CountedFigure,
+): number =>
+    latestCounts(selectMatchLog(state, matchId).actions).get(id)?.[figure] ?? 0
+
+export const selectInGoal = (
     state: StoreState,
     matchId: string,
     side: Side,
-) => InGoal = createSelector(
-    (state: StoreState, matchId: string) =>
-        selectMatchLog(state, matchId).match,
-    (_: StoreState, __: string, side: Side) => side,
-    (state: StoreState, matchId: string, side: Side) =>
-        selectLineUps(state, matchId)[side],
-    inGoalOf,
-)
+    at: Moment = state.live.clock,
+): KeeperSpell =>
+    spellAt(latestSpells(selectMatchLog(state, matchId))[side], at)
+
+/** Set during the shoot-out. */
+export const selectShootOut = (
+    state: StoreState,
+    matchId: string,
+): ShootOut | undefined =>
+    state.live.clock.phase === 'shootOut'
+        ? latestShootOut(selectMatchLog(state, matchId))
+        : undefined
+
+export const selectLastTimeout = (
+    state: StoreState,
+    matchId: string,
+): MatchAction | undefined =>
+    latestTimeout(selectMatchLog(state, matchId).actions)
+
+/** The seconds left of the team's time-out; 0 if none is running. */
+export function selectTimeoutSec(
+    state: StoreState,
+    matchId: string,
+    side: Side,
+): number {
+    const { match } = selectMatchLog(state, matchId)
+    const timeout = selectLastTimeout(state, matchId)
+    return timeout?.teamId === teamIdOf(match, side)
+        ? Math.ceil(timeoutMsLeft(match, timeout, state.live.seenAt) / 1000)
+        : 0
+}
+
+/** The action that was tapped first, and waits for its player. */
+export const selectWaitingType = ({
+    live: { tag },
+}: StoreState): BaseType | undefined =>
+    tag.awaits === 'player' ? tag.tapped.type : undefined
+
+export const selectAsksOrigin = ({
+    live: { tag, clock },
+}: StoreState): boolean =>
+    tag.awaits === 'origin' ||
+    (tag.awaits === 'player' &&
+        isShot(tag.tapped.type) &&
+        clock.phase !== 'shootOut')
+
+/** The zone under a sliding finger, or the one that a waiting shot has. */
+export function selectLitZone({ live: { tag } }: StoreState): Zone | undefined {
+    if (tag.awaits === 'player') {
+        return tag.litZone ?? tag.tapped.origin
+    }
+    return tag.awaits === 'origin' ? tag.litZone : undefined
+}
 
 /** Set while Save would mean that the chosen player's own shot was saved. */
 export function selectSavedByText(
@@ -61,16 +128,15 @@ export function selectSavedByText(
     matchId: string,
 ): string | undefined {
     const { tag } = state.live
-    if (tag.step !== 'action') {
+    if (tag.awaits !== 'action') {
         return undefined
     }
-    const lineUps = selectLineUps(state, matchId)
     const credit = saveCredit(
         selectMatchLog(state, matchId).match,
-        lineUps,
+        bySide(side => selectInGoal(state, matchId, side)),
         tag.actor,
     )
-    const lineUp = lineUps[credit.side]
+    const lineUp = selectLineUps(state, matchId)[credit.side]
     const keeper = playerOf(lineUp, credit.playerId)
     return (
         credit.shooterId &&

@@ -1,46 +1,56 @@
 import { Match } from '@handball/types/match/match'
 import { Operation } from '@handball/store/types'
-import { taggingEntered } from './live-state'
+import { infoCleared } from '@handball/store/notice-state'
+import { selectMatchLog } from '@handball/store/selectors'
 import { vibrate } from '@handball/services/device/haptics'
 import {
-    backToFirstHalf,
+    actionsBeyond,
+    withClockSetting,
+} from '@handball/rules/match/clock-setting'
+import { changeMatch, momentAt } from '@handball/store/match/change-match'
+import {
     finishMatch,
-    msToNextSecond,
     nudgeClock,
-    pauseClock,
-    readClock,
+    pauseIfRunning,
     reopenMatch,
     setClock,
     startClock,
-    startSecondHalf,
 } from '@handball/rules/match/clock'
 import {
-    changeMatch,
-    lastSeenAt,
-    matchAt,
-    showClock,
-} from '@handball/store/match/change-match'
+    withExtraTime,
+    withNextPeriod,
+    withPreviousPeriod,
+    withShootOut,
+} from '@handball/rules/match/stages'
+
+const UNASKED_SET_BACK_SEC = 10
+
+type ClockOperation = Operation<Promise<boolean>>
+type ClockChange = (match: Match, now: number) => Match
 
 const changeClock = (
     matchId: string,
     subject: string,
-    change: (match: Match, now: number) => Match,
-): Operation<Promise<boolean>> =>
+    change: ClockChange,
+): ClockOperation =>
     changeMatch(matchId, subject, (matchLog, now) => ({
         ...matchLog,
         match: change(matchLog.match, now),
     }))
 
-/** Starts, pauses, or starts the second half. */
+/** Starts, pauses, or starts the next period. */
 export const toggleClock =
     (matchId: string): Operation =>
     (dispatch, getState) => {
-        // What the button showed decides: the half may have ended under the finger.
+        // What the button showed decides: the period may have ended under the finger.
         const { phase } = getState().live.clock
+        dispatch(infoCleared())
         if (phase === 'running') {
-            void dispatch(changeClock(matchId, 'pausing the clock', pauseClock))
-        } else if (phase === 'halftime') {
-            void dispatch(beginSecondHalf(matchId))
+            void dispatch(
+                changeClock(matchId, 'pausing the clock', pauseIfRunning),
+            )
+        } else if (phase === 'break') {
+            void dispatch(beginNextPeriod(matchId))
         } else if (phase === 'ready' || phase === 'paused') {
             void dispatch(
                 changeClock(matchId, 'starting the clock', startClock),
@@ -49,22 +59,25 @@ export const toggleClock =
         vibrate('success')
     }
 
-type ClockOperation = Operation<Promise<boolean>>
+export const beginNextPeriod = (matchId: string): ClockOperation =>
+    changeMatch(matchId, 'starting the next period', (matchLog, now) => ({
+        ...matchLog,
+        match: withNextPeriod(matchLog, now),
+    }))
 
-export const beginSecondHalf = (matchId: string): ClockOperation =>
-    changeMatch(matchId, 'starting the second half', (matchLog, now) => {
-        // With nothing logged in it, an earlier start was a slip and does not count.
-        const played = matchLog.actions.some(
-            action => action.period === 2 && !action.deleted,
-        )
-        return {
-            ...matchLog,
-            match: startSecondHalf(matchLog.match, now, played),
-        }
-    })
+export const returnToPreviousPeriod = (matchId: string): ClockOperation =>
+    changeMatch(matchId, 'going back a period', withPreviousPeriod)
 
-export const returnToFirstHalf = (matchId: string): ClockOperation =>
-    changeClock(matchId, 'returning to the first half', backToFirstHalf)
+export const beginExtraTime = (
+    matchId: string,
+    halfLengthSec: number,
+): ClockOperation =>
+    changeClock(matchId, 'starting extra time', (match, now) =>
+        withExtraTime(match, now, halfLengthSec),
+    )
+
+export const beginShootOut = (matchId: string): ClockOperation =>
+    changeClock(matchId, 'starting the shoot-out', withShootOut)
 
 export const endMatch = (matchId: string): ClockOperation =>
     changeClock(matchId, 'finishing the match', finishMatch)
@@ -72,33 +85,24 @@ export const endMatch = (matchId: string): ClockOperation =>
 export const resumeMatch = (matchId: string): ClockOperation =>
     changeClock(matchId, 'reopening the match', reopenMatch)
 
-export const putClockAt = (matchId: string, sec: number): ClockOperation =>
-    changeClock(matchId, 'setting the clock', (match, now) =>
-        setClock(match, now, sec),
+const resetClock = (matchId: string, change: ClockChange): ClockOperation =>
+    changeMatch(matchId, 'setting the clock', (matchLog, now) =>
+        withClockSetting(matchLog, change(matchLog.match, now), now),
     )
+
+export const putClockAt = (matchId: string, sec: number): ClockOperation =>
+    resetClock(matchId, (match, now) => setClock(match, now, sec))
 
 export const moveClockBy = (matchId: string, bySec: number): ClockOperation =>
-    changeClock(matchId, 'setting the clock', (match, now) =>
-        nudgeClock(match, now, bySec),
-    )
+    resetClock(matchId, (match, now) => nudgeClock(match, now, bySec))
 
-/** Reads the clock for the screen. Returns the ms until it next changes, if it runs. */
-export const tickClock =
-    (matchId: string): Operation<number | undefined> =>
-    (dispatch, getState, tools) => {
-        const now = tools.now()
-        const state = getState()
-        const match = matchAt(state, matchId, now)
-        const clock = readClock(match, now)
-        if (now < lastSeenAt(state, matchId) && match.status === 'live') {
-            void dispatch(changeClock(matchId, 'the clock', caught => caught))
-        }
-        if (state.live.matchId === matchId) {
-            dispatch(showClock(match, now))
-        } else {
-            dispatch(taggingEntered({ matchId, clock, seenAt: now }))
-        }
-        return clock.phase === 'running'
-            ? msToNextSecond(match, now)
-            : undefined
+/** How many actions setting the clock to `sec` would move, if it goes back far enough to ask first. */
+export const actionsMovedFar =
+    (matchId: string, sec: number): Operation<number> =>
+    (_, getState, { now }) => {
+        const { period, clockSec } = momentAt(getState(), matchId, now())
+        const { actions } = selectMatchLog(getState(), matchId)
+        return clockSec - sec > UNASKED_SET_BACK_SEC
+            ? actionsBeyond(actions, { period, clockSec: sec }).length
+            : 0
     }

@@ -1,108 +1,145 @@
+// What each touch of the board does to the tag being made.
+import { BaseType } from '@handball/types/match/action-types'
 import { Operation } from '@handball/store/types'
-import { announceSanction } from './announce-sanctions'
-import { isShot } from '@handball/rules/match/actions'
-import { selectSuspensions } from './live-selectors'
-import { v4 as uuid } from 'uuid'
+import { Side } from '@handball/types/match/match'
+import { Zone } from '@handball/types/match/action'
+import { infoCleared } from '@handball/store/notice-state'
+import { selectAsksOrigin } from './live-selectors'
+import { selectMatchLog } from '@handball/store/selectors'
 import { vibrate } from '@handball/services/device/haptics'
-import {
-    Actor,
-    Draft,
-    actionLimitProblem,
-    sanctionedPlayerIn,
-} from '@handball/rules/match/drafts'
-import { IDLE, tagProgressed } from './live-state'
-import {
-    TYPE_NAMES,
-    actorText,
-    numberText,
-} from '@handball/wording/match/match-wording'
-import { TappedType, Zone } from '@handball/types/match/action'
-import { changeMatch, matchAt } from '@handball/store/match/change-match'
-import { errorShown, infoCleared } from '@handball/store/notice-state'
-import { selectLineUps, selectMatchLog } from '@handball/store/selectors'
-import {
-    tappedDraft,
-    withOriginOfLastTag,
-    withTag,
-} from '@handball/rules/tagging/tagging'
+import { withOrigin } from '@handball/rules/tagging/tagging'
+import { Actor, baseTypeOf, isShot } from '@handball/rules/match/actions'
+import { IDLE, controlTouched, tagProgressed } from './live-state'
+import { changeMatch, momentAt } from '@handball/store/match/change-match'
+import { logTag, storeDraft } from './log-tag'
 
-const DOUBLE_TAP_MS = 800
+export const WAIT_FOR_PLAYER_MS = 10_000
+const SAME_SHOT_MS = 3000
+/** From one landing to the next. */
+const DOUBLE_TAP_MS = 400
+
+/** Notes a touch. Returns whether it is the second of a double tap. */
+const repeatsLastTouch =
+    (control: string): Operation<boolean> =>
+    (dispatch, getState, { now }) => {
+        const [last, at] = [getState().live.lastTouch, now()]
+        dispatch(controlTouched({ control, at }))
+        return (
+            last?.control === control && Math.abs(at - last.at) < DOUBLE_TAP_MS
+        )
+    }
+
+/** Drops an action that has waited in vain for its player, with a warning. */
+export const dropWaitingAction = (): Operation => (dispatch, getState) => {
+    const { tag } = getState().live
+    if (tag.awaits === 'player') {
+        dispatch(tagProgressed({ awaits: 'nothing', dropped: tag.tapped }))
+        vibrate('warning')
+    }
+}
 
 /** Choosing the next player also leaves an asked origin unknown. */
 export const chooseActor =
     (actor: Actor): Operation =>
-    dispatch => {
-        dispatch(tagProgressed({ step: 'action', actor }))
+    (dispatch, getState, { now }) => {
+        if (dispatch(repeatsLastTouch(actor.playerId ?? actor.side))) {
+            return
+        }
+        const { matchId, tag } = getState().live
         dispatch(infoCleared())
+        // A locked phone runs no timer, so the time is checked here too.
+        if (
+            matchId &&
+            tag.awaits === 'player' &&
+            now() - tag.since <= WAIT_FOR_PLAYER_MS
+        ) {
+            dispatch(logTag(matchId, actor, tag.tapped))
+            return
+        }
+        const isChosen =
+            tag.awaits === 'action' &&
+            tag.actor.side === actor.side &&
+            tag.actor.playerId === actor.playerId
+        const warnedOf = tag.awaits === 'nothing' ? tag.dropped : undefined
+        const dropped = tag.awaits === 'player' ? tag.tapped : warnedOf
+        dispatch(
+            tagProgressed(
+                isChosen ? IDLE : { awaits: 'action', actor, dropped },
+            ),
+        )
         vibrate('tick')
     }
 
-const logDraft =
-    (matchId: string, draft: Draft): Operation =>
-    (dispatch, getState) => {
-        const before = getState()
-        const problem = actionLimitProblem(selectMatchLog(before, matchId))
-        if (problem) {
-            dispatch(tagProgressed(IDLE))
-            dispatch(errorShown(problem))
-            return
-        }
-        const lineUps = selectLineUps(before, matchId)
-        const subject = `${TYPE_NAMES[draft.type]} ${actorText(lineUps, draft, numberText)}`
-        void dispatch(
-            changeMatch(matchId, subject, (matchLog, now) =>
-                withTag(matchLog, lineUps, { draft, id: uuid(), now }),
-            ),
-        )
-        dispatch(tagProgressed(isShot(draft.type) ? { step: 'origin' } : IDLE))
-        vibrate('success')
-        if (draft.type === 'suspension') {
-            dispatch(announceSanction(matchId, draft))
-        }
-    }
-
-export const tagAction =
-    (matchId: string, type: TappedType): Operation =>
-    (dispatch, getState, tools) => {
+/** Goes on with the shot that this button has just logged, if it has. */
+const continuesShot =
+    (matchId: string, type: BaseType): Operation<boolean> =>
+    (dispatch, getState, { now }) => {
         const state = getState()
-        const { tag } = state.live
-        const now = tools.now()
-        if (tag.step !== 'action') {
-            // The second half of a double tap must not look as if the first had failed.
-            const sinceLastChange =
-                now - (selectMatchLog(state, matchId).seenAt ?? 0)
-            if (tag.step !== 'override' && sinceLastChange > DOUBLE_TAP_MS) {
-                dispatch(tagProgressed({ step: 'playerMissing' }))
-                dispatch(infoCleared())
-                vibrate('warning')
-            }
+        const { lastShot, clock } = state.live
+        const shot = selectMatchLog(state, matchId).actions.at(-1)
+        if (
+            !shot ||
+            shot.id !== lastShot?.actionId ||
+            shot.deleted ||
+            baseTypeOf(shot) !== type ||
+            Math.abs(now() - lastShot.at) > SAME_SHOT_MS
+        ) {
+            return false
+        }
+        if (clock.phase !== 'shootOut') {
+            dispatch(tagProgressed({ awaits: 'origin', actionId: shot.id }))
+        }
+        return true
+    }
+
+/** With a player chosen, logs the action. Otherwise the action waits for one. */
+export const tagAction =
+    (matchId: string, type: BaseType): Operation =>
+    (dispatch, getState, { now }) => {
+        if (dispatch(repeatsLastTouch(type))) {
             return
         }
-        const draft = tappedDraft(
-            matchAt(state, matchId, now),
-            selectLineUps(state, matchId),
-            { actor: tag.actor, type, now },
-        )
-        const suspensions = selectSuspensions(state, matchId)
-        const sanctioned = sanctionedPlayerIn(draft, suspensions)
-        if (sanctioned) {
-            dispatch(tagProgressed({ step: 'override', draft, sanctioned }))
-            vibrate('warning')
-        } else {
-            dispatch(logDraft(matchId, draft))
+        const { tag } = getState().live
+        const tapped = { ...momentAt(getState(), matchId, now()), type }
+        if (tag.awaits === 'action') {
+            dispatch(logTag(matchId, tag.actor, tapped))
+        } else if (tag.awaits === 'player' && tag.tapped.type === type) {
+            dispatch(
+                tagProgressed(
+                    isShot(type) ? { ...tag, pressedAgain: true } : IDLE,
+                ),
+            )
+        } else if (
+            tag.awaits === 'player' ||
+            (!('draft' in tag) && !dispatch(continuesShot(matchId, type)))
+        ) {
+            const dropped = tag.awaits === 'player' ? tag.tapped : undefined
+            dispatch(infoCleared())
+            dispatch(
+                tagProgressed({
+                    awaits: 'player',
+                    tapped,
+                    since: now(),
+                    dropped,
+                }),
+            )
+            vibrate('tick')
         }
     }
 
-/** An action logged anyway keeps the clock time of its tap. */
-export const answerOverride =
-    (matchId: string, logAnyway: boolean): Operation =>
-    (dispatch, getState) => {
+/** One touch. It stops the clock, and leaves a half-made tag as it is. */
+export const tagTimeout =
+    (matchId: string, side: Side): Operation =>
+    (dispatch, getState, { now }) => {
         const { tag } = getState().live
-        if (tag.step === 'override') {
-            dispatch(
-                logAnyway ? logDraft(matchId, tag.draft) : tagProgressed(IDLE),
-            )
-        }
+        dispatch(
+            storeDraft(matchId, {
+                ...momentAt(getState(), matchId, now()),
+                side,
+                type: 'timeout',
+            }),
+        )
+        dispatch(tagProgressed(tag.awaits === 'nothing' ? IDLE : tag))
     }
 
 /** Lights the zone under a finger that slides from a shot button. */
@@ -110,28 +147,59 @@ export const lightZone =
     (litZone?: Zone): Operation =>
     (dispatch, getState) => {
         const { tag } = getState().live
-        if (tag.step === 'origin' && tag.litZone !== litZone) {
-            dispatch(tagProgressed({ step: 'origin', litZone }))
+        if (
+            (tag.awaits === 'origin' || tag.awaits === 'player') &&
+            tag.litZone !== litZone
+        ) {
+            dispatch(tagProgressed({ ...tag, litZone }))
             vibrate('tick')
         }
     }
 
 export const answerOrigin =
-    (matchId: string, zone: Zone): Operation =>
-    (dispatch, getState) => {
-        if (getState().live.tag.step === 'origin') {
+    (matchId: string, origin: Zone): Operation =>
+    (dispatch, getState, { now }) => {
+        dispatch(controlTouched({ control: origin, at: now() }))
+        const { tag } = getState().live
+        if (tag.awaits === 'origin') {
             void dispatch(
-                changeMatch(matchId, `origin ${zone}`, matchLog =>
-                    withOriginOfLastTag(matchLog, zone),
+                changeMatch(matchId, `origin ${origin}`, matchLog =>
+                    withOrigin(matchLog, tag.actionId, origin),
                 ),
+            )
+            vibrate('tick')
+        } else if (tag.awaits === 'player' && selectAsksOrigin(getState())) {
+            dispatch(
+                tagProgressed({
+                    ...tag,
+                    tapped: { ...tag.tapped, origin },
+                    litZone: undefined,
+                    pressedAgain: false,
+                }),
             )
             vibrate('tick')
         }
     }
 
-/** Drops the chosen player or the question for the origin. Returns whether there was one. */
+/** A finger leaves a shot button, over `zone` or over none. */
+export const liftFromShot =
+    (matchId: string, zone?: Zone): Operation =>
+    (dispatch, getState) => {
+        const { tag } = getState().live
+        if (zone) {
+            dispatch(answerOrigin(matchId, zone))
+        } else {
+            dispatch(
+                tag.awaits === 'player' && tag.pressedAgain
+                    ? tagProgressed(IDLE)
+                    : lightZone(undefined),
+            )
+        }
+    }
+
+/** Drops a half-made tag. Returns whether there was one. */
 export const dropTag = (): Operation<boolean> => (dispatch, getState) => {
-    const { step } = getState().live.tag
+    const { awaits } = getState().live.tag
     dispatch(tagProgressed(IDLE))
-    return step === 'action' || step === 'origin'
+    return awaits !== 'nothing'
 }

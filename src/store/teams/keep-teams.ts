@@ -1,27 +1,50 @@
+import { Change } from '@handball/types/stored-data'
 import { TeamDetails } from '@handball/forms/teams/team-forms'
 import { commit } from '@handball/store/commit'
 import { errorShown } from '@handball/store/notice-state'
-import { selectListings } from '@handball/store/selectors'
+import { sideOf } from '@handball/rules/match/sides'
 import { v4 as uuid } from 'uuid'
 import { Operation, StoreState } from '@handball/store/types'
+import { Player, Roster, Team } from '@handball/types/teams/team'
+import { PlayerDetails, withShirtNumbers } from '@handball/rules/teams/roster'
 import {
-    PlayerDetails,
-    editedPlayer,
-    withShirtNumbers,
-} from '@handball/rules/teams/roster'
-import { Roster, Team } from '@handball/types/teams/team'
+    lineUpPlayerOf,
+    withLineUpPlayers,
+} from '@handball/rules/match/line-ups'
 import { newRoster, playsIn } from '@handball/rules/teams/teams'
+import { selectListings, selectMatchLog } from '@handball/store/selectors'
 
 type Stored = Operation<Promise<boolean>>
 
 export const selectHasMatches = (state: StoreState, teamId: string): boolean =>
     selectListings(state).some(listing => playsIn(teamId, listing))
 
+/** Players who are changed on the tagging screen are changed in its line-up too. */
+function inPlayWith(
+    state: StoreState,
+    teamId: string,
+    changed: Player[],
+    now: number,
+): Change['matchLogs'] {
+    const { matchId } = state.live
+    if (!matchId) {
+        return undefined
+    }
+    const matchLog = selectMatchLog(state, matchId)
+    const match = withLineUpPlayers(
+        matchLog,
+        sideOf(matchLog.match, teamId),
+        changed.map(lineUpPlayerOf),
+        now,
+    )
+    return { [matchId]: { ...matchLog, match } }
+}
+
 const changeRoster =
     (
         teamId: string,
         subject: string,
-        change: (roster: Roster, now: number) => Roster,
+        change: (roster: Roster) => Roster,
     ): Stored =>
     async (dispatch, getState, { now }) => {
         const roster = getState().data.rosters[teamId]
@@ -31,8 +54,18 @@ const changeRoster =
             )
             return false
         }
+        const next = change(roster)
+        const changed = next.players.filter(
+            player => !roster.players.includes(player),
+        )
         return dispatch(
-            commit({ rosters: { [teamId]: change(roster, now()) } }, subject),
+            commit(
+                {
+                    rosters: { [teamId]: next },
+                    matchLogs: inPlayWith(getState(), teamId, changed, now()),
+                },
+                subject,
+            ),
         )
     }
 
@@ -82,13 +115,11 @@ export const savePlayer = (
     details: PlayerDetails,
     playerId?: string,
 ): Stored =>
-    changeRoster(teamId, `player #${details.number}`, (roster, now) => ({
+    changeRoster(teamId, `player #${details.number}`, roster => ({
         ...roster,
         players: playerId
             ? roster.players.map(player =>
-                  player.id === playerId
-                      ? editedPlayer(player, details, now)
-                      : player,
+                  player.id === playerId ? { ...player, ...details } : player,
               )
             : [
                   ...roster.players,

@@ -1,13 +1,17 @@
 import { LIMITS } from '@handball/types/limits'
 import { MatchLog } from '@handball/types/match/match-log'
-import { instantSchema } from '@handball/types/fields'
+import { Roster } from '@handball/types/teams/team'
 import { matchActionSchema } from '@handball/types/match/action'
-import { matchSchema } from '@handball/types/match/match'
 import { videoLinkSchema } from '@handball/types/video/video-link'
 import { z } from 'zod'
-import { Roster, playerSchema, teamSchema } from '@handball/types/teams/team'
+import { idSchema, instantSchema } from '@handball/types/fields'
+import {
+    version1MatchSchema,
+    version1PlayerSchema,
+    version1TeamSchema,
+} from './version-1'
 
-export const BACKUP_VERSION = 1
+export const BACKUP_VERSION = 2
 
 export const BACKUP_LIMITS = {
     fileBytes: 150_000_000,
@@ -17,12 +21,12 @@ export const BACKUP_LIMITS = {
 } as const
 
 export const backupSchema = z.object({
-    schemaVersion: z.literal(BACKUP_VERSION),
+    schemaVersion: z.literal([1, BACKUP_VERSION]),
     exportedAt: instantSchema,
-    teams: z.array(teamSchema),
-    players: z.array(playerSchema),
-    matches: z.array(matchSchema),
-    actions: z.array(matchActionSchema),
+    teams: z.array(version1TeamSchema),
+    players: z.array(version1PlayerSchema),
+    matches: z.array(version1MatchSchema),
+    actions: z.array(matchActionSchema.extend({ matchId: idSchema })),
     videoLinks: z.array(videoLinkSchema),
 })
 /** The file: flat lists that refer to each other by id. */

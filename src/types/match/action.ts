@@ -1,8 +1,9 @@
+import { loggedAtSchema } from './moment'
 import { z } from 'zod'
-import { clockSecSchema, periodSchema } from './match'
+import { ACTION_TYPES, BaseType } from './action-types'
 import { idSchema, instantSchema, optional } from '@handball/types/fields'
 
-/** What can be tapped. The 7-metre types follow from the origin. */
+/** The types that have a button of their own. */
 export const TAPPED_TYPES = [
     'goal',
     'miss',
@@ -11,7 +12,7 @@ export const TAPPED_TYPES = [
     'interception',
     'foul',
     'suspension',
-] as const
+] as const satisfies BaseType[]
 export type TappedType = (typeof TAPPED_TYPES)[number]
 
 /** Named as the shooter sees them. */
@@ -26,25 +27,28 @@ export const ZONES = [
     'R9',
     '7m',
     'fastbreak',
+    'breakthrough',
 ] as const
 export type Zone = (typeof ZONES)[number]
 
 export const matchActionSchema = z.object({
     id: idSchema,
-    matchId: idSchema,
     /** For a save, the keeper's team. */
     teamId: idSchema,
     /** For a save, the keeper. Left out for an unknown player or an official. */
     playerId: optional(idSchema),
-    type: z.enum([...TAPPED_TYPES, 'sevenMeterGoal', 'sevenMeterMiss']),
+    type: z.enum(ACTION_TYPES),
     originZone: optional(z.enum(ZONES)),
     /** On shots, the defending keeper. Left out when nobody was in goal. */
     goalkeeperId: optional(idSchema),
     /** On saves, the other team's shooter. */
     shooterId: optional(idSchema),
-    clockSec: clockSecSchema,
-    period: periodSchema,
-    createdAt: instantSchema,
+    /** On a save that was tapped on its keeper, who is in goal from then on. */
+    entersGoal: optional(z.boolean()),
+    ...loggedAtSchema.shape,
+    /** Of the last correction, undo or redo. */
+    changedAt: optional(instantSchema),
+    /** An undone action stays too, so that a merge does not bring it back. */
     deleted: z.boolean(),
 })
 export type MatchAction = z.infer<typeof matchActionSchema>

@@ -1,31 +1,27 @@
 import { matchActionSchema } from './action'
+import { matchSchema } from './match'
 import { optional } from '@handball/types/fields'
 import { videoLinkSchema } from '@handball/types/video/video-link'
 import { z } from 'zod'
-import { SIDES, inGoalSchema, matchSchema } from './match'
 
 export const PDF_SECTIONS = ['players', 'keepers', 'chart', 'log'] as const
 export type PdfSection = (typeof PDF_SECTIONS)[number]
 
+/** Undo and redo both apply it, which turns it into its own reverse. */
 const undoEntrySchema = z.object({
-    op: z.enum(['add', 'edit', 'delete']),
-    before: optional(matchActionSchema),
-    after: matchActionSchema,
-    /** Present when the action changed who is in goal. */
-    goal: optional(
-        z.object({
-            side: z.enum(SIDES),
-            before: inGoalSchema,
-            after: inGoalSchema,
-        }),
-    ),
+    /** An addition or a deletion flips the action's `deleted`. A move is of the clock being set back. */
+    op: z.enum(['add', 'edit', 'delete', 'move']),
+    /** Of its action in `actions`. */
+    index: z.int().min(0),
+    /** They take the place of the actions with their ids. */
+    versions: optional(z.array(matchActionSchema)),
 })
 export type UndoEntry = z.infer<typeof undoEntrySchema>
 
 /** All of one match: stored as one value, so written in one step. */
 export const matchLogSchema = z.object({
     match: matchSchema,
-    /** In the order of logging, deleted ones included. */
+    /** In the order of logging, deleted and undone ones included. */
     actions: z.array(matchActionSchema),
     undo: z.array(undoEntrySchema),
     redo: z.array(undoEntrySchema),
@@ -35,3 +31,6 @@ export const matchLogSchema = z.object({
     pdfSections: optional(z.array(z.enum(PDF_SECTIONS))),
 })
 export type MatchLog = z.infer<typeof matchLogSchema>
+
+/** The part that handball's rules read. */
+export type MatchPlay = Pick<MatchLog, 'match' | 'actions'>

@@ -1,17 +1,13 @@
 import { LIMITS } from '@handball/types/limits'
-import { Roster } from '@handball/types/teams/team'
 import { z } from 'zod'
+import { LineUp, keeperChangeSchema, lineUpPlayerSchema } from './line-up'
+import { clockSecSchema, periodSchema } from './moment'
 import { idSchema, instantSchema, optional } from '@handball/types/fields'
 
 export const SIDES = ['home', 'away'] as const
 export type Side = (typeof SIDES)[number]
 export type BySide<Value> = Record<Side, Value>
-export type LineUps = BySide<Roster>
-
-export const periodSchema = z.literal([1, 2])
-export type Period = z.infer<typeof periodSchema>
-
-export const clockSecSchema = z.int().min(0)
+export type LineUps = BySide<LineUp>
 
 /** At the real time `at` (epoch ms) the clock showed `clockMs`. */
 const clockMarkSchema = z.object({
@@ -22,12 +18,15 @@ const clockMarkSchema = z.object({
 })
 export type ClockMark = z.infer<typeof clockMarkSchema>
 
-/** `playerId` is kept while the goal is empty: that keeper comes back. */
-export const inGoalSchema = z.object({
-    playerId: optional(idSchema),
-    empty: z.boolean(),
-})
-export type InGoal = z.infer<typeof inGoalSchema>
+export const PERIOD_COUNTS = [1, 2, 3] as const
+
+const periodLengthSchema = z
+    .int()
+    .min(1)
+    .max(LIMITS.halfMinutes * 60)
+
+/** In the order of their tiles. */
+const lineUpSchema = z.array(lineUpPlayerSchema)
 
 export const matchSchema = z.object({
     id: idSchema,
@@ -35,27 +34,32 @@ export const matchSchema = z.object({
     awayTeamId: idSchema,
     date: z.iso.date(),
     competition: optional(z.string().max(LIMITS.competitionLength)),
-    halfLengthSec: z
-        .int()
-        .min(1)
-        .max(LIMITS.halfMinutes * 60),
+    /** Of each regular period. `periodsOf` makes one list of this and the next three. */
+    halfLengthSec: periodLengthSchema,
+    /** Two, if left out. */
+    periodCount: optional(z.literal(PERIOD_COUNTS)),
+    /** For each extra time that was begun, the length of its halves. */
+    extraHalfLengthsSec: optional(
+        z.array(periodLengthSchema).max(LIMITS.extraTimes),
+    ),
+    hasShootOut: optional(z.boolean()),
     status: z.enum(['setup', 'live', 'paused', 'halftime', 'finished']),
     /** As of the last start, stop or setting. `readClock` gives it for now. */
     clockSec: clockSecSchema,
     period: periodSchema,
     isSample: z.boolean(),
     createdAt: optional(instantSchema),
+    /** It stays when the match is reopened. */
     finishedAt: optional(instantSchema),
     /** Every start, stop and setting of the clock, oldest first. */
     clockLog: optional(z.array(clockMarkSchema)),
-    keepers: optional(
-        z.object({
-            home: optional(inGoalSchema),
-            away: optional(inGoalSchema),
-        }),
-    ),
+    lineUps: z.object({ home: lineUpSchema, away: lineUpSchema }),
+    /** In the order of logging. */
+    keeperChanges: z.array(keeperChangeSchema),
 })
 export type Match = z.infer<typeof matchSchema>
+
+const scoreSchema = z.object({ home: z.int(), away: z.int() })
 
 /** What Home needs of a match. No tap during play changes it. */
 export const matchListingSchema = matchSchema
@@ -70,6 +74,8 @@ export const matchListingSchema = matchSchema
         finishedAt: true,
     })
     .extend({
-        finalScore: optional(z.object({ home: z.int(), away: z.int() })),
+        isFinished: z.boolean(),
+        finalScore: optional(scoreSchema),
+        shootOutScore: optional(scoreSchema),
     })
 export type MatchListing = z.infer<typeof matchListingSchema>

@@ -2,7 +2,7 @@ import { MatchAction } from '@handball/types/match/action'
 import { Side } from '@handball/types/match/match'
 
 export type TaggingDialog =
-    | { name: 'menu' | 'clock' }
+    | { name: 'menu' | 'clock' | 'card' | 'level' }
     | { name: 'keeper' | 'roster'; side: Side }
     | { name: 'correction'; action: MatchAction }
 

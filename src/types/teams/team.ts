@@ -26,16 +26,6 @@ export const playerSchema = z.object({
     name: nameSchema,
     position: z.enum(POSITIONS),
     active: z.boolean(),
-    /** Earlier names and numbers, oldest first, for the matches of that time. */
-    formerly: optional(
-        z.array(
-            z.object({
-                until: instantSchema,
-                number: shirtNumberSchema,
-                name: nameSchema,
-            }),
-        ),
-    ),
 })
 export type Player = z.infer<typeof playerSchema>
 

@@ -3,7 +3,7 @@ import {
     MAX_ADDRESS_LENGTH,
     parseVideoAddress,
 } from '@handball/utils/video/video-address'
-import { clockSecSchema, periodSchema } from '@handball/types/match/match'
+import { clockSecSchema, periodSchema } from '@handball/types/match/moment'
 import { idSchema, instantSchema, optional } from '@handball/types/fields'
 
 export const VIDEO_LIMITS = {

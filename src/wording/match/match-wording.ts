@@ -1,22 +1,28 @@
-import { ClockPhase } from '@handball/rules/match/clock'
-import { LineUps } from '@handball/types/match/match'
-import { UndoEntry } from '@handball/types/match/match-log'
-import { Actor, SanctionedPlayer } from '@handball/rules/match/drafts'
-import { MatchAction, TappedType, Zone } from '@handball/types/match/action'
-import { Pairing, otherSide, sideOf } from '@handball/rules/match/sides'
-import { Player, Position } from '@handball/types/teams/team'
+import { LineUpPlayer } from '@handball/types/match/line-up'
+import { Pairing } from '@handball/rules/match/sides'
+import { Position } from '@handball/types/teams/team'
+import { SanctionedPlayer } from '@handball/rules/match/drafts'
+import { countText } from '@handball/utils/text'
+import {
+    ACTION_TRAITS,
+    ActionType,
+    BaseType,
+} from '@handball/types/match/action-types'
+import {
+    Actor,
+    actorOf,
+    isShootOutThrow,
+    isShot,
+    originOf,
+    shooterOf,
+    traitsOf,
+} from '@handball/rules/match/actions'
+import { BySide, LineUps } from '@handball/types/match/match'
+import { ClockPhase, ClockReading } from '@handball/rules/match/clock'
+import { MatchAction, Zone } from '@handball/types/match/action'
+import { MatchPlay, UndoEntry } from '@handball/types/match/match-log'
+import { PeriodPlan, periodOf } from '@handball/rules/match/periods'
 import { hasOwnName, playerOf } from '@handball/rules/teams/roster'
-import { isShot, originOf, tappedTypeOf } from '@handball/rules/match/actions'
-
-export const TYPE_NAMES: Record<TappedType, string> = {
-    goal: 'Goal',
-    miss: 'Miss',
-    save: 'Save',
-    turnover: 'Turnover',
-    interception: 'Interception',
-    foul: 'Foul',
-    suspension: 'Suspension',
-}
 
 export const ZONE_NAMES: Record<Zone, string> = {
     LW: 'Left wing',
@@ -29,6 +35,7 @@ export const ZONE_NAMES: Record<Zone, string> = {
     R9: 'Right 9 metres',
     '7m': '7-metre throw',
     fastbreak: 'Fast break',
+    breakthrough: 'Breakthrough',
 }
 
 export const POSITION_NAMES: Record<Position, string> = {
@@ -45,19 +52,37 @@ export const PHASE_NAMES: Record<ClockPhase, string> = {
     ready: 'Not started',
     running: 'Live',
     paused: 'Stopped',
-    halftime: 'Half-time',
+    break: 'Half-time',
     fulltime: 'Full time',
+    shootOut: 'Shoot-out',
     finished: 'Finished',
 }
 
-export const zoneText = (zone: Zone): string =>
-    zone === 'fastbreak' ? ZONE_NAMES.fastbreak : zone
+export const phaseText = (
+    match: PeriodPlan,
+    { phase, period }: ClockReading,
+): string =>
+    phase === 'break' &&
+    match.periodCount === 3 &&
+    periodOf(match, period).stage === 'regular'
+        ? 'Break'
+        : PHASE_NAMES[phase]
 
-export const numberText = (player?: Player): string =>
+export const scoreText = ({ home, away }: BySide<number>): string =>
+    `${home}–${away}`
+
+/** `4–3 on 7-metre throws` */
+export const shootOutText = (goals: BySide<number>): string =>
+    `${scoreText(goals)} on 7-metre throws`
+
+export const zoneText = (zone: Zone): string =>
+    zone === 'fastbreak' || zone === 'breakthrough' ? ZONE_NAMES[zone] : zone
+
+export const numberText = (player?: LineUpPlayer): string =>
     player ? `#${player.number}` : 'Team'
 
 /** `#7 Ada Berg`, or `#7` for a player with no name, or `Team` for nobody. */
-export const playerText = (player?: Player): string =>
+export const playerText = (player?: LineUpPlayer): string =>
     player && hasOwnName(player)
         ? `${numberText(player)} ${player.name}`
         : numberText(player)
@@ -66,24 +91,35 @@ export const playerText = (player?: Player): string =>
 export function actorText(
     lineUps: LineUps,
     { side, playerId }: Actor,
-    nameOf: (player?: Player) => string = playerText,
+    nameOf: (player?: LineUpPlayer) => string = playerText,
 ): string {
     const lineUp = lineUps[side]
     return `${lineUp.team.shortName} ${nameOf(playerOf(lineUp, playerId))}`
 }
 
-export const actorOf = (match: Pairing, action: MatchAction): Actor => ({
-    side: sideOf(match, action.teamId),
-    playerId: action.playerId,
-})
+const doerText = (
+    lineUps: LineUps,
+    type: ActionType,
+    actor: Actor,
+    nameOf: typeof playerText,
+): string =>
+    ACTION_TRAITS[type].ofTeam
+        ? lineUps[actor.side].team.shortName
+        : actorText(lineUps, actor, nameOf)
 
 /** `Goal NOR #7` */
+export const briefText = (
+    lineUps: LineUps,
+    type: ActionType,
+    actor: Actor,
+): string =>
+    `${ACTION_TRAITS[type].name} ${doerText(lineUps, type, actor, numberText)}`
+
 export const briefActionText = (
     match: Pairing,
     lineUps: LineUps,
     action: MatchAction,
-): string =>
-    `${TYPE_NAMES[tappedTypeOf(action)]} ${actorText(lineUps, actorOf(match, action), numberText)}`
+): string => briefText(lineUps, action.type, actorOf(match, action))
 
 /** `Save · NOR #12 Eva Lind · shot by SUD #4 · L9` */
 export function actionText(
@@ -91,15 +127,16 @@ export function actionText(
     lineUps: LineUps,
     action: MatchAction,
 ): string {
-    const actor = actorOf(match, action)
     const origin = originOf(action)
-    const shooter = { side: otherSide(actor.side), playerId: action.shooterId }
     return [
-        TYPE_NAMES[tappedTypeOf(action)],
-        actorText(lineUps, actor),
-        shooter.playerId &&
-            `shot by ${actorText(lineUps, shooter, numberText)}`,
-        isShot(tappedTypeOf(action)) && origin && zoneText(origin),
+        traitsOf(action).name,
+        doerText(lineUps, action.type, actorOf(match, action), playerText),
+        action.shooterId &&
+            `shot by ${actorText(lineUps, shooterOf(match, action), numberText)}`,
+        isShot(action.type) &&
+            !isShootOutThrow(action) &&
+            origin &&
+            zoneText(origin),
     ]
         .filter(Boolean)
         .join(' · ')
@@ -108,22 +145,26 @@ export function actionText(
 const ENTRY_PREFIXES = { add: '', edit: 'Edit of ', delete: 'Deletion of ' }
 
 /** What Undo or Redo will change. */
-export const undoEntryText = (
-    match: Pairing,
+export function undoEntryText(
+    { match, actions }: MatchPlay,
     lineUps: LineUps,
-    entry: UndoEntry,
-): string =>
-    ENTRY_PREFIXES[entry.op] + briefActionText(match, lineUps, entry.after)
+    { op, index, versions = [] }: UndoEntry,
+): string {
+    const action = actions[index]
+    return op === 'move' || !action
+        ? `Move of ${countText(versions.length, 'action')}`
+        : ENTRY_PREFIXES[op] + briefActionText(match, lineUps, action)
+}
 
 export const overrideQuestion = (
     lineUps: LineUps,
-    type: TappedType,
+    type: BaseType,
     sanctioned: SanctionedPlayer,
 ): Record<'title' | 'message' | 'yes', string> => ({
     title: `${actorText(lineUps, sanctioned)} is ${sanctioned.sanction}`,
     message:
-        type === 'suspension'
+        type === 'suspension' && sanctioned.sanction === 'suspended'
             ? 'Log another suspension? It follows the one that is running.'
-            : `Log the ${TYPE_NAMES[type].toLowerCase()} anyway?`,
+            : `Log the ${ACTION_TRAITS[type].name.toLowerCase()} anyway?`,
     yes: 'Log anyway',
 })

@@ -1,6 +1,6 @@
+import { LineUpPlayer } from '@handball/types/match/line-up'
 import { MatchReport } from '@handball/rules/reports/report'
 import { Peak } from '@handball/rules/reports/score-flow'
-import { Player } from '@handball/types/teams/team'
 import {
     FigureCell,
     FigureColumn,
@@ -147,10 +147,10 @@ export const scorersGrid = ({ box }: MatchReport, side: Side): FigureGrid => ({
     ),
 })
 
-const keeperId = (side: Side, player?: Player): string =>
+const keeperId = (side: Side, player?: LineUpPlayer): string =>
     `gk-${side}-${player?.number ?? 'empty'}`
 
-const keeperName = (player?: Player): string =>
+const keeperName = (player?: LineUpPlayer): string =>
     player ? playerText(player) : NOBODY_IN_GOAL
 
 export function keepersGrid(

@@ -46,7 +46,7 @@ export const occasionText = (match: Match, now: number): string =>
         dateText(match.date),
         match.competition,
         match.status !== 'finished' &&
-            `Not finished, at ${clockText(readClock(match, now).sec)}`,
+            `Not finished, at ${clockText(readClock(match, now).clockSec)}`,
     ]
         .filter(Boolean)
         .join(' · ')

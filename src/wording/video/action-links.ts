@@ -10,7 +10,7 @@ export const linkAt = (youtubeId: string, videoSec: number): string =>
 
 /** One line for each action whose time in the video is known. */
 export const linkLines = (
-    { match, rosters }: { match: Match; rosters: LineUps },
+    { match, lineUps }: { match: Match; lineUps: LineUps },
     youtubeId: string,
     syncedActions: SyncedAction[],
 ): string[] =>
@@ -19,6 +19,6 @@ export const linkLines = (
             ? []
             : // An imported name may hold a line break.
               tidyText(
-                  `${clockText(action.clockSec)} ${actionText(match, rosters, action)} ${linkAt(youtubeId, videoSec)}`,
+                  `${clockText(action.clockSec)} ${actionText(match, lineUps, action)} ${linkAt(youtubeId, videoSec)}`,
               ),
     )

@@ -1,7 +1,6 @@
 import { AppIcon } from '@handball/components/atoms/AppIcon'
 import { AppText } from '@handball/components/atoms/AppText'
 import { ColorDot } from '@handball/components/atoms/ColorDot'
-import { PHASE_NAMES } from '@handball/wording/match/match-wording'
 import { StoreState } from '@handball/store/types'
 import { Tappable } from '@handball/components/atoms/Tappable'
 import { View } from 'react-native'
@@ -13,6 +12,7 @@ import { shallowEqual } from 'react-redux'
 import { useIsFocused } from '@react-navigation/native'
 import { useNavigator } from '@handball/hooks/use-navigator'
 import { BySide, MatchListing, SIDES } from '@handball/types/match/match'
+import { PHASE_NAMES, phaseText } from '@handball/wording/match/match-wording'
 import { RADIUS, SPACE } from '@handball/theme/tokens'
 import { ReactElement, memo, useEffect } from 'react'
 import { bySide, teamIdOf } from '@handball/rules/match/sides'
@@ -49,14 +49,17 @@ function scoreAndStatusOf(
     if (!matchLog && data.unreadable[listing.id]) {
         return { ...listing.finalScore, status: 'Cannot be read' }
     }
-    if (listing.finalScore) {
+    if (listing.isFinished) {
         const status = listing.isSample ? 'Sample' : PHASE_NAMES.finished
         return { ...listing.finalScore, status }
     }
     return matchLog
         ? {
               ...scoreOf(matchLog.match, matchLog.actions),
-              status: PHASE_NAMES[readClock(matchLog.match, Date.now()).phase],
+              status: phaseText(
+                  matchLog.match,
+                  readClock(matchLog.match, Date.now()),
+              ),
           }
         : { status: '' }
 }
@@ -84,7 +87,7 @@ export const MatchRow = memo(
 
         // The index holds no running score, so that a goal need not rewrite it.
         useEffect(() => {
-            if (!listing.finalScore) {
+            if (!listing.isFinished) {
                 void dispatch(openMatch(listing.id))
             }
         }, [dispatch, listing])
@@ -99,7 +102,7 @@ export const MatchRow = memo(
             locked
                 ? navigator.navigate('Paywall', { lockedId: listing.id })
                 : navigator.navigate(
-                      listing.finalScore ? 'Summary' : 'Tagging',
+                      listing.isFinished ? 'Summary' : 'Tagging',
                       {
                           matchId: listing.id,
                       },

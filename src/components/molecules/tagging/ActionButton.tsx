@@ -1,8 +1,8 @@
+import { ACTION_TRAITS } from '@handball/types/match/action-types'
 import { BoardText } from '@handball/components/atoms/tagging/BoardText'
 import { Point } from '@handball/utils/rects'
-import { TYPE_COLORS } from '@handball/theme/type-colors'
-import { TYPE_NAMES } from '@handball/wording/match/match-wording'
 import { TouchSurface } from '@handball/components/atoms/tagging/TouchSurface'
+import { colorOfType } from '@handball/theme/type-colors'
 import { isShot } from '@handball/rules/match/actions'
 import { selectSavedByText } from '@handball/store/tagging/live-selectors'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
@@ -13,7 +13,7 @@ import { zoneAt } from '@handball/layout/tagging/tagging-layout'
 import { ReactElement, useRef } from 'react'
 import { TappedType, Zone } from '@handball/types/match/action'
 import {
-    answerOrigin,
+    liftFromShot,
     lightZone,
     tagAction,
 } from '@handball/store/tagging/tag-action'
@@ -45,15 +45,13 @@ export function ActionButton({ type }: { type: TappedType }): ReactElement {
     }
     const slide = {
         onSlide: (point: Point) => dispatch(lightZone(zoneUnder(point))),
-        onLift(point?: Point) {
-            const zone = zoneUnder(point)
-            dispatch(zone ? answerOrigin(matchId, zone) : lightZone(undefined))
-        },
+        onLift: (point?: Point) =>
+            dispatch(liftFromShot(matchId, zoneUnder(point))),
     }
 
     const shot = isShot(type)
-    const color = colors[TYPE_COLORS[type]]
-    const text = savedBy ?? TYPE_NAMES[type]
+    const color = colors[colorOfType(type)]
+    const text = savedBy ?? ACTION_TRAITS[type].name
     return (
         <TouchSurface
             testID={`action-${type}`}
@@ -61,6 +59,10 @@ export function ActionButton({ type }: { type: TappedType }): ReactElement {
             onPress={point => {
                 landed.current = point
                 dispatch(tagAction(matchId, type))
+                // A screen reader or a keyboard has no finger to lift.
+                if (!point) {
+                    slide.onLift()
+                }
             }}
             {...(shot && slide)}
             style={[board.button, rect, shot && { backgroundColor: color }]}>

@@ -1,15 +1,14 @@
 import { BoardText } from '@handball/components/atoms/tagging/BoardText'
-import { PHASE_NAMES } from '@handball/wording/match/match-wording'
 import { RADIUS } from '@handball/theme/tokens'
 import { ReactElement } from 'react'
 import { Tappable } from '@handball/components/atoms/Tappable'
 import { clockText } from '@handball/utils/clock-text'
+import { periodOf } from '@handball/rules/match/periods'
+import { phaseText } from '@handball/wording/match/match-wording'
 import { selectMatchLog } from '@handball/store/selectors'
 import { useMatchId } from '@handball/hooks/match/use-match'
 import { useStoreValue } from '@handball/hooks/use-store'
 import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
-
-const HALF_NAMES = { 1: '1st half', 2: '2nd half' }
 
 const useStyles = themedStyles(colors => ({
     face: {
@@ -35,13 +34,16 @@ export function ClockFace({
     const styles = useStyles()
     const { colors } = useAppTheme()
     const matchId = useMatchId()
-    const time = useStoreValue(state => clockText(state.live.clock.sec))
+    const time = useStoreValue(state => clockText(state.live.clock.clockSec))
     const phase = useStoreValue(state => state.live.clock.phase)
-    const period = useStoreValue(
-        state => selectMatchLog(state, matchId).match.period,
-    )
     const running = phase === 'running'
-    const caption = running ? HALF_NAMES[period] : PHASE_NAMES[phase]
+    const caption = useStoreValue(state => {
+        const { match } = selectMatchLog(state, matchId)
+        const { clock } = state.live
+        return running
+            ? periodOf(match, clock.period).shortName
+            : phaseText(match, clock)
+    })
     return (
         <Tappable
             testID="clock-face"

@@ -37,7 +37,7 @@ export function KeeperTile({ side, rect, onPress }: Props): ReactElement {
     )
     const keeper = playerOf(lineUp, keeperInGoal(inGoal))
 
-    const nobody = inGoal.empty ? 'Empty' : 'None'
+    const nobody = inGoal.emptyGoal ? 'Empty' : 'None'
     const who = keeper ? numberText(keeper) : nobody
     const urgent = sanction !== undefined || !keeper
     const ink = urgent ? colors.onFill : colors.secondAccent

@@ -1,5 +1,5 @@
 import { BoardText } from '@handball/components/atoms/tagging/BoardText'
-import { Player } from '@handball/types/teams/team'
+import { LineUpPlayer } from '@handball/types/match/line-up'
 import { RADIUS } from '@handball/theme/tokens'
 import { ReactElement } from 'react'
 import { Rect } from '@handball/utils/rects'
@@ -35,7 +35,7 @@ const useStyles = themedStyles(colors => ({
     disqualified: { backgroundColor: colors.error },
 }))
 
-function captionOf(player: Player | undefined): string | undefined {
+function captionOf(player: LineUpPlayer | undefined): string | undefined {
     if (player && hasOwnName(player)) {
         return player.name.split(' ').at(-1)
     }
@@ -46,7 +46,7 @@ interface Props {
     side: Side
     teamName: string
     /** With none, it is the Team tile. */
-    player?: Player
+    player?: LineUpPlayer
     paint: TeamPaint
     rect: Rect
     /** In a roster that scrolls, a finger that lands may only mean to scroll. */
@@ -69,7 +69,7 @@ export function PlayerTile({
     const playerId = player?.id
     const selected = useStoreValue(
         ({ live: { tag } }) =>
-            tag.step === 'action' &&
+            tag.awaits === 'action' &&
             tag.actor.playerId === playerId &&
             tag.actor.side === side,
     )

@@ -1,21 +1,20 @@
+import { ACTION_TRAITS } from '@handball/types/match/action-types'
 import { BoardText } from '@handball/components/atoms/tagging/BoardText'
 import { MatchAction } from '@handball/types/match/action'
 import { OpensDialog } from '@handball/types/tagging/tagging-dialog'
 import { RADIUS } from '@handball/theme/tokens'
-import { TYPE_COLORS } from '@handball/theme/type-colors'
 import { Tappable } from '@handball/components/atoms/Tappable'
 import { TeamPaint } from '@handball/theme/team-paint'
 import { clockText } from '@handball/utils/clock-text'
+import { colorOfType } from '@handball/theme/type-colors'
 import { BySide, LineUps } from '@handball/types/match/match'
 import { ReactElement, memo } from 'react'
 import {
-    TYPE_NAMES,
     actionText,
-    actorOf,
     actorText,
     numberText,
 } from '@handball/wording/match/match-wording'
-import { originOf, tappedTypeOf } from '@handball/rules/match/actions'
+import { actorOf, baseTypeOf, originOf } from '@handball/rules/match/actions'
 import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
 
 // A wide card is low: it takes two lines instead of three.
@@ -54,7 +53,7 @@ export const RecentAction = memo(
             awayTeamId: lineUps.away.team.id,
         }
         const actor = actorOf(pairing, action)
-        const type = tappedTypeOf(action)
+        const type = baseTypeOf(action)
         const time = clockText(action.clockSec)
         const origin = originOf(action)
         const when = [time, origin === 'fastbreak' ? 'FB' : origin]
@@ -72,10 +71,10 @@ export const RecentAction = memo(
                 <BoardText
                     size={Math.min(
                         14,
-                        width / TYPE_NAMES[type].length / LETTER_WIDTH,
+                        width / ACTION_TRAITS[type].name.length / LETTER_WIDTH,
                     )}
-                    color={colors[TYPE_COLORS[type]]}>
-                    {TYPE_NAMES[type]}
+                    color={colors[colorOfType(type)]}>
+                    {ACTION_TRAITS[type].name}
                 </BoardText>
                 <BoardText
                     size={Math.min(12, width / LONGEST_LINE / LETTER_WIDTH)}

@@ -14,7 +14,6 @@ import { ScrollView, View } from 'react-native'
 import {
     Suspension,
     runningSuspensions,
-    secondsToServe,
 } from '@handball/rules/match/suspensions'
 import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
 import { useLineUps, useMatchId } from '@handball/hooks/match/use-match'
@@ -43,15 +42,10 @@ interface EntryProps {
 function Countdown({ side, suspension, size }: EntryProps): ReactElement {
     const styles = useStyles()
     const { colors } = useAppTheme()
-    const matchId = useMatchId()
-    const player = playerOf(useLineUps()[side], suspension.playerId)
+    const player = playerOf(useLineUps()[side], suspension.action.playerId)
     const left = useStoreValue(state =>
         countdownText(
-            secondsToServe(
-                selectSuspensions(state, matchId),
-                suspension,
-                state.live.clock.sec,
-            ),
+            Math.max(suspension.endClockSec - state.live.clock.clockSec, 0),
         ),
     )
     return (
@@ -83,8 +77,8 @@ export function SuspensionStrip({ side }: { side: Side }): ReactElement {
         state =>
             runningSuspensions(
                 selectSuspensions(state, matchId),
-                state.live.clock.sec,
-            ).filter(suspension => suspension.teamId === teamId),
+                state.live.clock,
+            ).filter(suspension => suspension.action.teamId === teamId),
         sameSuspensions,
     )
     return (
@@ -95,7 +89,7 @@ export function SuspensionStrip({ side }: { side: Side }): ReactElement {
             contentContainerStyle={styles.entries}>
             {running.map(suspension => (
                 <Countdown
-                    key={suspension.actionId}
+                    key={suspension.action.id}
                     side={side}
                     suspension={suspension}
                     size={[15, 15, 15, 12][running.length] ?? 10}

@@ -1,6 +1,6 @@
 import { AppIcon } from '@handball/components/atoms/AppIcon'
 import { BoardText } from '@handball/components/atoms/tagging/BoardText'
-import { Direction } from '@handball/store/match/undo-redo'
+import { Direction } from '@handball/rules/match/undo'
 import { Tappable } from '@handball/components/atoms/Tappable'
 import { View } from 'react-native'
 import { useAppTheme } from '@handball/hooks/use-app-theme'

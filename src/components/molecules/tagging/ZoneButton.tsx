@@ -3,6 +3,7 @@ import { ReactElement } from 'react'
 import { TouchSurface } from '@handball/components/atoms/tagging/TouchSurface'
 import { Zone } from '@handball/types/match/action'
 import { answerOrigin } from '@handball/store/tagging/tag-action'
+import { selectLitZone } from '@handball/store/tagging/live-selectors'
 import { useMatchId } from '@handball/hooks/match/use-match'
 import { useTaggingLayout } from '@handball/hooks/tagging/use-tagging-layout'
 import { within } from '@handball/utils/rects'
@@ -34,9 +35,7 @@ export function ZoneButton({ zone }: { zone: Zone }): ReactElement {
     const dispatch = useStoreDispatch()
     const matchId = useMatchId()
     const { court, zones } = useTaggingLayout()
-    const lit = useStoreValue(
-        ({ live: { tag } }) => tag.step === 'origin' && tag.litZone === zone,
-    )
+    const lit = useStoreValue(state => selectLitZone(state) === zone)
     const rect = within(court, zones[zone])
     const paddingTop = rect.height * (LABEL_DROP[zone] ?? 0)
     return (

@@ -1,31 +1,30 @@
 import { Draft } from '@handball/rules/match/drafts'
 import { ReactElement } from 'react'
 import { isShot } from '@handball/rules/match/actions'
-import { listedPlayers } from '@handball/rules/reports/box-score'
+import { listedPlayers } from '@handball/rules/match/line-ups'
 import { otherSide } from '@handball/rules/match/sides'
-import { withType } from '@handball/rules/match/corrections'
+import { useLineUps } from '@handball/hooks/match/use-match'
+import {
+    ACTION_TRAITS,
+    BASE_TYPES,
+    BaseType,
+} from '@handball/types/match/action-types'
 import {
     Choice,
     SingleChoice,
 } from '@handball/components/molecules/SingleChoice'
+import { Correcting, withType } from '@handball/rules/match/corrections'
 import { SIDES, Side } from '@handball/types/match/match'
+import { ZONES, Zone } from '@handball/types/match/action'
 import {
-    TAPPED_TYPES,
-    TappedType,
-    ZONES,
-    Zone,
-} from '@handball/types/match/action'
-import {
-    TYPE_NAMES,
     ZONE_NAMES,
     playerText,
     zoneText,
 } from '@handball/wording/match/match-wording'
-import { useLineUps, useMatchLog } from '@handball/hooks/match/use-match'
 
-const TYPE_CHOICES = TAPPED_TYPES.map(value => ({
+const TYPE_CHOICES = BASE_TYPES.map(value => ({
     value,
-    text: TYPE_NAMES[value],
+    text: ACTION_TRAITS[value].name,
 }))
 
 const ORIGIN_CHOICES: Choice<Zone | undefined>[] = [
@@ -39,8 +38,7 @@ const ORIGIN_CHOICES: Choice<Zone | undefined>[] = [
 
 interface Props {
     draft: Draft
-    /** Otherwise the usual fixes, player and origin, come first. */
-    inserting: boolean
+    correcting: Correcting
     /** `keeper` is given where the change settles who was in goal. */
     onChange: (draft: Draft, keeper?: { playerId?: string }) => void
 }
@@ -48,10 +46,11 @@ interface Props {
 /** Everything of an action but its time. */
 export function CorrectionFields({
     draft,
-    inserting,
+    correcting,
     onChange,
 }: Props): ReactElement {
-    const matchLog = useMatchLog()
+    // Otherwise the usual fixes, player and origin, come first.
+    const inserting = !correcting.original
     const lineUps = useLineUps()
     const isSave = draft.type === 'save'
     const rivals = otherSide(draft.side)
@@ -59,7 +58,7 @@ export function CorrectionFields({
         side: Side,
         nobody: string,
     ): Choice<string | undefined>[] => [
-        ...listedPlayers(lineUps[side], matchLog.actions).map(player => ({
+        ...listedPlayers(lineUps[side], correcting.actions).map(player => ({
             value: player.id,
             id: player.number,
             text: String(player.number),
@@ -69,8 +68,8 @@ export function CorrectionFields({
     ]
     const chooseKeeper = (playerId?: string): void =>
         onChange(draft, { playerId })
-    const changeType = (type: TappedType): void => {
-        const next = withType(draft, type, { matchLog, rosters: lineUps })
+    const changeType = (type: BaseType): void => {
+        const next = withType(draft, type, correcting)
         const ownSave = !isSave && type === 'save' && next.side === draft.side
         onChange(next, ownSave ? { playerId: next.playerId } : undefined)
     }

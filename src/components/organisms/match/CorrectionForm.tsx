@@ -2,14 +2,15 @@ import { CorrectionFields } from './CorrectionFields'
 import { FormDialog } from '@handball/components/molecules/FormDialog'
 import { FormTextField } from '@handball/components/atoms/FormTextField'
 import { MatchAction } from '@handball/types/match/action'
+import { clockText } from '@handball/utils/clock-text'
 import { defendingSide } from '@handball/rules/match/actions'
 import { overrideQuestion } from '@handball/wording/match/match-wording'
+import { parseMoment } from '@handball/forms/match/parse-moment'
 import { useAsk } from '@handball/hooks/use-ask'
 import { useStoreDispatch } from '@handball/hooks/use-store'
 import { Draft, draftOf } from '@handball/rules/match/drafts'
 import {
     KeeperChoices,
-    keeperChoicesOf,
     sanctionedPlayerInCorrection,
     withKeeper,
 } from '@handball/rules/match/corrections'
@@ -19,7 +20,6 @@ import {
     removeAction,
     saveCorrection,
 } from '@handball/store/match/correct-action'
-import { clockText, parseClockText } from '@handball/utils/clock-text'
 import { useForm, useWatch } from 'react-hook-form'
 import { useLineUps, useMatchLog } from '@handball/hooks/match/use-match'
 
@@ -39,19 +39,22 @@ export function CorrectionForm({ action, onClose }: Props): ReactElement {
     const lineUps = useLineUps()
     const matchId = matchLog.match.id
     const [edited, setEdited] = useState<Draft>()
-    const [keepers, setKeepers] = useState<KeeperChoices>(() =>
-        keeperChoicesOf(matchLog.match, action),
-    )
+    const [keepers, setKeepers] = useState<KeeperChoices>({})
+    const correcting = { ...matchLog, original: action }
     const { control, handleSubmit, setError, formState } = useForm({
         defaultValues: { time: action ? clockText(action.clockSec) : '' },
     })
-    const typedSec = parseClockText(useWatch({ control, name: 'time' })).value
+    const typedMoment = parseMoment(
+        useWatch({ control, name: 'time' }),
+        matchLog.match,
+        { original: action, now: Infinity },
+    ).value
 
     const entered = edited ?? (action ? draftOf(matchLog.match, action) : BLANK)
     const draft = withKeeper(
-        { ...entered, clockSec: typedSec ?? entered.clockSec },
+        { ...entered, ...typedMoment },
         keepers,
-        { matchLog, rosters: lineUps },
+        correcting,
     )
 
     const save = handleSubmit(async ({ time }) => {
@@ -63,11 +66,7 @@ export function CorrectionForm({ action, onClose }: Props): ReactElement {
             return
         }
         const corrected = { ...draft, ...moment }
-        const sanctioned = sanctionedPlayerInCorrection(
-            matchLog,
-            corrected,
-            action,
-        )
+        const sanctioned = sanctionedPlayerInCorrection(corrected, correcting)
         if (
             sanctioned &&
             !(await ask(overrideQuestion(lineUps, corrected.type, sanctioned)))
@@ -110,7 +109,7 @@ export function CorrectionForm({ action, onClose }: Props): ReactElement {
                 onSubmitEditing={() => save()}
             />
             <CorrectionFields
-                inserting={!action}
+                correcting={correcting}
                 draft={draft}
                 onChange={change}
             />

@@ -5,7 +5,7 @@ import { MatchAction } from '@handball/types/match/action'
 import { SPACE } from '@handball/theme/tokens'
 import { actionText } from '@handball/wording/match/match-wording'
 import { clockText } from '@handball/utils/clock-text'
-import { inMatchOrder } from '@handball/rules/match/actions'
+import { inMatchOrder } from '@handball/rules/match/moments'
 import { listContentStyle } from '@handball/components/molecules/ScreenFrame'
 import { scoreFlowOf } from '@handball/rules/reports/score-flow'
 import { FlatList, useWindowDimensions } from 'react-native'
@@ -38,7 +38,7 @@ export function EditableActions({ onEdit }: Props): ReactElement {
     const lastEntry = undo.at(-1)
     const changed =
         lastEntry && !earlierEntries.has(lastEntry)
-            ? lastEntry.after
+            ? actions[lastEntry.index]
             : undefined
     const index = changed ? ordered.indexOf(changed) : -1
     // Rows of one height have a known place before they are drawn, so any can be scrolled to.

@@ -7,10 +7,16 @@ import { StyleSheet } from 'react-native'
 import { WrapRow } from '@handball/components/atoms/Stacks'
 import { clockForm } from '@handball/forms/tagging/clock-form'
 import { clockText } from '@handball/utils/clock-text'
+import { countText } from '@handball/utils/text'
+import { useAsk } from '@handball/hooks/use-ask'
 import { useForm } from 'react-hook-form'
 import { useMatchLog } from '@handball/hooks/match/use-match'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { moveClockBy, putClockAt } from '@handball/store/tagging/run-clock'
+import {
+    actionsMovedFar,
+    moveClockBy,
+    putClockAt,
+} from '@handball/store/tagging/run-clock'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
 const NUDGES = [-10, -1, 1, 10]
@@ -24,7 +30,7 @@ const styles = StyleSheet.create({
 function RunningTime(): ReactElement {
     return (
         <AppText variant="lead" testID="clock-dialog-time" style={styles.time}>
-            {useStoreValue(state => clockText(state.live.clock.sec))}
+            {useStoreValue(state => clockText(state.live.clock.clockSec))}
         </AppText>
     )
 }
@@ -35,13 +41,26 @@ export function ClockDialog({
     onClose: () => void
 }): ReactElement {
     const dispatch = useStoreDispatch()
+    const ask = useAsk()
     const { match } = useMatchLog()
     const { control, handleSubmit } = useForm({
         resolver: zodResolver(clockForm(match)),
         defaultValues: { time: '' },
     })
-    const done = handleSubmit(({ time }) => {
+    const done = handleSubmit(async ({ time }) => {
         if (time !== undefined) {
+            const moved = dispatch(actionsMovedFar(match.id, time))
+            if (
+                moved > 0 &&
+                !(await ask({
+                    title: `Set the clock back to ${clockText(time)}?`,
+                    message: `That moves ${countText(moved, 'later action')} to that time. Undo moves them back.`,
+                    yes: 'Set back',
+                }))
+            ) {
+                return
+            }
+
             void dispatch(putClockAt(match.id, time))
         }
         onClose()
@@ -75,7 +94,7 @@ export function ClockDialog({
                 name="time"
                 label="Or type the time"
                 testID="clock-time"
-                hint="As 12:05 or 1205. Logged actions keep their times."
+                hint="As 12:05 or 1205. Actions logged after that time move back to it."
                 keyboardType="decimal-pad"
                 onSubmitEditing={() => done()}
             />

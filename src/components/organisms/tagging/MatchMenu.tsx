@@ -1,66 +1,59 @@
 import { DialogPanel } from '@handball/components/atoms/DialogPanel'
-import { IconName } from '@handball/components/atoms/AppIcon'
-import { ListRow } from '@handball/components/molecules/ListRow'
+import { Match } from '@handball/types/match/match'
+import { MenuRows } from './MenuRows'
 import { OpensDialog } from '@handball/types/tagging/tagging-dialog'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { ReactElement } from 'react'
-import { View } from 'react-native'
+import { countText } from '@handball/utils/text'
+import { useAsk } from '@handball/hooks/use-ask'
 import { useDeleteMatch } from '@handball/hooks/match/use-delete-match'
-import { useFinishMatch } from '@handball/hooks/match/use-finish-match'
+import { useEndings } from './use-endings'
 import { useMatchLog } from '@handball/hooks/match/use-match'
 import { useNavigator } from '@handball/hooks/use-navigator'
 import { useStoreDispatch } from '@handball/hooks/use-store'
+import { Period, periodAfter, periodOf } from '@handball/rules/match/periods'
 import {
-    beginSecondHalf,
-    returnToFirstHalf,
+    actionsLostGoingBack,
+    extraHalfSecOf,
+} from '@handball/rules/match/stages'
+import {
+    beginNextPeriod,
+    returnToPreviousPeriod,
 } from '@handball/store/tagging/run-clock'
 
-type Item = [testID: string, title: string, icon: IconName, act: () => unknown]
+const inSentence = ({ name, stage }: Period, match: Match): string =>
+    `${stage === 'regular' && match.periodCount === 1 ? '' : 'the '}${name.toLowerCase()}`
 
 export function MatchMenu({
     onOpen,
     onClose,
 }: OpensDialog & { onClose: () => void }): ReactElement {
+    const ask = useAsk()
     const dispatch = useStoreDispatch()
     const navigator = useNavigator()
-    const { id: matchId, period } = useMatchLog().match
-    const finish = useFinishMatch()
+    const matchLog = useMatchLog()
+    const { match } = matchLog
+    const matchId = match.id
     const deleteMatch = useDeleteMatch(matchId)
-    const items: Item[] = [
-        [
-            'match-summary',
-            'Summary',
-            'chart-line',
-            () => navigator.navigate('Summary', { matchId }),
-        ],
-        [
-            'match-editor',
-            'Edit actions',
-            'pencil',
-            () => navigator.navigate('ActionEditor', { matchId }),
-        ],
-        [
-            'match-clock',
-            'Set the clock',
-            'timer-cog-outline',
-            () => onOpen({ name: 'clock' }),
-        ],
-        period === 1
-            ? [
-                  'match-second-half',
-                  'Start the second half now',
-                  'skip-next',
-                  () => dispatch(beginSecondHalf(matchId)),
-              ]
-            : [
-                  'match-first-half',
-                  'Back to the first half',
-                  'skip-previous',
-                  () => dispatch(returnToFirstHalf(matchId)),
-              ],
-        ['match-finish', 'Finish the match', 'flag-checkered', finish],
-        ['match-delete', 'Delete the match', 'delete', deleteMatch],
-    ]
+    const endings = useEndings(extraHalfSecOf(match))
+    const next = periodAfter(match, match.period)
+    const previous = match.period > 1 && periodOf(match, match.period - 1)
+
+    async function goBack(): Promise<void> {
+        const lost = actionsLostGoingBack(matchLog).length
+        const sure =
+            lost === 0 ||
+            (await ask({
+                title: `Take back the ${match.hasShootOut ? 'shoot-out' : 'extra time'}?`,
+                message: `That deletes its ${countText(lost, 'action')} for good.`,
+                yes: 'Take back',
+                danger: true,
+            }))
+        if (sure) {
+            await dispatch(returnToPreviousPeriod(matchId))
+        }
+    }
+
     return (
         <DialogPanel
             title="Match"
@@ -72,20 +65,49 @@ export function MatchMenu({
                     onPress={onClose}
                 />
             }>
-            <View>
-                {items.map(([testID, title, icon, act]) => (
-                    <ListRow
-                        key={testID}
-                        testID={testID}
-                        title={title}
-                        icon={icon}
-                        onPress={() => {
-                            onClose()
-                            act()
-                        }}
-                    />
-                ))}
-            </View>
+            <MenuRows
+                onClose={onClose}
+                items={[
+                    {
+                        testID: 'match-summary',
+                        title: 'Summary',
+                        icon: 'chart-line',
+                        act: () => navigator.navigate('Summary', { matchId }),
+                    },
+                    {
+                        testID: 'match-editor',
+                        title: 'Edit actions',
+                        icon: 'pencil',
+                        act: () =>
+                            navigator.navigate('ActionEditor', { matchId }),
+                    },
+                    {
+                        testID: 'match-clock',
+                        title: 'Set the clock',
+                        icon: 'timer-cog-outline',
+                        act: () => onOpen({ name: 'clock' }),
+                    },
+                    next && {
+                        testID: 'match-next-period',
+                        title: `Start ${inSentence(next, match)} now`,
+                        icon: 'skip-next',
+                        act: () => dispatch(beginNextPeriod(matchId)),
+                    },
+                    previous && {
+                        testID: 'match-previous-period',
+                        title: `Back to ${inSentence(previous, match)}`,
+                        icon: 'skip-previous',
+                        act: goBack,
+                    },
+                    ...endings,
+                    {
+                        testID: 'match-delete',
+                        title: 'Delete the match',
+                        icon: 'delete',
+                        act: deleteMatch,
+                    },
+                ]}
+            />
         </DialogPanel>
     )
 }

@@ -2,6 +2,7 @@ import { CourtFloor } from '@handball/components/molecules/tagging/CourtFloor'
 import { View } from 'react-native'
 import { ZONES } from '@handball/types/match/action'
 import { ZoneButton } from '@handball/components/molecules/tagging/ZoneButton'
+import { selectAsksOrigin } from '@handball/store/tagging/live-selectors'
 import { themedStyles } from '@handball/hooks/use-app-theme'
 import { useStoreValue } from '@handball/hooks/use-store'
 import { useTaggingLayout } from '@handball/hooks/tagging/use-tagging-layout'
@@ -28,7 +29,7 @@ const Zones = memo((): ReactElement => (
 export function OriginCourt(): ReactElement {
     const styles = useStyles()
     const { court } = useTaggingLayout()
-    const asked = useStoreValue(state => state.live.tag.step === 'origin')
+    const asked = useStoreValue(selectAsksOrigin)
     return (
         <View
             testID="origin-court"

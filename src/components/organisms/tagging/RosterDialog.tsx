@@ -2,8 +2,10 @@ import { DialogPanel } from '@handball/components/atoms/DialogPanel'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { RosterEditor } from '@handball/components/organisms/teams/RosterEditor'
 import { Side } from '@handball/types/match/match'
+import { selectRoster } from '@handball/store/selectors'
 import { useCloseOrAsk } from '@handball/hooks/use-ask'
 import { useLineUps } from '@handball/hooks/match/use-match'
+import { useStoreValue } from '@handball/hooks/use-store'
 import { ReactElement, useState } from 'react'
 
 export function RosterDialog({
@@ -14,6 +16,7 @@ export function RosterDialog({
     onClose: () => void
 }): ReactElement {
     const lineUp = useLineUps()[side]
+    const roster = useStoreValue(state => selectRoster(state, lineUp.team.id))
     const [typed, setTyped] = useState(false)
     const close = useCloseOrAsk(typed, onClose)
     return (
@@ -29,7 +32,7 @@ export function RosterDialog({
             }>
             <RosterEditor
                 autoFocus
-                roster={lineUp}
+                roster={roster}
                 onTyping={setTyped}
                 onNumbersAdded={onClose}
             />

@@ -88,7 +88,7 @@ export const TaggingBoard = memo(({ onOpen }: OpensDialog): ReactElement => {
                 ))}
                 <OriginCourt />
                 <UndoRedoButton direction="undo" />
-                <ClockButton />
+                <ClockButton onOpen={onOpen} />
                 <UndoRedoButton direction="redo" />
             </View>
         </TaggingLayoutContext>

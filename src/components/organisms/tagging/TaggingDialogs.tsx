@@ -1,6 +1,8 @@
+import { CardDialog } from './CardDialog'
 import { ClockDialog } from './ClockDialog'
 import { CorrectionForm } from '@handball/components/organisms/match/CorrectionForm'
 import { KeeperDialog } from './KeeperDialog'
+import { LevelDialog } from './LevelDialog'
 import { MatchMenu } from './MatchMenu'
 import { ReactElement } from 'react'
 import { RosterDialog } from './RosterDialog'
@@ -24,6 +26,10 @@ export function TaggingDialogs({
             return <MatchMenu onOpen={onOpen} onClose={onClose} />
         case 'clock':
             return <ClockDialog onClose={onClose} />
+        case 'card':
+            return <CardDialog onClose={onClose} />
+        case 'level':
+            return <LevelDialog onClose={onClose} />
         case 'keeper':
             return <KeeperDialog side={dialog.side} onClose={onClose} />
         case 'correction':

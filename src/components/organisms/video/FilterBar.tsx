@@ -3,17 +3,14 @@ import { OptionChip } from '@handball/components/atoms/OptionChip'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { SIDES } from '@handball/types/match/match'
 import { SingleChoice } from '@handball/components/molecules/SingleChoice'
-import { TAPPED_TYPES } from '@handball/types/match/action'
 import { VideoFilter } from '@handball/rules/video/highlights'
 import { WrapRow } from '@handball/components/atoms/Stacks'
+import { playersNamedIn } from '@handball/rules/match/actions'
+import { ACTION_TRAITS, BASE_TYPES } from '@handball/types/match/action-types'
 import { DialogPanel, Overlay } from '@handball/components/atoms/DialogPanel'
 import { ReactElement, useState } from 'react'
-import {
-    TYPE_NAMES,
-    numberText,
-    playerText,
-} from '@handball/wording/match/match-wording'
 import { byNumber, playerOf } from '@handball/rules/teams/roster'
+import { numberText, playerText } from '@handball/wording/match/match-wording'
 import { useLineUps, useMatchLog } from '@handball/hooks/match/use-match'
 
 export const NO_FILTER: VideoFilter = { types: [] }
@@ -33,9 +30,7 @@ function FilterDialog({
     const { teamId, playerId, types } = filter
     const lineUp = Object.values(lineUps).find(({ team }) => team.id === teamId)
     // Whoever has left the team since is still in this match.
-    const involved = new Set(
-        actions.flatMap(one => [one.playerId, one.shooterId, one.goalkeeperId]),
-    )
+    const involved = playersNamedIn(actions)
     const players = (lineUp?.players ?? [])
         .filter(player => involved.has(player.id))
         .sort(byNumber)
@@ -98,11 +93,11 @@ function FilterDialog({
             )}
             <AppText variant="caption">Types</AppText>
             <WrapRow>
-                {TAPPED_TYPES.map(type => (
+                {BASE_TYPES.map(type => (
                     <OptionChip
                         key={type}
                         role="checkbox"
-                        text={TYPE_NAMES[type]}
+                        text={ACTION_TRAITS[type].name}
                         testID={`filter-type-${type}`}
                         chosen={types.includes(type)}
                         onPress={() =>
@@ -130,7 +125,7 @@ export function FilterBar({ filter, onChange }: Props): ReactElement {
     const chosen = [
         lineUp?.team.shortName,
         player && numberText(player),
-        ...filter.types.map(type => TYPE_NAMES[type]),
+        ...filter.types.map(type => ACTION_TRAITS[type].name),
     ].filter(Boolean)
     return (
         <>

@@ -70,7 +70,7 @@ export function HighlightBar({
         })
     }
     const share = async (id: string): Promise<void> => {
-        const lines = linkLines({ match, rosters: lineUps }, id, syncedActions)
+        const lines = linkLines({ match, lineUps }, id, syncedActions)
         try {
             if (lines.length > 0) {
                 await shareText(lines.join('\n'))

@@ -2,7 +2,6 @@ import { AppText } from '@handball/components/atoms/AppText'
 import { FormDialog } from '@handball/components/molecules/FormDialog'
 import { FormTextField } from '@handball/components/atoms/FormTextField'
 import { OptionChip } from '@handball/components/atoms/OptionChip'
-import { Period } from '@handball/types/match/match'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { Playback } from '@handball/hooks/video/use-playback'
 import { ReactElement } from 'react'
@@ -23,7 +22,7 @@ import {
 } from '@handball/rules/video/video-sync'
 import { StyleSheet, View } from 'react-native'
 
-const HALVES: { period: Period; name: 'first' | 'second'; label: string }[] = [
+const HALVES: { period: number; name: 'first' | 'second'; label: string }[] = [
     { period: 1, name: 'first', label: '1st half kick-off' },
     { period: 2, name: 'second', label: '2nd half kick-off' },
 ]

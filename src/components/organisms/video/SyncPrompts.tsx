@@ -1,6 +1,5 @@
 // What is still to be done before actions have their times in the video.
 import { AppText } from '@handball/components/atoms/AppText'
-import { Period } from '@handball/types/match/match'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { Playback } from '@handball/hooks/video/use-playback'
 import { VideoLink } from '@handball/types/video/video-link'
@@ -67,7 +66,7 @@ export function StoppagePrompt({
 
 interface KickOffProps {
     link: VideoLink
-    period: Period
+    period: number
     playback: Playback
     onType: () => void
 }

@@ -1,0 +1,32 @@
+import { Match } from '@handball/types/match/match'
+import { MatchAction } from '@handball/types/match/action'
+import { compareMoments } from './moments'
+import { traitsOf } from './actions'
+
+const TIMEOUT_MS = 60_000
+
+export const lastTimeoutOf = (
+    actions: MatchAction[],
+): MatchAction | undefined =>
+    actions
+        .filter(action => !action.deleted && traitsOf(action).stopsClock)
+        .at(-1)
+
+/** What is left of a time-out's real minute. Starting the clock ends it. */
+export function timeoutMsLeft(
+    match: Match,
+    timeout: MatchAction | undefined,
+    now: number,
+): number {
+    // One that was added afterwards lies at an earlier time than the clock.
+    if (!timeout || compareMoments(timeout, match) !== 0) {
+        return 0
+    }
+    const calledAt = Date.parse(timeout.createdAt)
+    const restarted =
+        match.status === 'live' ||
+        match.clockLog?.some(mark => mark.running && mark.at > calledAt)
+    return restarted
+        ? 0
+        : Math.min(Math.max(calledAt + TIMEOUT_MS - now, 0), TIMEOUT_MS)
+}

@@ -1,0 +1,2 @@
+// Hermes has `findLast`. Lint forbids `toSorted`, which it lacks.
+/// <reference lib="es2023.array" />
