@@ -66,6 +66,7 @@ function withClockMark(
 ): Match {
     const wanted = {
         ...lastMark(match),
+        afterTimeLeap: undefined,
         at: now,
         clockMs: clockMs(match, now),
         ...change,
@@ -96,7 +97,11 @@ export const withoutTimeLeap = (
     match: Match,
     from: number,
     now: number,
-): Match => withClockMark(match, now, { clockMs: clockMs(match, from) })
+): Match =>
+    withClockMark(match, now, {
+        clockMs: clockMs(match, from),
+        afterTimeLeap: true,
+    })
 
 /**
  * Records what happened to a running clock since it was seen at `seenAt`: the

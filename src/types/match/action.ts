@@ -1,4 +1,5 @@
 import { loggedAtSchema } from './moment'
+import { videoSecSchema } from '@handball/types/video/video-link'
 import { z } from 'zod'
 import { ACTION_TYPES, BaseType } from './action-types'
 import { idSchema, instantSchema, optional } from '@handball/types/fields'
@@ -46,6 +47,8 @@ export const matchActionSchema = z.object({
     /** On a save that was tapped on its keeper, who is in goal from then on. */
     entersGoal: optional(z.boolean()),
     ...loggedAtSchema.shape,
+    /** On an action that was tagged from the linked recording, its time there. */
+    videoSec: optional(videoSecSchema),
     /** Of the last correction, undo or redo. */
     changedAt: optional(instantSchema),
     /** An undone action stays too, so that a merge does not bring it back. */

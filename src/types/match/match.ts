@@ -15,6 +15,8 @@ const clockMarkSchema = z.object({
     period: periodSchema,
     clockMs: z.number().min(0),
     running: z.boolean(),
+    /** The device's time has leapt since the mark before. */
+    afterTimeLeap: optional(z.boolean()),
 })
 export type ClockMark = z.infer<typeof clockMarkSchema>
 

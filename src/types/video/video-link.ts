@@ -13,7 +13,7 @@ export const VIDEO_LIMITS = {
     syncPoints: 500,
 } as const
 
-const videoSecSchema = z
+export const videoSecSchema = z
     .number()
     .min(-VIDEO_LIMITS.seconds)
     .max(VIDEO_LIMITS.seconds)
@@ -42,6 +42,7 @@ const linkFieldsSchema = z.object({
     syncPoints: optional(z.array(syncPointSchema).max(VIDEO_LIMITS.syncPoints)),
     /** What a local file was called when it was chosen. */
     fileName: optional(z.string().max(VIDEO_LIMITS.fileNameLength)),
+    changedAt: optional(instantSchema),
 })
 export type VideoLink = z.infer<typeof linkFieldsSchema>
 
