@@ -85,6 +85,22 @@ it('stores the sections, of the sample match too, and leaves no file behind', as
     expect(screen.getByTestId('pdf-section-keepers')).toBeChecked()
 })
 
+it('starts a match from the last choice, unless it has its own', async () => {
+    await renderApp([playedMatch(5), playedMatch(5)])
+    const open = async position => {
+        const rows = await screen.findAllByTestId('match-row')
+        await act(async () => fireEvent.press(rows[position]))
+        await press('export-pdf')
+    }
+    await open(0)
+    await press('pdf-section-log', 'nav-back', 'nav-back')
+    await open(1)
+    expect(headings(await previewed())).toEqual([...FRONT, 'Action log'])
+    await press('pdf-section-log', 'nav-back', 'nav-back')
+    await open(0)
+    expect(headings(await previewed())).toEqual([...FRONT, 'Action log'])
+})
+
 it.each([
     ['converter', fakeConverter],
     ['capture', fakeViewShot],

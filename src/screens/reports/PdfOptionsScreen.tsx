@@ -2,6 +2,7 @@ import { ActivityIndicator } from 'react-native-paper'
 import { AppText } from '@handball/components/atoms/AppText'
 import { Explanation } from '@handball/components/molecules/Explanation'
 import { OptionChip } from '@handball/components/atoms/OptionChip'
+import { PDF_SECTIONS } from '@handball/types/match/match-log'
 import { PdfChart } from '@handball/components/molecules/reports/PdfChart'
 import { PdfPreview } from '@handball/components/molecules/reports/PdfPreview'
 import { PillButton } from '@handball/components/atoms/PillButton'
@@ -13,16 +14,15 @@ import { View } from 'react-native'
 import { causeText } from '@handball/utils/text'
 import { errorShown } from '@handball/store/notice-state'
 import { themedStyles } from '@handball/hooks/use-app-theme'
-import { togglePdfSection } from '@handball/store/reports/export-match'
-import { useMatchLog } from '@handball/hooks/match/use-match'
 import { useMatchReport } from '@handball/hooks/reports/use-match-report'
 import { usePdf } from '@handball/hooks/reports/use-pdf'
-import { useStoreDispatch } from '@handball/hooks/use-store'
 import { Column, WrapRow } from '@handball/components/atoms/Stacks'
-import { PDF_SECTIONS, PdfSection } from '@handball/types/match/match-log'
 import { ReactElement, useState } from 'react'
-
-const NO_SECTIONS: PdfSection[] = []
+import {
+    selectPdfSections,
+    togglePdfSection,
+} from '@handball/store/reports/export-match'
+import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
 const useStyles = themedStyles(colors => ({
     preview: {
@@ -40,7 +40,8 @@ export function PdfOptionsScreen({
     const styles = useStyles()
     const dispatch = useStoreDispatch()
     const report = useMatchReport()
-    const sections = useMatchLog().pdfSections ?? NO_SECTIONS
+    const { matchId } = route.params
+    const sections = useStoreValue(state => selectPdfSections(state, matchId))
     const [chartHolder, setChartHolder] = useState<View | null>(null)
     const [sharing, setSharing] = useState(false)
     const { pdf, failed, retry } = usePdf(report, sections, chartHolder)
@@ -68,8 +69,8 @@ export function PdfOptionsScreen({
             }>
             <Column>
                 <AppText>
-                    Page one has the score, top scorers and team totals. Add all
-                    four sections for the complete match sheet.
+                    Page one has the score, top scorers, goalkeepers and team
+                    totals. Add every section for the complete match sheet.
                 </AppText>
                 <WrapRow role="group" aria-label="Sections">
                     {PDF_SECTIONS.map(section => (
@@ -80,12 +81,7 @@ export function PdfOptionsScreen({
                             chosen={sections.includes(section)}
                             testID={`pdf-section-${section}`}
                             onPress={() =>
-                                dispatch(
-                                    togglePdfSection(
-                                        route.params.matchId,
-                                        section,
-                                    ),
-                                )
+                                dispatch(togglePdfSection(matchId, section))
                             }
                         />
                     ))}

@@ -1,3 +1,4 @@
+import { matchLogSchema } from '@handball/types/match/match-log'
 import { z } from 'zod'
 import { instantSchema, optional } from '@handball/types/fields'
 
@@ -11,6 +12,8 @@ export type Entitlement = z.infer<typeof entitlementSchema>
 export const settingsSchema = z.object({
     theme: z.enum(['dark', 'light']),
     csvSeparator: z.enum([',', ';']),
+    /** The last choice, for matches that have none of their own. */
+    pdfSections: matchLogSchema.shape.pdfSections,
     entitlement: optional(entitlementSchema),
 })
 export type Settings = z.infer<typeof settingsSchema>
