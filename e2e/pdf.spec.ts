@@ -1,6 +1,6 @@
 import { Driver } from './driver'
+import { PDF_PAGE } from '@handball/services/reports/pdf-style'
 import { PDF_SECTIONS } from '@handball/types/match/match-log'
-import { forceFont } from './fonts'
 import { playedMatch } from '../fixtures/played-match'
 import {
     FINISHED,
@@ -8,6 +8,7 @@ import {
     lineUpsOf,
     stagedMatch,
 } from '../fixtures/factories'
+import { FONT_WIDTHS, FontWidth, forceFont } from './fonts'
 import { expect, test } from './fixture'
 
 const previewOf = (app: Driver) =>
@@ -37,7 +38,7 @@ test('acceptance 6: a goal given to another player shows in the table and the PD
     await expect(previewOf(app).locator('body')).not.toContainText('Shirt 7')
 })
 
-test('the complete sheet keeps names as text, shows the chart and prints, offline', async ({
+test('the complete PDF keeps names as text, shows the chart and prints, offline', async ({
     app,
     page,
     context,
@@ -60,13 +61,13 @@ test('the complete sheet keeps names as text, shows the chart and prints, offlin
         'export-pdf',
         ...PDF_SECTIONS.map(one => `pdf-section-${one}`),
     )
-    const sheet = previewOf(app)
-    await expect(sheet.locator('.log')).toHaveCount(60)
+    const preview = previewOf(app)
+    await expect(preview.locator('.log')).toHaveCount(60)
     for (const name of [...names, '</title><u>Győr', '<u>Cup']) {
-        await expect(sheet.locator('body')).toContainText(name)
+        await expect(preview.locator('body')).toContainText(name)
     }
-    await expect(sheet.locator('u, th b, .log b')).toHaveCount(0)
-    await expect(sheet.locator('img')).toHaveJSProperty('naturalWidth', 680)
+    await expect(preview.locator('u, th b, .log b')).toHaveCount(0)
+    await expect(preview.locator('img')).toHaveJSProperty('naturalWidth', 680)
 
     // A headless browser has no print dialog, so the call itself is noted.
     await page.evaluate(`document.addEventListener('load', ({ target }) => {
@@ -80,28 +81,85 @@ test('the complete sheet keeps names as text, shows the chart and prints, offlin
     await expect(page).toHaveTitle('Handball Stats')
 })
 
-test('the essentials fit on one page with the longest names', async ({
-    app,
-    context,
-}) => {
-    const staged = playedMatch(150, {
-        match: { ...FINISHED, competition: 'W'.repeat(60) },
-    })
-    for (const { team, players } of Object.values(lineUpsOf(staged))) {
-        for (const named of [team, ...players]) {
-            named.name = 'W'.repeat(40)
+/** The PDF's HTML on a page as wide as the paper within its margins. */
+async function printed(app: Driver, font: FontWidth) {
+    const html = await app
+        .byId('pdf-preview')
+        .locator('iframe')
+        .getAttribute('srcdoc')
+    const paper = await app.page.context().newPage()
+    const width = Math.floor(((PDF_PAGE.width - 2 * PDF_PAGE.margin) * 96) / 72)
+    await paper.setViewportSize({ width, height: 1000 })
+    await paper.emulateMedia({ media: 'print' })
+    await paper.setContent(html!)
+    await forceFont(paper, font)
+    return paper
+}
+
+const pageCount = async (paper: Page) =>
+    (await paper.pdf({ preferCSSPageSize: true }))
+        .toString('latin1')
+        .match(/\/Type \/Page\b/g)?.length
+
+/** Words and percentages that lie on two lines, or reach out of their cell or the page. */
+const brokenWords = (paper: Page) =>
+    paper.evaluate(() => {
+        const broken: string[] = []
+        const texts = document.createTreeWalker(
+            document.body,
+            NodeFilter.SHOW_TEXT,
+        )
+        for (let text = texts.nextNode(); text; text = texts.nextNode()) {
+            const room = text
+                .parentElement!.closest('td, th, h3, p, body')!
+                .getBoundingClientRect()
+            for (const word of text.textContent!.matchAll(/\d+ %|[^\s-]+/g)) {
+                const range = document.createRange()
+                range.setStart(text, word.index)
+                range.setEnd(text, word.index + word[0].length)
+                const lines = new Set(
+                    [...range.getClientRects()].map(one => one.top),
+                )
+                if (
+                    lines.size > 1 ||
+                    range.getBoundingClientRect().right >
+                        Math.min(room.right, innerWidth) + 1
+                ) {
+                    broken.push(word[0])
+                }
+            }
         }
-    }
-    await app.startWith([staged])
-    await app.tap('match-row', 'export-pdf')
-    const paper = await context.newPage()
-    await paper.setContent(
-        (await app
-            .byId('pdf-preview')
-            .locator('iframe')
-            .getAttribute('srcdoc'))!,
-    )
-    await forceFont(paper, 'narrow')
-    const pdf = await paper.pdf({ preferCSSPageSize: true })
-    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1)
-})
+        return broken
+    })
+
+const NAMES = {
+    ordinary: 'Anna Berg',
+    long: 'Handballspielgemeinschaft Großwallstadt',
+    capital: 'HANDBALLSPIELGEMEINSCHAFT GROSSWALLSTADT',
+    'one-word': 'W'.repeat(40),
+}
+
+for (const [sort, name] of Object.entries(NAMES)) {
+    test(`with ${sort} names, page one is one page and no word is split, in any font`, async ({
+        app,
+    }) => {
+        const staged = playedMatch(150, {
+            match: { ...FINISHED, competition: name },
+        })
+        for (const { team, players } of Object.values(lineUpsOf(staged))) {
+            for (const named of [team, ...players]) {
+                named.name = name
+            }
+        }
+        await app.startWith([staged])
+        await app.tap('match-row', 'export-pdf')
+        for (const font of FONT_WIDTHS) {
+            expect(await pageCount(await printed(app, font))).toBe(1)
+        }
+        await app.tap(...PDF_SECTIONS.map(one => `pdf-section-${one}`))
+        await previewOf(app).locator('.log').first().waitFor()
+        for (const font of FONT_WIDTHS) {
+            expect(await brokenWords(await printed(app, font))).toEqual([])
+        }
+    })
+}

@@ -2,6 +2,7 @@ import { MatchReport } from '@handball/rules/reports/report'
 import { actionText } from '@handball/wording/match/match-wording'
 import { bySide } from '@handball/rules/match/sides'
 import { clockText } from '@handball/utils/clock-text'
+import { fitted } from './fitted'
 import { teamPaints } from '@handball/theme/team-paint'
 import { BySide, SIDES } from '@handball/types/match/match'
 import { FigureGrid, FigureRow } from '@handball/types/reports/figure-grid'
@@ -34,15 +35,27 @@ interface Sheet {
 const scoreText = ({ home, away }: BySide<number>): string => `${home}–${away}`
 
 const row = ({ name, cells }: FigureRow, className = ''): Markup =>
-    markup`<tr class="${className}"><th>${name}</th>${cells.map(
+    markup`<tr class="${className}"><th>${fitted(name, 15)}</th>${cells.map(
         ({ text, detail }) =>
             markup`<td>${text}${detail && markup` <small>(${detail})</small>`}</td>`,
     )}</tr>`
 
 const table = ({ corner, columns, rows, total, legend }: FigureGrid): Markup =>
-    markup`<table><thead><tr><th>${corner}</th>${columns.map(({ head }) => markup`<th>${head}</th>`)}</tr></thead>
+    markup`<table style="--columns: ${columns.length}"><thead><tr><th>${corner}</th>${columns.map(({ head }) => markup`<th>${head}</th>`)}</tr></thead>
 <tbody>${rows.map(one => row(one))}${total && row(total, 'total')}</tbody></table>
 ${legend && markup`<p class="note">${legend}</p>`}`
+
+/** Each team's name after its colour, for lines of `roomEm`. */
+function teamNames({ lineUps }: MatchReport, roomEm: number): BySide<Markup> {
+    const paints = teamPaints(
+        bySide(side => lineUps[side].team.color),
+        PDF_THEME,
+    )
+    return bySide(
+        side =>
+            markup`<span class="dot" style="color: ${paints[side].mark}"></span><bdi>${fitted(lineUps[side].team.name, roomEm)}</bdi>`,
+    )
+}
 
 const heading = (section: PdfSection): Markup =>
     markup`<h2>${SECTION_NAMES[section]}</h2>`
@@ -52,6 +65,7 @@ const whole = (...parts: (Markup | Markup[] | undefined)[]): Markup =>
     markup`<div class="whole">${parts.map(part => markup`${part}`)}</div>`
 
 function frontPage({ report, names }: Sheet): Markup {
+    const large = teamNames(report, 12)
     const scorers = SIDES.map(side => {
         const grid = scorersGrid(report, side)
         return markup`<div class="half"><h3>${names[side]}</h3>${
@@ -61,9 +75,9 @@ function frontPage({ report, names }: Sheet): Markup {
         }</div>`
     })
     return markup`<section class="front"><h1>Match sheet</h1><p>${occasionText(report.match, Date.now())}</p>
-<table class="score"><tr><td>${names.home}</td>
+<table class="score"><tr><td>${large.home}</td>
 <td><b>${scoreText(report.score)}</b><small>${firstHalfName(report.match)} ${scoreText(report.firstHalf)}</small></td>
-<td>${names.away}</td></tr></table>
+<td>${large.away}</td></tr></table>
 <h2>Top scorers</h2>${scorers}
 <h2>Team totals</h2>${table(teamsGrid(report))}</section>`
 }
@@ -139,15 +153,7 @@ export function pdfHtml(
     sections: readonly PdfSection[],
     chartUri?: string,
 ): string {
-    const teams = bySide(side => report.lineUps[side].team)
-    const paints = teamPaints(
-        bySide(side => teams[side].color),
-        PDF_THEME,
-    )
-    const names = bySide(
-        side =>
-            markup`<span class="dot" style="color: ${paints[side].mark}"></span><bdi>${teams[side].name}</bdi>`,
-    )
+    const names = teamNames(report, 22)
     const sheet = { report, names, chartUri }
     const rest = PDF_SECTIONS.filter(section =>
         sections.includes(section),
