@@ -7,7 +7,7 @@ import {
 } from '../../../fixtures/factories'
 import { press, renderApp, typeInto } from '../../../fixtures/render-app'
 
-const GOAL = '05:00 Goal · NOR #7 · L9 1–0'
+const GOAL = '05:00 Goal · NOR #7 1–0 · L9'
 const SUSPENSION = '08:00 Suspension · SUD #9'
 
 const rows = () =>
@@ -40,7 +40,7 @@ test('a goal given to another player moves in the player table', async () => {
     await openEditor()
     await press('editor-row')
     await choose('player-4', 'save')
-    expect(rows()).toEqual(['05:00 Goal · NOR #4 · L9 1–0', SUSPENSION])
+    expect(rows()).toEqual(['05:00 Goal · NOR #4 1–0 · L9', SUSPENSION])
     await press('nav-back')
     expect(screen.getByTestId('stat-home-4-goals')).toHaveTextContent('1')
     expect(screen.getByTestId('stat-home-7-goals')).toHaveTextContent('0')
@@ -48,7 +48,7 @@ test('a goal given to another player moves in the player table', async () => {
 
 test('an edit of kind and time is one step, which Undo names and Redo restores', async () => {
     await openEditor()
-    const edited = [SUSPENSION, '41:05 Save · SUD #1 · shot by NOR #7 · 7m']
+    const edited = [SUSPENSION, '41:05 Save · SUD #1 shot by NOR #7 · 7m']
     await press('editor-row')
     await typeInto('correction-time', '41.05')
     await choose('kind-save', 'origin-7m', 'save')
@@ -120,5 +120,5 @@ test('a correction that was not stored stays in its form, to be saved again', as
         /Not saved: the correction/,
     )
     await choose('save')
-    expect(rows()).toEqual(['05:00 Miss · NOR #7 · L9', SUSPENSION])
+    expect(rows()).toEqual(['05:00 Miss · NOR #7 L9', SUSPENSION])
 })

@@ -2,8 +2,8 @@ import { Match } from '@handball/types/match/match'
 import { MatchAction } from '@handball/types/match/action'
 import { Moment } from '@handball/types/match/moment'
 import { Parsed } from '@handball/utils/parsed'
+import { momentAtSec } from '@handball/rules/match/periods'
 import { momentOf } from '@handball/rules/match/moments'
-import { periodsAt } from '@handball/rules/match/periods'
 import { readClock } from '@handball/rules/match/clock'
 import { clockText, parseClockText } from '@handball/utils/clock-text'
 
@@ -30,10 +30,8 @@ export function parseMoment(
         return { value: momentOf(original) }
     }
     const clock = readClock(match, now)
-    const possible = periodsAt(match, clockSec)
-    const number = (possible.find(one => one.number === period) ?? possible[0])
-        ?.number
-    if (number === undefined || clockSec > clock.clockSec) {
+    const moment = momentAtSec(match, clockSec, period)
+    if (!moment || clockSec > clock.clockSec) {
         return {
             problem:
                 clock.phase === 'finished'
@@ -41,5 +39,5 @@ export function parseMoment(
                     : `That is beyond the match clock, which shows ${clockText(clock.clockSec)}.`,
         }
     }
-    return { value: { period: number, clockSec } }
+    return { value: moment }
 }

@@ -5,15 +5,18 @@ import { Moment } from '@handball/types/match/moment'
 import { readClock } from './clock'
 import { withChange } from './undo'
 
-const isBeyond = (moment: Moment, clock: Moment): boolean =>
-    moment.period === clock.period && moment.clockSec > clock.clockSec
+/** Whether the clock passes a moment when it is set back from `clock` to `toSec`. */
+const isPassed = (moment: Moment, clock: Moment, toSec: number): boolean =>
+    moment.period === clock.period &&
+    moment.clockSec > toSec &&
+    moment.clockSec <= clock.clockSec
 
-/** The actions of the period that would lie ahead of a clock that is set back to `clock`. */
-export const actionsBeyond = (
+export const actionsPassed = (
     actions: MatchAction[],
     clock: Moment,
+    toSec: number,
 ): MatchAction[] =>
-    actions.filter(action => !action.deleted && isBeyond(action, clock))
+    actions.filter(action => !action.deleted && isPassed(action, clock, toSec))
 
 /** Takes a match whose clock was just set. What it passed on its way back moves to the new time, as one undo entry. */
 export function withClockSetting(
@@ -22,14 +25,12 @@ export function withClockSetting(
     now: number,
 ): MatchLog {
     const { clockSec } = set
-    if (clockSec >= readClock(matchLog.match, now).clockSec) {
-        return { ...matchLog, match: set }
-    }
+    const before = readClock(matchLog.match, now)
     const keeperChanges = set.keeperChanges.map(change =>
-        isBeyond(change, set) ? { ...change, clockSec } : change,
+        isPassed(change, before, clockSec) ? { ...change, clockSec } : change,
     )
     const next = { ...matchLog, match: { ...set, keeperChanges } }
-    const passed = actionsBeyond(matchLog.actions, set)
+    const passed = actionsPassed(matchLog.actions, before, clockSec)
     const versions = passed.map(action => ({ ...action, clockSec }))
     return passed[0]
         ? withChange(

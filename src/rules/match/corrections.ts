@@ -97,10 +97,12 @@ export function withType(
 ): Draft {
     const { side, playerId, shooterId } = draft
     const [wasSave, isSave] = [draft.type === 'save', type === 'save']
-    // Until a missed action has a player, its team is the one that was chosen.
-    const isBlank = !correcting.original && !playerId && !shooterId
-    if (wasSave === isSave || isBlank) {
+    if (wasSave === isSave) {
         return { ...draft, type }
+    }
+    // Until a missed action has its shooter, its team is the one that was chosen.
+    if (!correcting.original && !(wasSave ? shooterId : playerId)) {
+        return { ...draft, type, playerId: undefined }
     }
     if (wasSave) {
         const actor =

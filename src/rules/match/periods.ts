@@ -1,3 +1,4 @@
+import { Moment } from '@handball/types/match/moment'
 import { Match, PERIOD_COUNTS } from '@handball/types/match/match'
 
 export const USUAL_PERIOD_COUNT = 2
@@ -93,3 +94,15 @@ export const periodsAt = (plan: PeriodPlan, clockSec: number): Period[] =>
     periodsOf(plan).filter(
         ({ startSec, endSec }) => startSec <= clockSec && clockSec <= endSec,
     )
+
+/** Where the time lies in two periods, `preferred` decides, or else the earlier. */
+export function momentAtSec(
+    plan: PeriodPlan,
+    clockSec: number,
+    preferred?: number,
+): Moment | undefined {
+    const possible = periodsAt(plan, clockSec)
+    const period =
+        possible.find(({ number }) => number === preferred) ?? possible[0]
+    return period && { period: period.number, clockSec }
+}

@@ -4,7 +4,7 @@ import { infoCleared } from '@handball/store/notice-state'
 import { selectMatchLog } from '@handball/store/selectors'
 import { vibrate } from '@handball/services/device/haptics'
 import {
-    actionsBeyond,
+    actionsPassed,
     withClockSetting,
 } from '@handball/rules/match/clock-setting'
 import { changeMatch, momentAt } from '@handball/store/match/change-match'
@@ -100,9 +100,9 @@ export const moveClockBy = (matchId: string, bySec: number): ClockOperation =>
 export const actionsMovedFar =
     (matchId: string, sec: number): Operation<number> =>
     (_, getState, { now }) => {
-        const { period, clockSec } = momentAt(getState(), matchId, now())
+        const clock = momentAt(getState(), matchId, now())
         const { actions } = selectMatchLog(getState(), matchId)
-        return clockSec - sec > UNASKED_SET_BACK_SEC
-            ? actionsBeyond(actions, { period, clockSec: sec }).length
+        return clock.clockSec - sec > UNASKED_SET_BACK_SEC
+            ? actionsPassed(actions, clock, sec).length
             : 0
     }

@@ -121,26 +121,41 @@ export const briefActionText = (
     action: MatchAction,
 ): string => briefText(lineUps, action.type, actorOf(match, action))
 
-/** `Save · NOR #12 Eva Lind · shot by SUD #4 · L9` */
-export function actionText(
+/** `shot by SUD #4` and `L9`, as far as the action has them. */
+export function shotDetails(
     match: Pairing,
     lineUps: LineUps,
     action: MatchAction,
-): string {
+): string[] {
     const origin = originOf(action)
     return [
-        traitsOf(action).name,
-        doerText(lineUps, action.type, actorOf(match, action), playerText),
         action.shooterId &&
             `shot by ${actorText(lineUps, shooterOf(match, action), numberText)}`,
         isShot(action.type) &&
             !isShootOutThrow(action) &&
             origin &&
             zoneText(origin),
-    ]
-        .filter(Boolean)
-        .join(' · ')
+    ].filter(part => typeof part === 'string')
 }
+
+/** `Save · NOR #12 Eva Lind` */
+export const actionTitle = (
+    match: Pairing,
+    lineUps: LineUps,
+    action: MatchAction,
+): string =>
+    `${traitsOf(action).name} · ${doerText(lineUps, action.type, actorOf(match, action), playerText)}`
+
+/** `Save · NOR #12 Eva Lind · shot by SUD #4 · L9` */
+export const actionText = (
+    match: Pairing,
+    lineUps: LineUps,
+    action: MatchAction,
+): string =>
+    [
+        actionTitle(match, lineUps, action),
+        ...shotDetails(match, lineUps, action),
+    ].join(' · ')
 
 const ENTRY_PREFIXES = { add: '', edit: 'Edit of ', delete: 'Deletion of ' }
 

@@ -1,8 +1,6 @@
-import { Draft } from '@handball/rules/match/drafts'
-import { ReactElement } from 'react'
-import { isShot } from '@handball/rules/match/actions'
 import { listedPlayers } from '@handball/rules/match/line-ups'
 import { otherSide } from '@handball/rules/match/sides'
+import { periodsAt } from '@handball/rules/match/periods'
 import { useLineUps } from '@handball/hooks/match/use-match'
 import {
     ACTION_TRAITS,
@@ -14,6 +12,8 @@ import {
     SingleChoice,
 } from '@handball/components/molecules/SingleChoice'
 import { Correcting, withType } from '@handball/rules/match/corrections'
+import { Draft, isInShootOut } from '@handball/rules/match/drafts'
+import { ReactElement, ReactNode } from 'react'
 import { SIDES, Side } from '@handball/types/match/match'
 import { ZONES, Zone } from '@handball/types/match/action'
 import {
@@ -21,6 +21,7 @@ import {
     playerText,
     zoneText,
 } from '@handball/wording/match/match-wording'
+import { isShot, traitsOf } from '@handball/rules/match/actions'
 
 const TYPE_CHOICES = BASE_TYPES.map(value => ({
     value,
@@ -39,18 +40,17 @@ const ORIGIN_CHOICES: Choice<Zone | undefined>[] = [
 interface Props {
     draft: Draft
     correcting: Correcting
+    timeField: ReactNode
     /** `keeper` is given where the change settles who was in goal. */
     onChange: (draft: Draft, keeper?: { playerId?: string }) => void
 }
 
-/** Everything of an action but its time. */
 export function CorrectionFields({
     draft,
     correcting,
+    timeField,
     onChange,
 }: Props): ReactElement {
-    // Otherwise the usual fixes, player and origin, come first.
-    const inserting = !correcting.original
     const lineUps = useLineUps()
     const isSave = draft.type === 'save'
     const rivals = otherSide(draft.side)
@@ -70,7 +70,8 @@ export function CorrectionFields({
         onChange(draft, { playerId })
     const changeType = (type: BaseType): void => {
         const next = withType(draft, type, correcting)
-        const ownSave = !isSave && type === 'save' && next.side === draft.side
+        const ownSave =
+            !isSave && type === 'save' && next.playerId !== undefined
         onChange(next, ownSave ? { playerId: next.playerId } : undefined)
     }
     const changeSide = (side: Side): void => {
@@ -83,6 +84,24 @@ export function CorrectionFields({
             })
         }
     }
+    const periods = periodsAt(correcting.match, draft.clockSec)
+    const time = (
+        <>
+            {timeField}
+            {periods.length > 1 && (
+                <SingleChoice
+                    title="Period"
+                    testID="correction-period"
+                    choices={periods.map(({ number, name }) => ({
+                        value: number,
+                        text: name,
+                    }))}
+                    value={draft.period}
+                    onChange={period => onChange({ ...draft, period })}
+                />
+            )}
+        </>
+    )
     const typeAndTeam = (
         <>
             <SingleChoice
@@ -104,21 +123,36 @@ export function CorrectionFields({
             />
         </>
     )
+    const shooter = isSave && (
+        <SingleChoice
+            title={`Shot by (${lineUps[rivals].team.name})`}
+            testID="correction-shooter"
+            choices={players(rivals, 'Unknown')}
+            value={draft.shooterId}
+            onChange={shooterId => onChange({ ...draft, shooterId })}
+        />
+    )
+    // A correction starts with the usual slip: the player who was tapped.
+    const { original } = correcting
     return (
         <>
-            {inserting && typeAndTeam}
-            <SingleChoice
-                title={isSave ? 'Saved by' : 'Player'}
-                testID="correction-player"
-                choices={players(draft.side, isSave ? 'Nobody' : 'Team')}
-                value={draft.playerId}
-                onChange={playerId =>
-                    isSave
-                        ? chooseKeeper(playerId)
-                        : onChange({ ...draft, playerId })
-                }
-            />
-            {isShot(draft.type) && (
+            {!original && time}
+            {!original && typeAndTeam}
+            {original?.shooterId !== undefined && shooter}
+            {!traitsOf(draft).ofTeam && (
+                <SingleChoice
+                    title={`${isSave ? 'Saved by' : 'Player'} (${lineUps[draft.side].team.name})`}
+                    testID="correction-player"
+                    choices={players(draft.side, isSave ? 'Unknown' : 'Team')}
+                    value={draft.playerId}
+                    onChange={playerId =>
+                        isSave
+                            ? chooseKeeper(playerId)
+                            : onChange({ ...draft, playerId })
+                    }
+                />
+            )}
+            {isShot(draft.type) && !isInShootOut(correcting.match, draft) && (
                 <SingleChoice
                     title="Origin"
                     testID="correction-origin"
@@ -127,16 +161,9 @@ export function CorrectionFields({
                     onChange={origin => onChange({ ...draft, origin })}
                 />
             )}
-            {!inserting && typeAndTeam}
-            {isSave && (
-                <SingleChoice
-                    title={`Shot by (${lineUps[rivals].team.name})`}
-                    testID="correction-shooter"
-                    choices={players(rivals, 'Unknown')}
-                    value={draft.shooterId}
-                    onChange={shooterId => onChange({ ...draft, shooterId })}
-                />
-            )}
+            {original && time}
+            {original && typeAndTeam}
+            {original?.shooterId === undefined && shooter}
             {isShot(draft.type) && !isSave && (
                 <SingleChoice
                     title={`In goal (${lineUps[rivals].team.name})`}

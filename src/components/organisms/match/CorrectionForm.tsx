@@ -2,12 +2,12 @@ import { CorrectionFields } from './CorrectionFields'
 import { FormDialog } from '@handball/components/molecules/FormDialog'
 import { FormTextField } from '@handball/components/atoms/FormTextField'
 import { MatchAction } from '@handball/types/match/action'
-import { clockText } from '@handball/utils/clock-text'
 import { defendingSide } from '@handball/rules/match/actions'
-import { overrideQuestion } from '@handball/wording/match/match-wording'
-import { parseMoment } from '@handball/forms/match/parse-moment'
+import { momentAtSec } from '@handball/rules/match/periods'
+import { useAppForm } from '@handball/hooks/use-app-form'
 import { useAsk } from '@handball/hooks/use-ask'
 import { useStoreDispatch } from '@handball/hooks/use-store'
+import { useWatch } from 'react-hook-form'
 import { Draft, draftOf } from '@handball/rules/match/drafts'
 import {
     KeeperChoices,
@@ -16,11 +16,15 @@ import {
 } from '@handball/rules/match/corrections'
 import { ReactElement, useState } from 'react'
 import {
+    briefActionText,
+    overrideQuestion,
+} from '@handball/wording/match/match-wording'
+import {
     checkTypedTime,
     removeAction,
     saveCorrection,
 } from '@handball/store/match/correct-action'
-import { useForm, useWatch } from 'react-hook-form'
+import { clockText, parseClockText } from '@handball/utils/clock-text'
 import { useLineUps, useMatchLog } from '@handball/hooks/match/use-match'
 
 const BLANK: Draft = { side: 'home', type: 'goal', period: 1, clockSec: 0 }
@@ -41,16 +45,16 @@ export function CorrectionForm({ action, onClose }: Props): ReactElement {
     const [edited, setEdited] = useState<Draft>()
     const [keepers, setKeepers] = useState<KeeperChoices>({})
     const correcting = { ...matchLog, original: action }
-    const { control, handleSubmit, setError, formState } = useForm({
+    const { control, handleSubmit, setError, formState } = useAppForm({
         defaultValues: { time: action ? clockText(action.clockSec) : '' },
     })
-    const typedMoment = parseMoment(
-        useWatch({ control, name: 'time' }),
-        matchLog.match,
-        { original: action, now: Infinity },
-    ).value
+    const typedSec = parseClockText(useWatch({ control, name: 'time' })).value
 
     const entered = edited ?? (action ? draftOf(matchLog.match, action) : BLANK)
+    const typedMoment =
+        typedSec === undefined
+            ? undefined
+            : momentAtSec(matchLog.match, typedSec, entered.period)
     const draft = withKeeper(
         { ...entered, ...typedMoment },
         keepers,
@@ -59,7 +63,7 @@ export function CorrectionForm({ action, onClose }: Props): ReactElement {
 
     const save = handleSubmit(async ({ time }) => {
         const { value: moment, problem } = dispatch(
-            checkTypedTime(matchId, time, action),
+            checkTypedTime(matchId, time, action, draft.period),
         )
         if (problem !== undefined) {
             setError('time', { message: problem }, { shouldFocus: true })
@@ -92,26 +96,32 @@ export function CorrectionForm({ action, onClose }: Props): ReactElement {
     }
     return (
         <FormDialog
-            title={action ? 'Correct the action' : 'Add a missed action'}
+            title={
+                action
+                    ? `${clockText(action.clockSec)} ${briefActionText(matchLog.match, lineUps, action)}`
+                    : 'Add a missed action'
+            }
             testID="correction"
             changed={formState.isDirty || edited !== undefined}
             onSave={save}
             onDelete={action && (() => remove(action.id))}
             onClose={onClose}>
-            <FormTextField
-                control={control}
-                name="time"
-                label="Match time"
-                testID="correction-time"
-                placeholder="12:05"
-                keyboardType="decimal-pad"
-                selectTextOnFocus
-                onSubmitEditing={() => save()}
-            />
             <CorrectionFields
                 correcting={correcting}
                 draft={draft}
                 onChange={change}
+                timeField={
+                    <FormTextField
+                        control={control}
+                        name="time"
+                        label="Match time"
+                        testID="correction-time"
+                        placeholder="12:05"
+                        keyboardType="decimal-pad"
+                        selectTextOnFocus
+                        onSubmitEditing={() => save()}
+                    />
+                }
             />
         </FormDialog>
     )

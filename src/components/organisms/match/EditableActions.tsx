@@ -3,13 +3,17 @@ import { Explanation } from '@handball/components/molecules/Explanation'
 import { ListRow } from '@handball/components/molecules/ListRow'
 import { MatchAction } from '@handball/types/match/action'
 import { SPACE } from '@handball/theme/tokens'
-import { actionText } from '@handball/wording/match/match-wording'
 import { clockText } from '@handball/utils/clock-text'
 import { inMatchOrder } from '@handball/rules/match/moments'
 import { listContentStyle } from '@handball/components/molecules/ScreenFrame'
 import { scoreFlowOf } from '@handball/rules/reports/score-flow'
 import { FlatList, useWindowDimensions } from 'react-native'
 import { ReactElement, useEffect, useMemo, useRef, useState } from 'react'
+import {
+    actionTitle,
+    scoreText,
+    shotDetails,
+} from '@handball/wording/match/match-wording'
 import { useLineUps, useMatchLog } from '@handball/hooks/match/use-match'
 
 const ROW_HEIGHT = 64
@@ -27,9 +31,9 @@ export function EditableActions({ onEdit }: Props): ReactElement {
     const scores = useMemo(
         () =>
             new Map(
-                scoreFlowOf(match, ordered).changes.map(step => [
-                    step.actionId,
-                    step.score,
+                scoreFlowOf(match, ordered).changes.map(goal => [
+                    goal.actionId,
+                    goal.score,
                 ]),
             ),
         [match, ordered],
@@ -69,9 +73,15 @@ export function EditableActions({ onEdit }: Props): ReactElement {
             })}
             renderItem={({ item: action }) => {
                 const time = clockText(action.clockSec)
-                const text = actionText(match, lineUps, action)
+                const text = actionTitle(match, lineUps, action)
                 const score = scores.get(action.id)
-                const detail = score && `${score.home}–${score.away}`
+                const detail =
+                    [
+                        score && scoreText(score),
+                        ...shotDetails(match, lineUps, action),
+                    ]
+                        .filter(Boolean)
+                        .join(' · ') || undefined
                 return (
                     <ListRow
                         testID="editor-row"

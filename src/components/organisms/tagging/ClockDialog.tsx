@@ -8,8 +8,8 @@ import { WrapRow } from '@handball/components/atoms/Stacks'
 import { clockForm } from '@handball/forms/tagging/clock-form'
 import { clockText } from '@handball/utils/clock-text'
 import { countText } from '@handball/utils/text'
+import { useAppForm } from '@handball/hooks/use-app-form'
 import { useAsk } from '@handball/hooks/use-ask'
-import { useForm } from 'react-hook-form'
 import { useMatchLog } from '@handball/hooks/match/use-match'
 import { zodResolver } from '@hookform/resolvers/zod'
 import {
@@ -43,7 +43,7 @@ export function ClockDialog({
     const dispatch = useStoreDispatch()
     const ask = useAsk()
     const { match } = useMatchLog()
-    const { control, handleSubmit } = useForm({
+    const { control, handleSubmit } = useAppForm({
         resolver: zodResolver(clockForm(match)),
         defaultValues: { time: '' },
     })
@@ -82,6 +82,7 @@ export function ClockDialog({
                 {NUDGES.map(sec => (
                     <PillButton
                         key={sec}
+                        repeatable
                         label={`${sec < 0 ? '−' : '+'}${Math.abs(sec)}`}
                         testID={`clock-${sec < 0 ? 'minus' : 'plus'}-${Math.abs(sec)}`}
                         onPress={() => dispatch(moveClockBy(match.id, sec))}
