@@ -2,41 +2,13 @@
 // Usage: npm run replay -- FOLDER    (docs/development.md gives the format)
 import { Driver } from './driver'
 import { Fingers } from './fingers'
-import { MatchAction } from '@handball/types/match/action'
+import { SIDES } from '@handball/types/match/match'
 import { baseTypeOf } from '@handball/rules/match/actions'
 import { clockText } from '@handball/utils/clock-text'
-import { join } from 'node:path'
 import { otherSide } from '@handball/rules/match/sides'
 import { usualPosition } from '@handball/rules/teams/roster'
 import { withApp } from './standalone'
-import { BySide, SIDES, Side } from '@handball/types/match/match'
-import { readFileSync, readdirSync } from 'node:fs'
-
-interface Event extends Pick<MatchAction, 'type' | 'period' | 'clockSec'> {
-    team: Side
-    number: number | null
-    origin?: string | null
-    keeper?: number | null
-    shooter?: number | null
-}
-
-interface Recording {
-    date: string
-    halfLengthSec: number
-    teams: BySide<{
-        name: string
-        players: { number: number; position: string }[]
-    }>
-    events: Event[]
-    published: BySide<{
-        goals: number
-        halfTimeGoals: number
-        players: Record<
-            string,
-            Record<'goals' | 'shots' | 'saves' | 'shotsFaced', number>
-        >
-    }>
-}
+import { Event, Recording, recordingsIn } from './recordings'
 
 async function setUp(app: Driver, { teams, date, halfLengthSec }: Recording) {
     await app.start()
@@ -163,17 +135,13 @@ async function replay(app: Driver, recording: Recording): Promise<string[]> {
 }
 
 async function main(folder?: string) {
-    const files = folder
-        ? readdirSync(folder).filter(file => file.endsWith('.json'))
-        : []
-    if (!folder || files.length === 0) {
+    const waiting = folder ? [...recordingsIn(folder)] : []
+    if (waiting.length === 0) {
         throw new Error('Give a folder with matches: npm run replay -- FOLDER')
     }
     async function work() {
-        for (let file = files.shift(); file; file = files.shift()) {
-            const recording: Recording = JSON.parse(
-                readFileSync(join(folder!, file), 'utf8'),
-            )
+        for (let next = waiting.shift(); next; next = waiting.shift()) {
+            const [file, recording] = next
             const wrong = await withApp(app => replay(app, recording))
             const count = publishedFigures(recording).length
             console.log(
