@@ -1,7 +1,9 @@
+import { CountDialogContext } from '@handball/hooks/use-count-as-dialog'
 import { ErrorBoundary } from 'react-error-boundary'
 import { Explanation } from '@handball/components/molecules/Explanation'
 import { NoticeHost } from '@handball/components/molecules/NoticeHost'
 import { PillButton } from '@handball/components/atoms/PillButton'
+import { QuestionHost } from '@handball/components/molecules/QuestionHost'
 import { Screens } from './Screens'
 import { causeText } from '@handball/utils/text'
 import { navigationThemeOf } from '@handball/theme/library-themes'
@@ -12,7 +14,7 @@ import {
     NavigationContainer,
     NavigationState,
 } from '@react-navigation/native'
-import { ReactElement, useMemo, useState } from 'react'
+import { ReactElement, useMemo, useReducer, useState } from 'react'
 
 /** The screens, behind an error boundary that leads back to the match in play. */
 export function GuardedNavigation(): ReactElement {
@@ -21,6 +23,10 @@ export function GuardedNavigation(): ReactElement {
     const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme])
     const [routes, setRoutes] = useState<NavigationState['routes']>([])
     const [restart, setRestart] = useState<InitialState>()
+    const [dialogCount, countDialog] = useReducer(
+        (count: number, change: number) => count + change,
+        0,
+    )
     const tagging = routes.find(route => route.name === 'Tagging')
 
     const wayOut = (reset: () => void, kept: typeof routes) => () => {
@@ -56,21 +62,26 @@ export function GuardedNavigation(): ReactElement {
     )
 
     return (
-        <>
-            <ErrorBoundary
-                fallbackRender={({ error, resetErrorBoundary }) =>
-                    crashed(error, resetErrorBoundary)
-                }>
-                <NavigationContainer
-                    theme={navigationTheme}
-                    documentTitle={{ enabled: false }}
-                    initialState={restart}
-                    onStateChange={state => setRoutes(state?.routes ?? [])}>
-                    <Screens />
-                </NavigationContainer>
-            </ErrorBoundary>
+        <CountDialogContext value={countDialog}>
+            <QuestionHost>
+                <ErrorBoundary
+                    fallbackRender={({ error, resetErrorBoundary }) =>
+                        crashed(error, resetErrorBoundary)
+                    }>
+                    <NavigationContainer
+                        theme={navigationTheme}
+                        documentTitle={{ enabled: false }}
+                        initialState={restart}
+                        onStateChange={state => setRoutes(state?.routes ?? [])}>
+                        <Screens backSwipe={dialogCount === 0} />
+                    </NavigationContainer>
+                </ErrorBoundary>
+            </QuestionHost>
             {/* A banner would cover controls of the tagging screen. */}
-            <NoticeHost banner={routes.at(-1)?.name !== 'Tagging'} />
-        </>
+            <NoticeHost
+                screenShowsIt={routes.at(-1)?.name === 'Tagging'}
+                dialogOpen={dialogCount > 0}
+            />
+        </CountDialogContext>
     )
 }

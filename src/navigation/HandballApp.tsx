@@ -4,7 +4,6 @@ import { GuardedNavigation } from './GuardedNavigation'
 import { HandballStore } from '@handball/store/create-store'
 import { PaperProvider } from 'react-native-paper'
 import { Provider } from 'react-redux'
-import { QuestionHost } from '@handball/components/molecules/QuestionHost'
 import { SecondTapGuard } from '@handball/components/molecules/SecondTapGuard'
 import { Startup } from '@handball/components/organisms/Startup'
 import { THEMES } from '@handball/theme/themes'
@@ -36,9 +35,7 @@ function ThemedApp(): ReactElement {
                     <PaperProvider theme={paperTheme}>
                         <Startup>
                             <SecondTapGuard>
-                                <QuestionHost>
-                                    <GuardedNavigation />
-                                </QuestionHost>
+                                <GuardedNavigation />
                             </SecondTapGuard>
                         </Startup>
                     </PaperProvider>

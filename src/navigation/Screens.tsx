@@ -33,9 +33,14 @@ const screenLayout = ({
         <Portal.Host>{children}</Portal.Host>
     )
 
-export const Screens = (): ReactElement => (
+/** iOS 26 swipes back from anywhere, which must not take an open dialog along. */
+export const Screens = ({
+    backSwipe,
+}: {
+    backSwipe: boolean
+}): ReactElement => (
     <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, gestureEnabled: backSwipe }}
         screenLayout={screenLayout}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Teams" component={TeamsScreen} />

@@ -4,7 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native'
 import { CONTENT_WIDTH, FONT_SIZE, RADIUS, SPACE } from '@handball/theme/tokens'
 import { Notifier, NotifierRoot } from 'react-native-notifier'
-import { ReactElement, createContext, useContext, useEffect } from 'react'
+import {
+    ReactElement,
+    createContext,
+    useContext,
+    useEffect,
+    useLayoutEffect,
+    useState,
+} from 'react'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
 const SHOWN_MS = { info: 3000, error: 8000 }
@@ -25,35 +32,64 @@ const useStyles = themedStyles(colors => ({
     text: { color: colors.onFill, fontSize: FONT_SIZE.body, fontWeight: '600' },
 }))
 
-const WantedContext = createContext(true)
+interface Props {
+    /** The screen has its own place for notices, which only a dialog hides. */
+    screenShowsIt: boolean
+    dialogOpen: boolean
+}
+
+const PlaceContext = createContext<Props>({
+    screenShowsIt: false,
+    dialogOpen: false,
+})
 
 function Banner(): ReactElement | null {
     const styles = useStyles()
     const notice = useStoreValue(state => state.notice)
-    const paddingTop = useSafeAreaInsets().top + TITLE_BAR_HEIGHT
-    return useContext(WantedContext) && notice ? (
-        <View style={[styles.room, { paddingTop }]}>
-            <View role="alert" style={[styles.banner, styles[notice.tone]]}>
-                <Text testID="notice" style={styles.text}>
-                    {notice.text}
-                </Text>
+    const { screenShowsIt, dialogOpen } = useContext(PlaceContext)
+    const paddingTop =
+        useSafeAreaInsets().top + (dialogOpen ? SPACE.xs : TITLE_BAR_HEIGHT)
+    return (
+        notice && (
+            <View style={[styles.room, { paddingTop }]}>
+                <View role="alert" style={[styles.banner, styles[notice.tone]]}>
+                    <Text
+                        testID={screenShowsIt ? 'notice-over-dialog' : 'notice'}
+                        style={styles.text}>
+                        {notice.text}
+                    </Text>
+                </View>
             </View>
+        )
+    )
+}
+
+/** Mounted only with a notice: an idle notifier holds an empty card that a screen reader finds. */
+function SlidingBanner(): ReactElement {
+    useLayoutEffect(() => {
+        Notifier.showNotification({
+            Component: Banner,
+            duration: 0,
+            animationDuration: 150,
+            swipeEnabled: false,
+        })
+    }, [])
+    return (
+        <View style={useStyles().untouchable}>
+            <NotifierRoot />
         </View>
-    ) : null
+    )
 }
 
-// Until its first notice the library draws its own empty card, which a screen
-// reader can focus and which uses a deprecated view.
-class BannerNotifier extends NotifierRoot {
-    state = { Component: Banner, swipeEnabled: false, componentProps: {} }
-}
-
-/** Times the store's notice, and shows it unless the screen has its own place for it. */
-export function NoticeHost({ banner }: { banner: boolean }): ReactElement {
-    const styles = useStyles()
+/** Times the store's notice, and shows it wherever the screen cannot. */
+export function NoticeHost(place: Props): ReactElement | null {
     const dispatch = useStoreDispatch()
     const notice = useStoreValue(state => state.notice)
-    const shown = banner && notice !== null
+    // News that the screen showed before the dialog opened is not shown again.
+    const [seen, setSeen] = useState(notice)
+    if (!place.dialogOpen && seen !== notice) {
+        setSeen(notice)
+    }
 
     useEffect(() => {
         if (!notice) {
@@ -67,19 +103,11 @@ export function NoticeHost({ banner }: { banner: boolean }): ReactElement {
         return () => clearTimeout(timer)
     }, [dispatch, notice])
 
-    useEffect(() => {
-        if (!shown) {
-            return undefined
-        }
-        Notifier.showNotification({ duration: 0, animationDuration: 150 })
-        return () => Notifier.clearQueue(true)
-    }, [shown])
-
-    return (
-        <View style={styles.untouchable}>
-            <WantedContext value={banner}>
-                <BannerNotifier Component={Banner} swipeEnabled={false} />
-            </WantedContext>
-        </View>
-    )
+    const hidden =
+        place.dialogOpen && (notice !== seen || notice?.tone === 'error')
+    return notice && (!place.screenShowsIt || hidden) ? (
+        <PlaceContext value={place}>
+            <SlidingBanner />
+        </PlaceContext>
+    ) : null
 }
