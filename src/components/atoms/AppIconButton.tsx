@@ -1,28 +1,52 @@
-import { MIN_TARGET } from '@handball/theme/tokens'
+import { IconButton } from 'react-native-paper'
+import { IconName } from './AppIcon'
 import { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { TappableProps } from './Tappable'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
-import { AppIcon, IconName } from './AppIcon'
-import { Tappable, TappableProps } from './Tappable'
+import { useSinglePress } from '@handball/hooks/use-second-tap-guard'
+import { AccessibilityProps, StyleSheet } from 'react-native'
+import { MIN_TARGET, RADIUS } from '@handball/theme/tokens'
 
 const styles = StyleSheet.create({
     button: {
-        minWidth: MIN_TARGET,
-        minHeight: MIN_TARGET,
-        alignItems: 'center',
-        justifyContent: 'center',
+        width: MIN_TARGET,
+        height: MIN_TARGET,
+        margin: 0,
+        borderRadius: RADIUS.sm,
     },
 })
 
+interface Props
+    extends
+        Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-expanded'>,
+        Pick<
+            TappableProps,
+            'label' | 'testID' | 'selected' | 'style' | 'onPress' | 'repeatable'
+        > {
+    icon: IconName
+    disabled?: boolean
+}
+
 export function AppIconButton({
-    icon,
+    label,
+    selected,
     style,
+    onPress,
+    repeatable,
     ...props
-}: TappableProps & { icon: IconName }): ReactElement {
+}: Props): ReactElement {
     const { colors } = useAppTheme()
     return (
-        <Tappable {...props} style={[styles.button, style]}>
-            <AppIcon name={icon} color={colors.accent} size={26} />
-        </Tappable>
+        <IconButton
+            {...props}
+            size={26}
+            iconColor={colors.accent}
+            accessibilityLabel={label}
+            aria-selected={selected}
+            // Paper's own margin for error would reach into the next button.
+            hitSlop={0}
+            onPress={useSinglePress(onPress, repeatable)}
+            style={[styles.button, style]}
+        />
     )
 }

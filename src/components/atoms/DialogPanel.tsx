@@ -1,16 +1,11 @@
 import { AppText } from './AppText'
+import { DialogScroll } from './DialogScroll'
 import { WrapRow } from './Stacks'
 import { themedStyles } from '@handball/hooks/use-app-theme'
 import { useBackOrEscape } from '@handball/hooks/use-back-or-escape'
 import { useCountAsDialog } from '@handball/hooks/use-count-as-dialog'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import {
-    KeyboardAvoidingView,
-    Pressable,
-    ScrollView,
-    StyleSheet,
-    View,
-} from 'react-native'
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native'
 import { Portal, ThemeProvider, useTheme } from 'react-native-paper'
 import { RADIUS, SPACE } from '@handball/theme/tokens'
 import { ReactElement, ReactNode, useMemo } from 'react'
@@ -42,7 +37,6 @@ const useStyles = themedStyles(colors => ({
         borderRadius: RADIUS.md,
     },
     inset: { paddingHorizontal: SPACE.md },
-    scroll: { flexGrow: 0 },
     body: { paddingHorizontal: SPACE.md, gap: SPACE.md },
     buttons: { paddingHorizontal: SPACE.md, justifyContent: 'flex-end' },
 }))
@@ -115,12 +109,9 @@ export function DialogPanel({
                         {title}
                     </AppText>
                     <ThemeProvider theme={onPanel}>
-                        <ScrollView
-                            keyboardShouldPersistTaps="handled"
-                            style={styles.scroll}
-                            contentContainerStyle={styles.body}>
+                        <DialogScroll contentContainerStyle={styles.body}>
                             {children}
-                        </ScrollView>
+                        </DialogScroll>
                     </ThemeProvider>
                     {buttons && (
                         <WrapRow style={styles.buttons}>{buttons}</WrapRow>

@@ -1,6 +1,8 @@
 import { AppText } from '@handball/components/atoms/AppText'
+import { List } from 'react-native-paper'
 import { Tappable } from '@handball/components/atoms/Tappable'
 import { View } from 'react-native'
+import { useSinglePress } from '@handball/hooks/use-second-tap-guard'
 import { AppIcon, IconName } from '@handball/components/atoms/AppIcon'
 import { RADIUS, SPACE } from '@handball/theme/tokens'
 import { ReactElement, ReactNode } from 'react'
@@ -9,7 +11,8 @@ import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
 const useStyles = themedStyles(colors => ({
     row: {
         minHeight: 52,
-        paddingHorizontal: SPACE.md,
+        paddingLeft: SPACE.md,
+        paddingRight: SPACE.md,
         paddingVertical: SPACE.xs,
         flexDirection: 'row',
         alignItems: 'center',
@@ -18,7 +21,8 @@ const useStyles = themedStyles(colors => ({
         borderRadius: RADIUS.md,
     },
     outlined: { borderWidth: 2, borderColor: colors.accent },
-    texts: { flex: 1 },
+    parts: { marginVertical: 0, alignItems: 'center', gap: SPACE.md },
+    texts: { flex: 1, paddingLeft: 0 },
 }))
 
 interface Props {
@@ -29,7 +33,7 @@ interface Props {
     /** For a screen reader, where `lead` says something too. */
     label?: string
     icon?: IconName
-    /** With a fixed height, the title is cut after two lines. */
+    /** For a long list. The title is then cut after two lines. */
     height?: number
     outlined?: boolean
     testID: string
@@ -51,25 +55,46 @@ export function ListRow({
     const styles = useStyles()
     const { colors } = useAppTheme()
     const style = [styles.row, { height }, outlined && styles.outlined]
+    const press = useSinglePress(onPress)
+    const texts = (
+        <>
+            <AppText variant="strong" numberOfLines={height ? 2 : undefined}>
+                {title}
+            </AppText>
+            {detail !== undefined && (
+                <AppText variant="caption">{detail}</AppText>
+            )}
+        </>
+    )
+    const sign = <AppIcon name={icon} color={colors.accent} />
+    if (onPress && !height) {
+        return (
+            <List.Item
+                borderless
+                role="button"
+                aria-label={label}
+                testID={testID}
+                onPress={press}
+                left={() => lead}
+                title={() => texts}
+                right={() => sign}
+                style={style}
+                containerStyle={styles.parts}
+                contentStyle={styles.texts}
+            />
+        )
+    }
+    // Paper's row slows a long list by a third, and calls itself disabled where it is only read.
     const content = (
         <>
             {lead}
-            <View style={styles.texts}>
-                <AppText
-                    variant="strong"
-                    numberOfLines={height ? 2 : undefined}>
-                    {title}
-                </AppText>
-                {detail !== undefined && (
-                    <AppText variant="caption">{detail}</AppText>
-                )}
-            </View>
+            <View style={styles.texts}>{texts}</View>
         </>
     )
     return onPress ? (
         <Tappable label={label} testID={testID} onPress={onPress} style={style}>
             {content}
-            <AppIcon name={icon} color={colors.accent} />
+            {sign}
         </Tappable>
     ) : (
         <View testID={testID} style={style}>

@@ -1,20 +1,14 @@
 import { AppText } from '@handball/components/atoms/AppText'
+import { ProgressBar } from 'react-native-paper'
 import { RADIUS } from '@handball/theme/tokens'
 import { ReactElement } from 'react'
-import { View } from 'react-native'
-import { themedStyles } from '@handball/hooks/use-app-theme'
+import { useAppTheme } from '@handball/hooks/use-app-theme'
 import { DialogPanel, Overlay } from '@handball/components/atoms/DialogPanel'
+import { StyleSheet, View } from 'react-native'
 
-const useStyles = themedStyles(colors => ({
-    track: {
-        height: 12,
-        overflow: 'hidden',
-        borderWidth: 1,
-        borderColor: colors.accent,
-        borderRadius: RADIUS.sm,
-    },
-    done: { height: '100%', backgroundColor: colors.accent },
-}))
+const styles = StyleSheet.create({
+    bar: { height: 12, borderRadius: RADIUS.sm },
+})
 
 interface Props {
     title: string
@@ -24,20 +18,17 @@ interface Props {
 
 /** Covers the screen, and cannot be dismissed. */
 export function ProgressDialog({ title, share }: Props): ReactElement {
-    const styles = useStyles()
-    const percent = Math.round(share * 100)
+    const { colors } = useAppTheme()
     return (
         <Overlay>
             <DialogPanel title={title} testID="progress" onDismiss={() => {}}>
-                <View
-                    accessible
-                    role="progressbar"
-                    aria-label={title}
-                    aria-valuemin={0}
-                    aria-valuemax={100}
-                    aria-valuenow={percent}
-                    style={styles.track}>
-                    <View style={[styles.done, { width: `${percent}%` }]} />
+                <View>
+                    <ProgressBar
+                        progress={share}
+                        aria-label={title}
+                        aria-valuenow={Math.round(share * 100)}
+                        style={[styles.bar, { backgroundColor: colors.line }]}
+                    />
                 </View>
                 <AppText variant="caption">Keep the app open.</AppText>
             </DialogPanel>
