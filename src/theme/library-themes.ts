@@ -1,22 +1,46 @@
 import { AppTheme } from './themes'
 import { DarkTheme, DefaultTheme, Theme } from '@react-navigation/native'
-import { MD3DarkTheme, MD3LightTheme, MD3Theme } from 'react-native-paper'
+import { MD3Theme, DefaultTheme as PaperTheme } from 'react-native-paper'
 
+/** Sets the dark colours itself: importing `MD3DarkTheme` would put all of Paper in the phones' bundles. */
 export function paperThemeOf({ name, colors }: AppTheme): MD3Theme {
-    const base = name === 'dark' ? MD3DarkTheme : MD3LightTheme
+    const { accent, secondAccent, onFill, surface, background, text } = colors
     return {
-        ...base,
+        ...PaperTheme,
+        dark: name === 'dark',
         colors: {
-            ...base.colors,
-            primary: colors.accent,
-            onPrimary: colors.onFill,
-            background: colors.background,
-            surface: colors.background,
-            surfaceVariant: colors.surface,
-            onSurface: colors.text,
-            onSurfaceVariant: colors.mutedText,
-            outline: colors.secondAccent,
+            ...PaperTheme.colors,
+            primary: accent,
+            onPrimary: onFill,
+            primaryContainer: accent,
+            onPrimaryContainer: onFill,
+            secondary: secondAccent,
+            onSecondary: onFill,
+            secondaryContainer: accent,
+            onSecondaryContainer: onFill,
             error: colors.error,
+            onError: onFill,
+            background,
+            onBackground: text,
+            surface: background,
+            onSurface: text,
+            surfaceVariant: surface,
+            onSurfaceVariant: colors.mutedText,
+            surfaceDisabled: `${text}1f`,
+            onSurfaceDisabled: `${text}61`,
+            inverseSurface: text,
+            inverseOnSurface: background,
+            outline: secondAccent,
+            outlineVariant: colors.line,
+            backdrop: colors.backdrop,
+            elevation: {
+                level0: 'transparent',
+                level1: surface,
+                level2: surface,
+                level3: surface,
+                level4: surface,
+                level5: surface,
+            },
         },
     }
 }

@@ -68,6 +68,11 @@ export function ListRow({
     )
     const sign = <AppIcon name={icon} color={colors.accent} />
     if (onPress && !height) {
+        const parts = {
+            left: () => lead,
+            title: () => texts,
+            right: () => sign,
+        }
         return (
             <List.Item
                 borderless
@@ -75,9 +80,7 @@ export function ListRow({
                 aria-label={label}
                 testID={testID}
                 onPress={press}
-                left={() => lead}
-                title={() => texts}
-                right={() => sign}
+                {...parts}
                 style={style}
                 containerStyle={styles.parts}
                 contentStyle={styles.texts}
