@@ -16,3 +16,9 @@ export const MIN_TARGET = 44
 export const CONTENT_WIDTH = 720
 
 export const PRESSED_OPACITY = 0.6
+
+/**
+ * The background of an unseen view that must stop touches. On Android,
+ * gesture-handler passes them through one that is wholly transparent.
+ */
+export const ALMOST_CLEAR = '#00000001'

@@ -5,17 +5,27 @@ import { themedStyles } from '@handball/hooks/use-app-theme'
 import { useBackOrEscape } from '@handball/hooks/use-back-or-escape'
 import { useCountAsDialog } from '@handball/hooks/use-count-as-dialog'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native'
+import { ALMOST_CLEAR, RADIUS, SPACE } from '@handball/theme/tokens'
+import {
+    KeyboardAvoidingView,
+    Pressable,
+    StyleSheet,
+    View,
+    useWindowDimensions,
+} from 'react-native'
 import { Portal, ThemeProvider, useTheme } from 'react-native-paper'
-import { RADIUS, SPACE } from '@handball/theme/tokens'
 import { ReactElement, ReactNode, useMemo } from 'react'
 import {
     useSecondTapGuard,
     useSinglePress,
 } from '@handball/hooks/use-second-tap-guard'
 
+/** With less height than this, in dp, the content gets the padding's room. */
+const SHORT = 420
+
 const useStyles = themedStyles(colors => ({
-    backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+    beside: { ...StyleSheet.absoluteFill, backgroundColor: ALMOST_CLEAR },
+    backdrop: { flex: 1, backgroundColor: colors.backdrop },
     room: {
         flex: 1,
         margin: SPACE.md,
@@ -36,6 +46,8 @@ const useStyles = themedStyles(colors => ({
         borderColor: colors.accent,
         borderRadius: RADIUS.md,
     },
+    tightRoom: { marginVertical: SPACE.xs },
+    tightPanel: { paddingVertical: SPACE.sm, gap: SPACE.sm },
     inset: { paddingHorizontal: SPACE.md },
     body: { paddingHorizontal: SPACE.md, gap: SPACE.md },
     buttons: { paddingHorizontal: SPACE.md, justifyContent: 'flex-end' },
@@ -46,26 +58,30 @@ interface Props {
     children?: ReactNode
     /** They stay in view below the scrolling content. */
     buttons?: ReactNode
-    /** Called by Android's back button, Escape and a tap beside the card. */
+    /** Called by Android's back button, Escape and a tap beside the panel. */
     onDismiss: () => void
     low?: boolean
-    /** A tap beside the card does nothing: it must be answered. */
+    /** Above this height of the window nothing is dimmed or hidden. The panel is then low. */
+    clearAbove?: number
+    /** A tap beside the panel does nothing: it must be answered. */
     insistent?: boolean
     testID?: string
 }
 
-/** The card itself. Wrap it, with the state of its form, in `Overlay`. */
+/** The dialog itself. Wrap it, with the state of its form, in `Overlay`. */
 export function DialogPanel({
     title,
     children,
     buttons,
     onDismiss,
-    low,
+    clearAbove = 0,
+    low = clearAbove > 0,
     insistent,
     testID,
 }: Props): ReactElement {
     const styles = useStyles()
     const { top, right, bottom, left } = useSafeAreaInsets()
+    const tight = useWindowDimensions().height - clearAbove < SHORT
     const paper = useTheme()
     // An outlined input cuts its label out of the line with the background colour.
     const onPanel = useMemo(
@@ -83,7 +99,7 @@ export function DialogPanel({
     useCountAsDialog()
     const pressBeside = useSinglePress(onDismiss)
     const safe = {
-        paddingTop: top,
+        paddingTop: Math.max(top, clearAbove),
         paddingRight: right,
         paddingBottom: bottom,
         paddingLeft: left,
@@ -95,16 +111,26 @@ export function DialogPanel({
             <Pressable
                 aria-hidden
                 tabIndex={-1}
-                style={styles.backdrop}
-                onPress={insistent ? undefined : pressBeside}
-            />
-            <View style={[styles.room, low && styles.low, safe]}>
+                style={styles.beside}
+                onPress={insistent ? undefined : pressBeside}>
+                <View
+                    testID="backdrop"
+                    style={[styles.backdrop, { marginTop: clearAbove }]}
+                />
+            </Pressable>
+            <View
+                style={[
+                    styles.room,
+                    low && styles.low,
+                    tight && styles.tightRoom,
+                    safe,
+                ]}>
                 <View
                     role="dialog"
                     aria-modal
                     aria-label={title}
                     testID={testID}
-                    style={styles.panel}>
+                    style={[styles.panel, tight && styles.tightPanel]}>
                     <AppText variant="heading" style={styles.inset}>
                         {title}
                     </AppText>

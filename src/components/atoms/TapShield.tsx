@@ -1,11 +1,10 @@
+import { ALMOST_CLEAR } from '@handball/theme/tokens'
 import { TapShieldProps } from './tap-shield-props'
 import { ReactElement, useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 const styles = StyleSheet.create({
-    // On Android, gesture-handler passes touches through a view with no
-    // background, and a wholly transparent one counts as none.
-    shield: { position: 'absolute', backgroundColor: '#00000001' },
+    shield: { position: 'absolute', backgroundColor: ALMOST_CLEAR },
 })
 
 export function TapShield({ rect, ms, onOver }: TapShieldProps): ReactElement {

@@ -10,6 +10,8 @@ interface Props {
     /** Something was typed or chosen that closing would lose. */
     changed: boolean
     saveLabel?: string
+    /** As for `DialogPanel`. */
+    clearAbove?: number
     onSave: () => unknown
     onDelete?: () => void
     onClose: () => void
@@ -22,6 +24,7 @@ export function FormDialog({
     children,
     changed,
     saveLabel = 'Save',
+    clearAbove,
     onSave,
     onDelete,
     onClose,
@@ -33,6 +36,7 @@ export function FormDialog({
         <DialogPanel
             title={title}
             testID={testID}
+            clearAbove={clearAbove}
             onDismiss={dismiss}
             buttons={
                 <>

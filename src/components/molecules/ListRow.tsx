@@ -25,6 +25,8 @@ const useStyles = themedStyles(colors => ({
     texts: { flex: 1, paddingLeft: 0 },
 }))
 
+const drawing = (part: ReactNode) => (): ReactNode => part
+
 interface Props {
     /** Drawn before the texts: a number, a time or a colour. */
     lead?: ReactNode
@@ -68,11 +70,6 @@ export function ListRow({
     )
     const sign = <AppIcon name={icon} color={colors.accent} />
     if (onPress && !height) {
-        const parts = {
-            left: () => lead,
-            title: () => texts,
-            right: () => sign,
-        }
         return (
             <List.Item
                 borderless
@@ -80,7 +77,9 @@ export function ListRow({
                 aria-label={label}
                 testID={testID}
                 onPress={press}
-                {...parts}
+                left={drawing(lead)}
+                title={drawing(texts)}
+                right={drawing(sign)}
                 style={style}
                 containerStyle={styles.parts}
                 contentStyle={styles.texts}
