@@ -1,16 +1,20 @@
-import { syncedActionsOf } from '@handball/rules/video/video-sync'
 import {
+    FINISHED,
     addAction,
     changePlayer,
     idOf,
     lineUpsOf,
+    stagedMatch,
 } from '../../../fixtures/factories'
-import { clipsOf, filteredActions } from '@handball/rules/video/highlights'
+import { NO_FILTER, filteredActions } from '@handball/rules/video/video-filter'
+import { clipsOf, linkableActions } from '@handball/rules/video/highlights'
 import { linkAt, linkLines } from '@handball/wording/video/action-links'
-import { linked, shortMatch } from '../../../fixtures/video-matches'
+import {
+    linked,
+    shortMatch,
+    syncedActionsIn,
+} from '../../../fixtures/video-matches'
 
-const syncedActionsIn = ({ matchLog }) =>
-    syncedActionsOf(matchLog.match, matchLog.actions, matchLog.videoLink)
 const spans = clips => clips.map(clip => [clip.startSec, clip.endSec])
 
 test('actions are filtered by team, player and type', () => {
@@ -25,14 +29,52 @@ test('actions are filtered by team, player and type', () => {
     })
     const teamId = staged.rosters.home.team.id
     const seconds = filter =>
-        filteredActions(syncedActionsIn(staged), { types: [], ...filter }).map(
-            syncedAction => syncedAction.action.clockSec,
-        )
+        filteredActions(syncedActionsIn(staged), {
+            ...NO_FILTER,
+            ...filter,
+        }).map(syncedAction => syncedAction.action.clockSec)
     expect(seconds({})).toEqual([300, 304, 600, 700, 800, 1860])
     expect(seconds({ teamId })).toEqual([300, 600, 700])
     expect(seconds({ teamId, playerId })).toEqual([300, 700, 800])
     expect(seconds({ types: ['goal', 'miss'] })).toEqual([300, 600, 700, 1860])
     expect(seconds({ teamId, playerId, types: ['save'] })).toEqual([800])
+})
+
+test("a team's 7-metre throws include the saved ones, and not the shoot-out", () => {
+    const staged = linked(stagedMatch({ ...FINISHED, hasShootOut: true }))
+    addAction(staged, 'home', 7, { type: 'sevenMeterGoal' })
+    addAction(staged, 'away', 1, { type: 'save', originZone: '7m' })
+    addAction(staged, 'away', 4, { type: 'sevenMeterMiss' })
+    addAction(staged, 'home', 7, { type: 'goal', originZone: 'breakthrough' })
+    addAction(staged, 'home', undefined, { type: 'timeout' })
+    addAction(staged, 'away', 4, { type: 'redCard' })
+    addAction(staged, 'away', 1, {
+        type: 'shootOutSave',
+        period: 3,
+        clockSec: 3600,
+        shooterId: idOf(staged, 'home', 9),
+    })
+    const teamId = staged.rosters.home.team.id
+    const types = filter =>
+        filteredActions(syncedActionsIn(staged), {
+            ...NO_FILTER,
+            ...filter,
+        }).map(({ action }) => action.type)
+    expect(types({ teamId, origins: ['7m'] })).toEqual([
+        'sevenMeterGoal',
+        'save',
+    ])
+    expect(types({ origins: ['breakthrough', 'shootOut'] })).toEqual([
+        'goal',
+        'shootOutSave',
+    ])
+    expect(types({ types: ['timeout', 'redCard'] })).toEqual([
+        'timeout',
+        'redCard',
+    ])
+    expect(types({ playerId: idOf(staged, 'home', 9) })).toEqual([
+        'shootOutSave',
+    ])
 })
 
 test('a keeper has the shots faced', () => {
@@ -49,6 +91,7 @@ test('a keeper has the shots faced', () => {
         goalkeeperId: playerId,
     })
     const faced = filteredActions(syncedActionsIn(staged), {
+        ...NO_FILTER,
         playerId,
         types: ['goal', 'miss'],
     })
@@ -67,7 +110,7 @@ test('overlapping clips are joined', () => {
         [714, 723],
         [2754, 2763],
     ])
-    expect(clips[0].actionIds).toHaveLength(2)
+    expect(clips[0].actions).toHaveLength(2)
 })
 
 test('clips stay within the video', () => {
@@ -92,7 +135,7 @@ test('each synced action is one line, whatever its player is called', () => {
         linkLines(
             { ...staged.matchLog, lineUps: lineUpsOf(staged) },
             'id',
-            syncedActionsIn(staged),
+            linkableActions(syncedActionsIn(staged), Infinity),
         ),
     ).toEqual([
         '05:00 Goal · NOR #7 Ada Berg https://youtu.be/id?t=420',

@@ -1,14 +1,13 @@
 import { Platform } from 'react-native'
 import { fakeDisk } from '@dr.pogodin/react-native-fs'
 import { fakePicker } from '@react-native-documents/picker'
-import { linkTo } from '@handball/rules/video/video-sync'
 import { localVideos } from '@handball/services/video/local-videos'
 import { removeMatch } from '@handball/store/match/remove-match'
 import { FINISHED, stagedMatch } from '../../../fixtures/factories'
 import { ON_YOUTUBE, shortMatch } from '../../../fixtures/video-matches'
 import {
     discardUnlinkedVideos,
-    saveVideoLink,
+    linkVideo,
 } from '@handball/store/video/link-video'
 import { storeOn, storeWith } from '../../../fixtures/test-store'
 
@@ -26,8 +25,7 @@ async function withLinkedFile() {
     const linkFile = async (content: string) => {
         fakePicker.willPick(film(content))
         const { uri } = await localVideos.pick(matchId)
-        const link = linkTo(matchId, { kind: 'local', uri })
-        await started.store.dispatch(saveVideoLink(matchId, link))
+        await started.store.dispatch(linkVideo(matchId, { kind: 'local', uri }))
         return uri
     }
     return { ...started, matchId, linkFile, uri: await linkFile('first') }
@@ -56,9 +54,7 @@ describe('on iOS', () => {
         const { store, matchId, linkFile } = await withLinkedFile()
         await linkFile('second')
         expect(onDisk()).toEqual(['second'])
-        await store.dispatch(
-            saveVideoLink(matchId, linkTo(matchId, ON_YOUTUBE)),
-        )
+        await store.dispatch(linkVideo(matchId, ON_YOUTUBE))
         expect(onDisk()).toEqual([])
     })
 
@@ -114,7 +110,7 @@ test('the sample takes no link', async () => {
     const staged = stagedMatch({ ...FINISHED, isSample: true })
     const { id } = staged.matchLog.match
     const { store } = await storeWith([staged])
-    await store.dispatch(saveVideoLink(id, linkTo(id, ON_YOUTUBE)))
+    await store.dispatch(linkVideo(id, ON_YOUTUBE))
     expect(store.getState().data.matchLogs[id].videoLink).toBeUndefined()
     expect(store.getState().notice.text).toMatch(/sample/)
 })

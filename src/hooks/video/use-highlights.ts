@@ -1,6 +1,6 @@
-import { Clip } from '@handball/rules/video/highlights'
 import { VideoSource } from '@handball/services/video/video-source'
 import { useVideoEvent } from './use-playback'
+import { Clip, actionShownAt } from '@handball/rules/video/highlights'
 import { useCallback, useRef, useState } from 'react'
 
 export interface HighlightsPlace {
@@ -18,8 +18,11 @@ export interface Highlights {
     leave: () => void
 }
 
-/** Plays clips one after another. */
-export function useHighlights(source: VideoSource): Highlights {
+/** Plays clips one after another, and tells `onShow` the id of the action on screen. */
+export function useHighlights(
+    source: VideoSource,
+    onShow: (actionId?: string) => void,
+): Highlights {
     const [place, setPlace] = useState<HighlightsPlace>()
     // The player may report twice before the screen is drawn again.
     const latest = useRef<HighlightsPlace>(undefined)
@@ -44,7 +47,10 @@ export function useHighlights(source: VideoSource): Highlights {
     }
     useVideoEvent(source, 'time', ({ sec }) => {
         const now = latest.current
-        if (now && sec >= (now.clips[now.at]?.endSec ?? 0)) {
+        const clip = now?.clips[now.at]
+        if (clip && sec < clip.endSec) {
+            onShow(actionShownAt(clip, sec)?.id)
+        } else if (now) {
             playFrom({ ...now, at: now.at + 1 })
         }
     })

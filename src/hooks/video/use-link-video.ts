@@ -1,19 +1,26 @@
+import { Keyboard } from 'react-native'
 import { Parsed } from '@handball/utils/parsed'
+import { Playback } from './use-playback'
+import { VideoChooser } from '@handball/services/video/local-videos-contract'
 import { causeText } from '@handball/utils/text'
+import { hasSync } from '@handball/rules/video/video-links'
 import { localVideos } from '@handball/services/video/local-videos'
-import { saveVideoLink } from '@handball/store/video/link-video'
-import { useAsk } from '@handball/hooks/use-ask'
 import { useMatchLog } from '@handball/hooks/match/use-match'
+import { useState } from 'react'
 import { useStoreDispatch } from '@handball/hooks/use-store'
 import { VIDEO_LIMITS, VideoPlace } from '@handball/types/video/video-link'
-import { hasSync, linkTo } from '@handball/rules/video/video-sync'
+import {
+    discardUnlinkedVideos,
+    linkVideo,
+} from '@handball/store/video/link-video'
 
 /** The value is undefined when the user closes the chooser. */
 export async function pickVideoFile(
     matchId: string,
+    chooser: VideoChooser,
 ): Promise<Parsed<VideoPlace | undefined>> {
     try {
-        const file = await localVideos.pick(matchId)
+        const file = await localVideos.pick(matchId, chooser)
         return {
             value: file && {
                 kind: 'local',
@@ -28,24 +35,55 @@ export async function pickVideoFile(
     }
 }
 
-/** Links a video to the open match. If it replaces one, asks about the sync. */
-export function useLinkVideo(): (place: VideoPlace) => Promise<boolean> {
+export interface VideoLinking {
+    offer: (place: VideoPlace) => Promise<void>
+    /** It must be asked whether the offered video is the linked recording. */
+    isInDoubt: boolean
+    answer: (isSameRecording: boolean) => void
+    cancel: () => void
+}
+
+/** Replaces the open match's video. The same address is loaded again. */
+export function useVideoLinking(
+    { status, reload }: Playback,
+    onLinked?: () => void,
+): VideoLinking {
     const dispatch = useStoreDispatch()
-    const ask = useAsk()
-    const { match, videoLink: old } = useMatchLog()
-    return async place => {
-        const keepSync =
-            old !== undefined &&
-            (old.uri === place.uri ||
-                (hasSync(old) &&
-                    !(await ask({
-                        title: 'Is it another recording?',
-                        message:
-                            'The kick-off marks and corrections fit only a video with the same start and the same cuts.',
-                        yes: 'Sync again',
-                        no: 'Keep the sync',
-                    }))))
-        const link = linkTo(match.id, place, keepSync ? old : undefined)
-        return dispatch(saveVideoLink(match.id, link))
+    const matchLog = useMatchLog()
+    const { match, videoLink: old } = matchLog
+    const [doubted, setDoubted] = useState<VideoPlace>()
+    const link = async (
+        place: VideoPlace,
+        isSameRecording: boolean,
+    ): Promise<void> => {
+        setDoubted(undefined)
+        if (place.uri === old?.uri) {
+            reload()
+        }
+        if (await dispatch(linkVideo(match.id, place, isSameRecording))) {
+            onLinked?.()
+        }
+    }
+    return {
+        async offer(place) {
+            // Cameras reuse names, so a name tells only when its file is being looked for.
+            const isSame =
+                place.uri === old?.uri ||
+                (status === 'missing' &&
+                    place.kind === 'local' &&
+                    place.fileName === (old?.fileName ?? place.fileName))
+            if (isSame || !hasSync(matchLog)) {
+                await link(place, isSame)
+            } else {
+                Keyboard.dismiss()
+                setDoubted(place)
+            }
+        },
+        isInDoubt: doubted !== undefined,
+        answer: isSameRecording => doubted && link(doubted, isSameRecording),
+        cancel() {
+            setDoubted(undefined)
+            void dispatch(discardUnlinkedVideos())
+        },
     }
 }

@@ -54,7 +54,6 @@ export function usePlayback({ kind, uri, youtubeId }: VideoLink): Playback {
     useVideoEvent(source, 'time', now => (position.current = now))
     useVideoEvent(source, 'seekFailed', () => dispatch(errorShown(CANNOT_SEEK)))
     const reload = useCallback(() => {
-        position.current = START_POSITION
         setStatus('loading')
         source.load({ kind, uri, youtubeId })
     }, [source, kind, uri, youtubeId])
@@ -63,4 +62,11 @@ export function usePlayback({ kind, uri, youtubeId }: VideoLink): Playback {
         () => ({ source, status, position, reload }),
         [source, status, reload],
     )
+}
+
+/** Infinite while unknown. */
+export function useDurationSec({ source, position }: Playback): number {
+    const [durationSec, setDurationSec] = useState(position.current.durationSec)
+    useVideoEvent(source, 'time', now => setDurationSec(now.durationSec))
+    return durationSec
 }

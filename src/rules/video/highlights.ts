@@ -1,51 +1,42 @@
-import { BaseType } from '@handball/types/match/action-types'
+import { Match } from '@handball/types/match/match'
+import { MatchAction } from '@handball/types/match/action'
 import { SyncedAction } from './video-sync'
-import { baseTypeOf, keeperOf } from '@handball/rules/match/actions'
+import { kickOffName } from './kick-offs'
+import { periodOf } from '@handball/rules/match/periods'
 
 /** A tap comes a moment after the action, and the build-up matters. */
 export const LEAD_IN_SEC = 6
 export const FOLLOW_SEC = 3
 
-export interface VideoFilter {
-    teamId?: string
-    playerId?: string
-    /** None means all. */
-    types: BaseType[]
-}
-
-/** A player's actions include their saved shots, and a keeper's the shots faced. */
-export function filteredActions(
-    syncedActions: SyncedAction[],
-    { teamId, playerId, types }: VideoFilter,
-): SyncedAction[] {
-    return syncedActions.filter(({ action }) => {
-        const actorId =
-            action.type === 'save' ? action.shooterId : action.playerId
-        const byThem = playerId
-            ? playerId === actorId || playerId === keeperOf(action)
-            : !teamId || teamId === action.teamId
-        return (
-            byThem && (types.length === 0 || types.includes(baseTypeOf(action)))
-        )
-    })
-}
+export type PlacedAction = SyncedAction & { videoSec: number }
 
 export interface Clip {
     startSec: number
     endSec: number
-    actionIds: string[]
+    actions: PlacedAction[]
 }
 
 export const leadInTo = (videoSec: number): number =>
     Math.max(0, videoSec - LEAD_IN_SEC)
 
+/** One from before the video's start has a link too, which leads to that start. */
+export const linkableActions = (
+    syncedActions: SyncedAction[],
+    durationSec: number,
+): PlacedAction[] =>
+    syncedActions.filter(
+        (one): one is PlacedAction =>
+            one.videoSec !== undefined && one.videoSec <= durationSec,
+    )
+
 /** Why an action cannot be shown in a video of this length, if it cannot. */
 export function playProblem(
+    match: Match,
     { action, videoSec }: SyncedAction,
     durationSec: number,
 ): string | undefined {
     if (videoSec === undefined) {
-        return `Mark the ${action.period === 1 ? 'first' : 'second'} half's kick-off first.`
+        return `Mark ${kickOffName(periodOf(match, action.period))} first.`
     }
     if (videoSec < 0) {
         return 'That happened before the video starts.'
@@ -61,23 +52,26 @@ export function clipsOf(
     durationSec: number,
 ): Clip[] {
     const clips: Clip[] = []
-    const moments = syncedActions
-        .filter(
-            syncedAction =>
-                playProblem(syncedAction, durationSec) === undefined,
-        )
-        .map(({ action, videoSec = 0 }) => ({ id: action.id, videoSec }))
+    const playable = linkableActions(syncedActions, durationSec)
+        .filter(({ videoSec }) => videoSec >= 0)
         .sort((one, other) => one.videoSec - other.videoSec)
-    for (const { id, videoSec } of moments) {
-        const startSec = leadInTo(videoSec)
-        const endSec = Math.min(videoSec + FOLLOW_SEC, durationSec)
+    for (const placed of playable) {
+        const startSec = leadInTo(placed.videoSec)
+        const endSec = Math.min(placed.videoSec + FOLLOW_SEC, durationSec)
         const last = clips.at(-1)
         if (last && startSec <= last.endSec) {
             last.endSec = endSec
-            last.actionIds.push(id)
+            last.actions.push(placed)
         } else {
-            clips.push({ startSec, endSec, actionIds: [id] })
+            clips.push({ startSec, endSec, actions: [placed] })
         }
     }
     return clips
 }
+
+/** The action that a clip is leading up to, or else its last. */
+export const actionShownAt = (
+    { actions }: Clip,
+    sec: number,
+): MatchAction | undefined =>
+    (actions.find(({ videoSec }) => videoSec >= sec) ?? actions.at(-1))?.action

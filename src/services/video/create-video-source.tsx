@@ -126,6 +126,7 @@ export function createVideoSource(
         const key = ++loads
         wantsPlay = false
         follower = followPosition()
+        events.emit('time', follower.position())
         show(undefined)
 
         const reports = mitt<VideoEvents>()

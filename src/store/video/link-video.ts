@@ -1,42 +1,88 @@
+import { MatchLog } from '@handball/types/match/match-log'
 import { Operation } from '@handball/store/types'
 import { Parsed } from '@handball/utils/parsed'
-import { VideoLink } from '@handball/types/video/video-link'
 import { commit } from '@handball/store/commit'
 import { errorShown } from '@handball/store/notice-state'
 import { localVideos } from '@handball/services/video/local-videos'
 import { selectMatchLog } from '@handball/store/selectors'
+import { toggled } from '@handball/utils/toggled'
+import { VideoLink, VideoPlace } from '@handball/types/video/video-link'
+import { withVideo, withoutVideo } from '@handball/rules/video/video-links'
 
-/** Stores a match's link, or with none removes it. Resolves to whether it did. */
-export const saveVideoLink =
-    (matchId: string, videoLink?: VideoLink): Operation<Promise<boolean>> =>
+type Saving = Operation<Promise<boolean>>
+
+/** Resolves to whether the change was stored. */
+const changeVideo =
+    (
+        matchId: string,
+        what: string,
+        change: (matchLog: MatchLog) => MatchLog,
+    ): Saving =>
     async (dispatch, getState) => {
-        const matchLog = selectMatchLog(getState(), matchId)
-        if (matchLog.match.isSample) {
+        const before = selectMatchLog(getState(), matchId)
+        if (before.match.isSample) {
             dispatch(errorShown('The sample match cannot be changed.'))
             return false
         }
+        const after = change(before)
+        const videoLink = after.videoLink && {
+            ...after.videoLink,
+            changedAt: new Date().toISOString(),
+        }
         const stored = await dispatch(
-            commit(
-                { matchLogs: { [matchId]: { ...matchLog, videoLink } } },
-                'the video link',
-            ),
+            commit({ matchLogs: { [matchId]: { ...after, videoLink } } }, what),
         )
-        if (videoLink?.uri !== matchLog.videoLink?.uri) {
+        if (videoLink?.uri !== before.videoLink?.uri) {
             await dispatch(discardUnlinkedVideos())
         }
         return stored
     }
 
+export const linkVideo = (
+    matchId: string,
+    place: VideoPlace,
+    isSameRecording = false,
+): Saving =>
+    changeVideo(matchId, 'the video link', matchLog =>
+        withVideo(matchLog, place, isSameRecording),
+    )
+
+export const unlinkVideo = (matchId: string): Saving =>
+    changeVideo(matchId, 'the video link', withoutVideo)
+
 /** Stores a changed sync, or says why the rules refused it. */
 export const saveSync =
-    ({ value, problem }: Parsed<VideoLink>): Operation<Promise<boolean>> =>
+    ({ value, problem }: Parsed<VideoLink>): Saving =>
     async dispatch => {
         if (problem !== undefined) {
             dispatch(errorShown(problem))
             return false
         }
-        return dispatch(saveVideoLink(value.matchId, value))
+        return dispatch(
+            changeVideo(value.matchId, "the video's sync", matchLog => ({
+                ...matchLog,
+                videoLink: value,
+            })),
+        )
     }
+
+const changeHighlights = (
+    matchId: string,
+    change: (actionIds: string[]) => string[],
+): Saving =>
+    changeVideo(matchId, 'the highlights', ({ videoLink, ...rest }) => ({
+        ...rest,
+        videoLink: videoLink && {
+            ...videoLink,
+            highlightIds: change(videoLink.highlightIds ?? []),
+        },
+    }))
+
+export const toggleHighlight = (matchId: string, actionId: string): Saving =>
+    changeHighlights(matchId, actionIds => toggled(actionIds, actionId))
+
+export const clearHighlights = (matchId: string): Saving =>
+    changeHighlights(matchId, () => [])
 
 /** Removes the app's copies of videos that no stored match links any more. */
 export const discardUnlinkedVideos =

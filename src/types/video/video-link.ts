@@ -1,9 +1,10 @@
+import { LIMITS } from '@handball/types/limits'
+import { loggedAtSchema } from '@handball/types/match/moment'
 import { z } from 'zod'
 import {
     MAX_ADDRESS_LENGTH,
     parseVideoAddress,
 } from '@handball/utils/video/video-address'
-import { clockSecSchema, periodSchema } from '@handball/types/match/moment'
 import { idSchema, instantSchema, optional } from '@handball/types/fields'
 
 export const VIDEO_LIMITS = {
@@ -18,11 +19,9 @@ export const videoSecSchema = z
     .min(-VIDEO_LIMITS.seconds)
     .max(VIDEO_LIMITS.seconds)
 
-/** "Sync here": the action with these three fields is at `videoSec`. */
-const syncPointSchema = z.object({
-    period: periodSchema,
-    clockSec: clockSecSchema,
-    createdAt: instantSchema,
+/** "Sync here": an action, with the time that it had then, is at `videoSec`. */
+const syncPointSchema = loggedAtSchema.extend({
+    actionId: optional(idSchema),
     videoSec: videoSecSchema,
 })
 export type SyncPoint = z.infer<typeof syncPointSchema>
@@ -32,9 +31,13 @@ const linkFieldsSchema = z.object({
     kind: z.enum(['local', 'stream', 'youtube']),
     uri: z.string().min(1).max(MAX_ADDRESS_LENGTH),
     youtubeId: optional(z.string()),
-    /** The video's time at the first half's kick-off. */
+    /** The video's time at the first period's kick-off. */
     offsetSec: videoSecSchema,
     period2OffsetSec: optional(videoSecSchema),
+    /** From the third period on, by its number. */
+    laterOffsetsSec: optional(
+        z.record(z.string().regex(/^[3-9]$/), videoSecSchema),
+    ),
     /** The first kick-off has not been marked, so `offsetSec` means nothing. */
     awaitsKickOff: optional(z.boolean()),
     /** The camera ran on while the clock stood. Left out until it is asked. */
@@ -43,6 +46,8 @@ const linkFieldsSchema = z.object({
     /** What a local file was called when it was chosen. */
     fileName: optional(z.string().max(VIDEO_LIMITS.fileNameLength)),
     changedAt: optional(instantSchema),
+    /** The actions that are ticked. */
+    highlightIds: optional(z.array(idSchema).max(LIMITS.actionsPerMatch)),
 })
 export type VideoLink = z.infer<typeof linkFieldsSchema>
 
@@ -50,6 +55,17 @@ export type VideoLink = z.infer<typeof linkFieldsSchema>
 export type VideoPlace = Pick<
     VideoLink,
     'kind' | 'uri' | 'youtubeId' | 'fileName'
+>
+
+/** The fields that give actions their times. */
+export type VideoSync = Pick<
+    VideoLink,
+    | 'offsetSec'
+    | 'period2OffsetSec'
+    | 'laterOffsetsSec'
+    | 'awaitsKickOff'
+    | 'runsThroughStoppages'
+    | 'syncPoints'
 >
 
 /** A path, or one of the schemes that file choosers give. */

@@ -2,36 +2,41 @@ import { AppText } from '@handball/components/atoms/AppText'
 import { DialogPanel } from '@handball/components/atoms/DialogPanel'
 import { LinkVideoForm } from './LinkVideoForm'
 import { PillButton } from '@handball/components/atoms/PillButton'
+import { Playback } from '@handball/hooks/video/use-playback'
+import { RecordingQuestion } from './RecordingQuestion'
 import { VideoLink } from '@handball/types/video/video-link'
-import { saveVideoLink } from '@handball/store/video/link-video'
+import { unlinkVideo } from '@handball/store/video/link-video'
 import { useStoreDispatch } from '@handball/hooks/use-store'
-import { DISCARD_QUESTION, useAsk } from '@handball/hooks/use-ask'
+import { useVideoLinking } from '@handball/hooks/video/use-link-video'
 import { ReactElement, useState } from 'react'
+import { useAsk, useCloseOrAsk } from '@handball/hooks/use-ask'
 
 interface Props {
     link: VideoLink
+    playback: Playback
     onClose: () => void
 }
 
-export function ChangeVideoDialog({ link, onClose }: Props): ReactElement {
+export function ChangeVideoDialog({
+    link,
+    playback,
+    onClose,
+}: Props): ReactElement {
     const dispatch = useStoreDispatch()
     const ask = useAsk()
     const [typed, setTyped] = useState(false)
-    const dismiss = async (): Promise<void> => {
-        if (!typed || (await ask(DISCARD_QUESTION))) {
-            onClose()
-        }
-    }
+    const dismiss = useCloseOrAsk(typed, onClose)
+    const linking = useVideoLinking(playback, onClose)
     const unlink = async (): Promise<void> => {
         const sure = await ask({
             title: 'Unlink the video?',
             message:
-                'Its kick-off marks and corrections go too. The actions and your original video stay.',
+                'Its sync and the ticked highlights go too. The actions and your original video stay.',
             yes: 'Unlink',
             danger: true,
         })
         if (sure) {
-            await dispatch(saveVideoLink(link.matchId))
+            await dispatch(unlinkVideo(link.matchId))
         }
     }
     return (
@@ -57,7 +62,8 @@ export function ChangeVideoDialog({ link, onClose }: Props): ReactElement {
                 Now:{' '}
                 {link.kind === 'local' ? (link.fileName ?? 'a file') : link.uri}
             </AppText>
-            <LinkVideoForm onLinked={onClose} onTyped={setTyped} />
+            <LinkVideoForm onChosen={linking.offer} onTyped={setTyped} />
+            <RecordingQuestion linking={linking} />
         </DialogPanel>
     )
 }

@@ -1,53 +1,41 @@
-import { AppText } from '@handball/components/atoms/AppText'
 import { FormTextField } from '@handball/components/atoms/FormTextField'
 import { PillButton } from '@handball/components/atoms/PillButton'
+import { VideoFileButtons } from './VideoFileButtons'
 import { VideoPlace } from '@handball/types/video/video-link'
+import { linkVideo } from '@handball/store/video/link-video'
 import { parseVideoAddress } from '@handball/utils/video/video-address'
-import { useForm } from 'react-hook-form'
+import { useAppForm } from '@handball/hooks/use-app-form'
+import { useAskBeforeLeaving } from '@handball/hooks/use-ask-before-leaving'
 import { useMatchId } from '@handball/hooks/match/use-match'
-import { ReactElement, useEffect, useState } from 'react'
-import {
-    pickVideoFile,
-    useLinkVideo,
-} from '@handball/hooks/video/use-link-video'
+import { useStoreDispatch } from '@handball/hooks/use-store'
+import { ReactElement, useEffect } from 'react'
 
 interface Props {
-    onLinked?: () => void
+    /** By default, it becomes the open match's first video. */
+    onChosen?: (place: VideoPlace) => Promise<unknown>
     /** Told whether the field holds text. */
     onTyped?: (typed: boolean) => void
 }
 
-export function LinkVideoForm({ onLinked, onTyped }: Props): ReactElement {
+export function LinkVideoForm({ onChosen, onTyped }: Props): ReactElement {
     const matchId = useMatchId()
-    const linkVideo = useLinkVideo()
-    const [picking, setPicking] = useState(false)
-    const [fileProblem, setFileProblem] = useState<string>()
-    const { control, handleSubmit, setError, formState } = useForm({
+    const dispatch = useStoreDispatch()
+    const { control, handleSubmit, setError, formState } = useAppForm({
         defaultValues: { address: '' },
     })
     const { isDirty } = formState
     useEffect(() => onTyped?.(isDirty), [onTyped, isDirty])
+    useAskBeforeLeaving(isDirty)
 
-    const link = async (place?: VideoPlace): Promise<void> => {
-        if (place && (await linkVideo(place))) {
-            onLinked?.()
-        }
-    }
-    const linkAddress = handleSubmit(({ address }) => {
+    const choose = onChosen ?? (place => dispatch(linkVideo(matchId, place)))
+    const linkAddress = handleSubmit(async ({ address }) => {
         const { value, problem } = parseVideoAddress(address)
         if (value) {
-            void link(value)
+            await choose(value)
         } else {
             setError('address', { message: problem })
         }
     })
-    const linkFile = async (): Promise<void> => {
-        setPicking(true)
-        const { value, problem } = await pickVideoFile(matchId)
-        setPicking(false)
-        setFileProblem(problem)
-        await link(value)
-    }
     return (
         <>
             <FormTextField
@@ -66,18 +54,11 @@ export function LinkVideoForm({ onLinked, onTyped }: Props): ReactElement {
                 testID="video-link-address"
                 onPress={linkAddress}
             />
-            <PillButton
+            <VideoFileButtons
                 label="Choose a video file"
-                icon="file-video-outline"
                 testID="video-link-file"
-                busy={picking}
-                onPress={linkFile}
+                onChosen={choose}
             />
-            {fileProblem !== undefined && (
-                <AppText variant="error" testID="video-file-error">
-                    {fileProblem}
-                </AppText>
-            )}
         </>
     )
 }

@@ -29,6 +29,7 @@ export function PlayerBar({
         <WrapRow style={styles.bar}>
             <WrapRow style={styles.group}>
                 <AppIconButton
+                    repeatable
                     icon="rewind-5"
                     label={`Back ${SKIP_SEC} seconds`}
                     testID="video-back"
@@ -43,6 +44,7 @@ export function PlayerBar({
                     onPress={() => (runs ? source.pause() : source.play())}
                 />
                 <AppIconButton
+                    repeatable
                     icon="fast-forward-5"
                     label={`Forward ${SKIP_SEC} seconds`}
                     testID="video-forward"

@@ -8,24 +8,24 @@ import { ReactElement } from 'react'
 import { SPACE } from '@handball/theme/tokens'
 import { SingleChoice } from '@handball/components/molecules/SingleChoice'
 import { VideoLink } from '@handball/types/video/video-link'
-import { countText } from '@handball/utils/text'
+import { clockText } from '@handball/utils/clock-text'
+import { compareMoments } from '@handball/rules/match/moments'
 import { parseVideoTime } from '@handball/forms/video/parse-video-time'
-import { saveVideoLink } from '@handball/store/video/link-video'
-import { useForm } from 'react-hook-form'
-import { useKickOffCheck } from '@handball/hooks/video/use-kick-off-check'
-import { useStoreDispatch } from '@handball/hooks/use-store'
+import { periodsOf } from '@handball/rules/match/periods'
+import { toggled } from '@handball/utils/toggled'
+import { useAppForm } from '@handball/hooks/use-app-form'
+import { useMatchLog } from '@handball/hooks/match/use-match'
+import { useSaveSync } from '@handball/hooks/video/use-save-sync'
 import { videoTimeText } from '@handball/utils/video/video-time-text'
+import { withoutSyncPoints } from '@handball/rules/video/sync-points'
+import { Column, WrapRow } from '@handball/components/atoms/Stacks'
 import {
     KickOffs,
     kickOffsOf,
+    misplacedKickOff,
     withKickOffs,
-} from '@handball/rules/video/video-sync'
+} from '@handball/rules/video/kick-offs'
 import { StyleSheet, View } from 'react-native'
-
-const HALVES: { period: number; name: 'first' | 'second'; label: string }[] = [
-    { period: 1, name: 'first', label: '1st half kick-off' },
-    { period: 2, name: 'second', label: '2nd half kick-off' },
-]
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
@@ -35,6 +35,8 @@ const styles = StyleSheet.create({
 
 const fieldText = (sec?: number): string =>
     sec === undefined ? '' : videoTimeText(sec)
+
+const fieldOf = (period: number) => `kickOffs.${period - 1}` as const
 
 interface Props {
     link: VideoLink
@@ -49,50 +51,49 @@ export function SyncDialog({
     hasStoppages,
     onClose,
 }: Props): ReactElement {
-    const dispatch = useStoreDispatch()
-    const accepted = useKickOffCheck(link)
+    const { match } = useMatchLog()
+    const saveSync = useSaveSync(link)
+    const periods = periodsOf(match)
     const stored = kickOffsOf(link)
-    const corrections = link.syncPoints?.length ?? 0
+    const points = [...(link.syncPoints ?? [])].sort(compareMoments)
     const { control, handleSubmit, setError, setValue, watch, formState } =
-        useForm({
+        useAppForm({
             defaultValues: {
-                first: fieldText(stored[1]),
-                second: fieldText(stored[2]),
+                kickOffs: periods.map(({ number }) =>
+                    fieldText(stored[number]),
+                ),
                 runsThrough: link.runsThroughStoppages,
-                dropCorrections: false,
+                /** Places in `points`. */
+                removed: [] as number[],
             },
         })
-    const [runsThrough, dropCorrections] = watch([
-        'runsThrough',
-        'dropCorrections',
-    ])
+    const [runsThrough, removed] = watch(['runsThrough', 'removed'])
+    const removesAll = removed.length === points.length
     const asEdit = { shouldDirty: true, shouldValidate: true }
 
     const save = handleSubmit(async values => {
         const kickOffs: KickOffs = {}
-        for (const { period, name } of HALVES) {
-            const typed = values[name].trim()
+        for (const { number } of periods) {
+            const typed = values.kickOffs[number - 1]?.trim() ?? ''
             const { value, problem } = parseVideoTime(typed)
             if (typed !== '' && problem !== undefined) {
-                return setError(name, { message: problem })
+                return setError(fieldOf(number), { message: problem })
             }
             // An imported mark may have a fraction, which the field does not show.
-            kickOffs[period] =
-                typed === fieldText(stored[period]) ? stored[period] : value
+            kickOffs[number] =
+                typed === fieldText(stored[number]) ? stored[number] : value
         }
-        const { value, problem } = withKickOffs(link, kickOffs)
-        if (!value) {
-            return setError('second', { message: problem })
+        const misplaced = misplacedKickOff(match, kickOffs)
+        if (misplaced) {
+            return setError(fieldOf(misplaced.period), {
+                message: misplaced.problem,
+            })
         }
-        const next = {
-            ...value,
-            runsThroughStoppages: runsThrough,
-            syncPoints: dropCorrections ? undefined : link.syncPoints,
-        }
-        if (
-            (await accepted(next)) &&
-            (await dispatch(saveVideoLink(link.matchId, next)))
-        ) {
+        const next = withoutSyncPoints(
+            withKickOffs(link, kickOffs),
+            removed.map(at => points[at]),
+        )
+        if (await saveSync({ ...next, runsThroughStoppages: runsThrough })) {
             onClose()
         }
     })
@@ -109,13 +110,17 @@ export function SyncDialog({
                 take it from the player with Now. Use a minus if the video
                 starts later.
             </AppText>
-            {HALVES.map(({ period, name, label }) => (
-                <View key={period} style={styles.row}>
+            {periods.map(({ number, shortName, stage }) => (
+                <View key={number} style={styles.row}>
                     <FormTextField
                         control={control}
-                        name={name}
-                        label={label}
-                        testID={`sync-kick-off-${period}`}
+                        name={fieldOf(number)}
+                        label={
+                            stage === 'shootOut'
+                                ? 'Shoot-out, 1st throw'
+                                : `${shortName} kick-off`
+                        }
+                        testID={`sync-kick-off-${number}`}
                         keyboardType="numbers-and-punctuation"
                         selectTextOnFocus
                         onSubmitEditing={() => save()}
@@ -123,12 +128,12 @@ export function SyncDialog({
                     />
                     <PillButton
                         label="Now"
-                        testID={`sync-from-player-${period}`}
+                        testID={`sync-from-player-${number}`}
                         disabled={playback.status !== 'ready'}
                         style={styles.button}
                         onPress={() =>
                             setValue(
-                                name,
+                                fieldOf(number),
                                 fieldText(playback.position.current.sec),
                                 asEdit,
                             )
@@ -148,16 +153,41 @@ export function SyncDialog({
                     onChange={value => setValue('runsThrough', value, asEdit)}
                 />
             )}
-            {corrections > 0 && (
-                <OptionChip
-                    role="checkbox"
-                    text={`Remove ${countText(corrections, 'correction')}`}
-                    testID="sync-drop-corrections"
-                    chosen={dropCorrections}
-                    onPress={() =>
-                        setValue('dropCorrections', !dropCorrections, asEdit)
-                    }
-                />
+            {points.length > 0 && (
+                <Column>
+                    <AppText variant="caption">Corrections to remove</AppText>
+                    <WrapRow>
+                        {points.map(({ clockSec, videoSec }, at) => (
+                            <OptionChip
+                                key={at}
+                                role="checkbox"
+                                text={`${clockText(clockSec)} at ${videoTimeText(videoSec)}`}
+                                testID="sync-drop-correction"
+                                chosen={removed.includes(at)}
+                                onPress={() =>
+                                    setValue(
+                                        'removed',
+                                        toggled(removed, at),
+                                        asEdit,
+                                    )
+                                }
+                            />
+                        ))}
+                        <OptionChip
+                            role="checkbox"
+                            text="All"
+                            testID="sync-drop-corrections"
+                            chosen={removesAll}
+                            onPress={() =>
+                                setValue(
+                                    'removed',
+                                    removesAll ? [] : [...points.keys()],
+                                    asEdit,
+                                )
+                            }
+                        />
+                    </WrapRow>
+                </Column>
             )}
         </FormDialog>
     )

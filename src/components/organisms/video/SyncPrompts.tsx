@@ -3,15 +3,23 @@ import { AppText } from '@handball/components/atoms/AppText'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { Playback } from '@handball/hooks/video/use-playback'
 import { VideoLink } from '@handball/types/video/video-link'
+import { errorShown } from '@handball/store/notice-state'
+import { periodOf } from '@handball/rules/match/periods'
 import { saveSync } from '@handball/store/video/link-video'
 import { themedStyles } from '@handball/hooks/use-app-theme'
-import { useKickOffCheck } from '@handball/hooks/video/use-kick-off-check'
+import { useMatchLog } from '@handball/hooks/match/use-match'
+import { useSaveSync } from '@handball/hooks/video/use-save-sync'
 import { useStoreDispatch } from '@handball/hooks/use-store'
 import { videoTimeText } from '@handball/utils/video/video-time-text'
 import { Column, WrapRow } from '@handball/components/atoms/Stacks'
 import { RADIUS, SPACE } from '@handball/theme/tokens'
 import { ReactElement, ReactNode } from 'react'
-import { kickOffsOf, withKickOffs } from '@handball/rules/video/video-sync'
+import {
+    kickOffName,
+    kickOffsOf,
+    misplacedKickOff,
+    withKickOffs,
+} from '@handball/rules/video/kick-offs'
 
 const useStyles = themedStyles(colors => ({
     panel: {
@@ -78,18 +86,21 @@ export function KickOffPrompt({
     onType,
 }: KickOffProps): ReactElement {
     const dispatch = useStoreDispatch()
-    const accepted = useKickOffCheck(link)
+    const { match } = useMatchLog()
+    const save = useSaveSync(link)
     const mark = async (): Promise<void> => {
-        const sec = Math.floor(playback.position.current.sec)
-        const kickOffs = { ...kickOffsOf(link), [period]: sec }
-        const marked = withKickOffs(link, kickOffs)
-        if (!marked.value || (await accepted(marked.value))) {
-            await dispatch(saveSync(marked))
+        const sec = playback.position.current.sec
+        const kickOffs = { ...kickOffsOf(link), [period]: Math.floor(sec) }
+        const misplaced = misplacedKickOff(match, kickOffs)
+        if (misplaced) {
+            dispatch(errorShown(misplaced.problem))
+        } else {
+            await save(withKickOffs(link, kickOffs))
         }
     }
     return (
         <Prompt
-            text={`Find the ${period === 1 ? 'first' : 'second'} half's kick-off in the video.`}>
+            text={`Find ${kickOffName(periodOf(match, period))} in the video.`}>
             <PillButton
                 filled
                 label="Mark here"

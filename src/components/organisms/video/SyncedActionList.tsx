@@ -1,150 +1,106 @@
-import { AppText } from '@handball/components/atoms/AppText'
-import { Column } from '@handball/components/atoms/Stacks'
-import { HighlightBar } from './HighlightBar'
-import { Playback } from '@handball/hooks/video/use-playback'
 import { SPACE } from '@handball/theme/tokens'
 import { SyncedAction } from '@handball/rules/video/video-sync'
-import { SyncedActionRow } from './SyncedActionRow'
-import { SyncedActionTools } from './SyncedActionTools'
-import { VideoLink } from '@handball/types/video/video-link'
 import { actionText } from '@handball/wording/match/match-wording'
-import { countText } from '@handball/utils/text'
-import { infoShown } from '@handball/store/notice-state'
-import { useHighlights } from '@handball/hooks/video/use-highlights'
+import { toggleHighlight } from '@handball/store/video/link-video'
 import { useStoreDispatch } from '@handball/hooks/use-store'
-import { FilterBar, NO_FILTER } from './FilterBar'
-import { FlatList, StyleSheet } from 'react-native'
-import { ReactElement, ReactNode, useCallback, useMemo, useState } from 'react'
+import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native'
 import {
-    filteredActions,
-    leadInTo,
-    playProblem,
-} from '@handball/rules/video/highlights'
+    ReactElement,
+    ReactNode,
+    useCallback,
+    useEffect,
+    useEffectEvent,
+    useRef,
+} from 'react'
+import { SyncedActionRow, syncedRowHeight } from './SyncedActionRow'
 import { useLineUps, useMatchLog } from '@handball/hooks/match/use-match'
 
 const styles = StyleSheet.create({
-    list: { paddingHorizontal: SPACE.sm, gap: SPACE.xs },
+    list: { paddingHorizontal: SPACE.sm },
 })
-
-function hintFor(all: SyncedAction[], shown: SyncedAction[]): string {
-    if (all.length === 0) {
-        return 'Tag the match first.'
-    }
-    return shown.length === 0
-        ? 'Widen the filter.'
-        : 'Tap one to jump, or tick highlights.'
-}
 
 interface Props {
     syncedActions: SyncedAction[]
-    link: VideoLink
-    playback: Playback
-    /** Shown above the filter. */
-    prompt: ReactNode
+    tickedIds: ReadonlySet<string>
+    currentId?: string
+    /** Highlights are playing: the list keeps the current action in view. */
+    follows: boolean
+    /** Not shown while the list follows. */
+    header: ReactNode
+    onJump: (syncedAction: SyncedAction) => void
 }
 
-/** The actions: to filter, jump to, select, play in a row and share. */
 export function SyncedActionList({
     syncedActions,
-    link,
-    playback,
-    prompt,
+    tickedIds,
+    currentId,
+    follows,
+    header,
+    onJump,
 }: Props): ReactElement {
     const dispatch = useStoreDispatch()
     const { match } = useMatchLog()
     const lineUps = useLineUps()
-    const highlights = useHighlights(playback.source)
-    const [filter, setFilter] = useState(NO_FILTER)
-    // A selection outlasts the filter, so that a reel can draw on several.
-    const [selected, setSelected] = useState<ReadonlySet<string>>(new Set())
-    const [tappedId, setTappedId] = useState<string>()
-    const shown = useMemo(
-        () => filteredActions(syncedActions, filter),
-        [syncedActions, filter],
-    )
-    const chosen = syncedActions.filter(syncedAction =>
-        selected.has(syncedAction.action.id),
+    const list = useRef<FlatList<SyncedAction>>(null)
+    const window = useWindowDimensions()
+    const rowHeight = syncedRowHeight(window.fontScale)
+    const headerHeight = useRef(0)
+    const tick = useCallback(
+        (actionId: string) => dispatch(toggleHighlight(match.id, actionId)),
+        [dispatch, match.id],
     )
 
-    const toggle = useCallback(
-        (actionId: string) =>
-            setSelected(before => {
-                const after = new Set(before)
-                return after.delete(actionId) ? after : after.add(actionId)
-            }),
-        [],
-    )
-    const { leave } = highlights
-    const jump = useCallback(
-        (syncedAction: SyncedAction) => {
-            setTappedId(syncedAction.action.id)
-            leave()
-            const { source, position } = playback
-            const problem = playProblem(
-                syncedAction,
-                position.current.durationSec,
-            )
-            if (problem !== undefined) {
-                dispatch(infoShown(problem))
-            } else if (syncedAction.videoSec !== undefined) {
-                source.seek(leadInTo(syncedAction.videoSec))
-                source.play()
-            }
-        },
-        [dispatch, leave, playback],
-    )
-
-    const clip = highlights.place?.clips[highlights.place.at]
-    const row = ({
-        item: syncedAction,
-    }: {
-        item: SyncedAction
-    }): ReactElement => {
-        const { id } = syncedAction.action
-        const tapped = !clip && id === tappedId
-        return (
-            <SyncedActionRow
-                syncedAction={syncedAction}
-                text={actionText(match, lineUps, syncedAction.action)}
-                selected={selected.has(id)}
-                current={clip?.actionIds.includes(id) ?? tapped}
-                onJump={jump}
-                onToggle={toggle}>
-                {tapped && (
-                    <SyncedActionTools
-                        syncedAction={syncedAction}
-                        link={link}
-                        playback={playback}
-                    />
-                )}
-            </SyncedActionRow>
+    const showCurrent = useEffectEvent(() => {
+        const index = syncedActions.findIndex(
+            ({ action }) => action.id === currentId,
         )
-    }
+        if (index >= 0) {
+            list.current?.scrollToIndex({
+                index,
+                viewPosition: 0.3,
+                animated: false,
+            })
+        }
+    })
+    // Also as the highlights end, when the whole list is back.
+    const followedId = follows && currentId
+    useEffect(() => showCurrent(), [followedId])
+
     return (
-        <>
-            <FlatList
-                data={shown}
-                renderItem={row}
-                keyExtractor={syncedAction => syncedAction.action.id}
-                contentContainerStyle={styles.list}
-                ListHeaderComponent={
-                    <Column>
-                        {prompt}
-                        <FilterBar filter={filter} onChange={setFilter} />
-                        <AppText variant="caption" testID="cue-count">
-                            {countText(shown.length, 'action')}.{' '}
-                            {hintFor(syncedActions, shown)}
-                        </AppText>
-                    </Column>
-                }
-            />
-            <HighlightBar
-                shown={shown}
-                selected={chosen}
-                onClear={() => setSelected(new Set())}
-                playback={playback}
-                highlights={highlights}
-            />
-        </>
+        <FlatList
+            ref={list}
+            data={syncedActions}
+            renderItem={({ item }) => (
+                <SyncedActionRow
+                    syncedAction={item}
+                    text={actionText(match, lineUps, item.action)}
+                    height={rowHeight}
+                    ticked={tickedIds.has(item.action.id)}
+                    current={item.action.id === currentId}
+                    onJump={onJump}
+                    onTick={tick}
+                />
+            )}
+            keyExtractor={({ action }) => action.id}
+            getItemLayout={(_, index) => ({
+                index,
+                length: rowHeight,
+                offset:
+                    (follows ? 0 : headerHeight.current) + index * rowHeight,
+            })}
+            initialNumToRender={8}
+            windowSize={3}
+            contentContainerStyle={styles.list}
+            ListHeaderComponent={
+                follows ? null : (
+                    <View
+                        onLayout={({ nativeEvent }) =>
+                            (headerHeight.current = nativeEvent.layout.height)
+                        }>
+                        {header}
+                    </View>
+                )
+            }
+        />
     )
 }

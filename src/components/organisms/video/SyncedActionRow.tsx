@@ -2,88 +2,94 @@ import { AppIconButton } from '@handball/components/atoms/AppIconButton'
 import { AppText } from '@handball/components/atoms/AppText'
 import { SyncedAction } from '@handball/rules/video/video-sync'
 import { Tappable } from '@handball/components/atoms/Tappable'
-import { View } from 'react-native'
-import { WrapRow } from '@handball/components/atoms/Stacks'
 import { clockText } from '@handball/utils/clock-text'
 import { themedStyles } from '@handball/hooks/use-app-theme'
 import { videoTimeText } from '@handball/utils/video/video-time-text'
-import { MIN_TARGET, RADIUS, SPACE } from '@handball/theme/tokens'
-import { ReactElement, ReactNode, memo } from 'react'
+import { FONT_SIZE, RADIUS, SPACE } from '@handball/theme/tokens'
+import { ReactElement, memo } from 'react'
+import { Text, View } from 'react-native'
+
+const LINE_HEIGHT = 18
+const BORDER = 2
+
+/** Rows are of one height, so that the list can go to any of them without drawing the others. */
+export const syncedRowHeight = (fontScale: number): number =>
+    Math.ceil(3 * LINE_HEIGHT * fontScale) + 2 * BORDER + SPACE.xs
 
 const useStyles = themedStyles(colors => ({
-    panel: {
+    row: {
+        flexDirection: 'row',
+        marginBottom: SPACE.xs,
         backgroundColor: colors.surface,
-        borderWidth: 2,
+        borderWidth: BORDER,
         borderColor: colors.surface,
         borderRadius: RADIUS.md,
     },
     current: { borderColor: colors.accent },
-    line: { flexDirection: 'row' },
-    texts: {
-        flex: 1,
-        minHeight: MIN_TARGET,
-        paddingVertical: SPACE.xs,
-        paddingRight: SPACE.sm,
-        justifyContent: 'center',
-    },
-    tools: { padding: SPACE.sm, paddingTop: 0, justifyContent: 'flex-end' },
+    texts: { flex: 1, paddingRight: SPACE.sm, justifyContent: 'center' },
+    text: { fontSize: FONT_SIZE.body - 1, lineHeight: LINE_HEIGHT },
 }))
 
 interface Props {
     syncedAction: SyncedAction
     text: string
-    selected: boolean
-    /** It was jumped to, or its clip is playing. */
+    height: number
+    ticked: boolean
+    /** It was jumped to, or it is playing. */
     current: boolean
-    /** Buttons below the text. */
-    children?: ReactNode
     onJump: (syncedAction: SyncedAction) => void
-    onToggle: (actionId: string) => void
+    onTick: (actionId: string) => void
 }
 
 export const SyncedActionRow = memo(
     ({
         syncedAction,
         text,
-        selected,
+        height,
+        ticked,
         current,
-        children,
-        ...on
+        onJump,
+        onTick,
     }: Props): ReactElement => {
         const styles = useStyles()
-        const { action, videoSec } = syncedAction
+        const { action, videoSec, syncPoint } = syncedAction
         const times = `${clockText(action.clockSec)} · ${
             videoSec === undefined
                 ? 'not synced'
                 : `video ${videoTimeText(videoSec)}`
         }`
         return (
-            <View style={[styles.panel, current && styles.current]}>
-                <View style={styles.line}>
-                    <AppIconButton
-                        role="checkbox"
-                        aria-checked={selected}
-                        icon={
-                            selected
-                                ? 'checkbox-marked'
-                                : 'checkbox-blank-outline'
-                        }
-                        label={`Select ${text}, ${times}`}
-                        testID="cue-select"
-                        onPress={() => on.onToggle(action.id)}
-                    />
-                    <Tappable
-                        label={`Jump to ${text}, ${times}`}
-                        testID="cue"
-                        onPress={() => on.onJump(syncedAction)}
-                        style={styles.texts}>
-                        <AppText variant="strong">{text}</AppText>
-                        <AppText variant="caption" testID="cue-times">
-                            {times}
-                        </AppText>
-                    </Tappable>
-                </View>
-                {children && <WrapRow style={styles.tools}>{children}</WrapRow>}
+            <View
+                style={[
+                    styles.row,
+                    current && styles.current,
+                    { height: height - SPACE.xs },
+                ]}>
+                <AppIconButton
+                    role="checkbox"
+                    aria-checked={ticked}
+                    icon={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                    label={`Highlight ${text}, ${times}`}
+                    testID="cue-select"
+                    onPress={() => onTick(action.id)}
+                />
+                <Tappable
+                    label={`Jump to ${text}, ${times}`}
+                    testID="cue"
+                    selected={current}
+                    onPress={() => onJump(syncedAction)}
+                    style={styles.texts}>
+                    <AppText
+                        variant="strong"
+                        numberOfLines={2}
+                        style={styles.text}>
+                        {text}
+                    </AppText>
+                    <AppText variant="caption" numberOfLines={1}>
+                        <Text testID="cue-times">{times}</Text>
+                        {syncPoint && ' · corrected'}
+                    </AppText>
+                </Tappable>
             </View>
         )
     },

@@ -1,17 +1,17 @@
 import { AppIconButton } from '@handball/components/atoms/AppIconButton'
 import { ChangeVideoDialog } from './ChangeVideoDialog'
+import { Debrief } from './Debrief'
 import { Overlay } from '@handball/components/atoms/DialogPanel'
 import { PictureSize } from '@handball/services/video/video-source'
 import { PlayerPane } from './PlayerPane'
 import { ScreenFrame } from '@handball/components/molecules/ScreenFrame'
 import { SyncDialog } from './SyncDialog'
-import { SyncedActionList } from './SyncedActionList'
 import { VideoLink } from '@handball/types/video/video-link'
 import { stoppedSec } from '@handball/rules/video/real-time'
-import { syncedActionsOf } from '@handball/rules/video/video-sync'
 import { useMatchLog } from '@handball/hooks/match/use-match'
 import { usePlayback } from '@handball/hooks/video/use-playback'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSyncedActions } from '@handball/hooks/video/use-synced-actions'
 import { KickOffPrompt, StoppagePrompt } from './SyncPrompts'
 import { MIN_TARGET, SPACE } from '@handball/theme/tokens'
 import { ReactElement, useMemo, useState } from 'react'
@@ -46,21 +46,18 @@ function useLayout(): { wide: boolean; picture: PictureSize } {
 }
 
 export function VideoAnalysis({ link }: { link: VideoLink }): ReactElement {
-    const { match, actions } = useMatchLog()
+    const { match } = useMatchLog()
     const playback = usePlayback(link)
     const { wide, picture } = useLayout()
     const [dialog, setDialog] = useState<'sync' | 'change'>()
     const close = (): void => setDialog(undefined)
-    const syncedActions = useMemo(
-        () => syncedActionsOf(match, actions, link),
-        [match, actions, link],
-    )
+    const syncedActions = useSyncedActions(link)
     const stopped = useMemo(() => stoppedSec(match), [match])
-    const unmarked = link.awaitsKickOff
-        ? 1
-        : syncedActions.find(
-              syncedAction => syncedAction.videoSec === undefined,
-          )?.action.period
+    const hasStoppages =
+        stopped > 0 && syncedActions.some(one => !one.fromRecording)
+    const unmarked = syncedActions.find(
+        ({ videoSec }) => videoSec === undefined,
+    )?.action.period
 
     const tools = (
         <>
@@ -90,13 +87,13 @@ export function VideoAnalysis({ link }: { link: VideoLink }): ReactElement {
                     />
                 </View>
                 <View style={styles.fill}>
-                    {stopped > 0 && link.runsThroughStoppages === undefined ? (
+                    {hasStoppages && link.runsThroughStoppages === undefined ? (
                         // No times are shown meanwhile: they could be minutes off.
                         <ScrollView contentContainerStyle={styles.question}>
                             <StoppagePrompt link={link} stoppedSec={stopped} />
                         </ScrollView>
                     ) : (
-                        <SyncedActionList
+                        <Debrief
                             syncedActions={syncedActions}
                             link={link}
                             playback={playback}
@@ -120,11 +117,15 @@ export function VideoAnalysis({ link }: { link: VideoLink }): ReactElement {
                         <SyncDialog
                             link={link}
                             playback={playback}
-                            hasStoppages={stopped > 0}
+                            hasStoppages={hasStoppages}
                             onClose={close}
                         />
                     ) : (
-                        <ChangeVideoDialog link={link} onClose={close} />
+                        <ChangeVideoDialog
+                            link={link}
+                            playback={playback}
+                            onClose={close}
+                        />
                     )}
                 </Overlay>
             )}
