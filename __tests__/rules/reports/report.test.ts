@@ -1,10 +1,11 @@
-import { ORIGINS } from '@handball/rules/reports/goalkeeping'
+import { ORIGINS } from '@handball/types/reports/origins'
 import { SIDES } from '@handball/types/match/match'
 import fc from 'fast-check'
 import { flowLayout } from '@handball/layout/reports/flow-layout'
 import { otherSide } from '@handball/rules/match/sides'
 import { playedMatch } from '../../../fixtures/played-match'
 import { reportOf } from '@handball/rules/reports/report'
+import { sumCounts } from '@handball/rules/reports/sum-counts'
 import {
     FINISHED,
     addAction,
@@ -208,11 +209,9 @@ describe('any match', () => {
                         /miss/i.test(one.type) &&
                         one.teamId === lineUps[side].team.id,
                 )
-                for (const key of Object.keys(total)) {
-                    expect(sum(players.map(line => line.tally[key]))).toBe(
-                        total[key],
-                    )
-                }
+                expect(
+                    players.map(line => line.tally).reduce(sumCounts),
+                ).toEqual({ ...total, timeouts: 0 })
                 const { saves, faced } = keepers.total.from.all
                 expect([total.goals, faced - saves]).toEqual([
                     score[side],

@@ -2,28 +2,34 @@ import { LineUpPlayer } from '@handball/types/match/line-up'
 import { MatchAction } from '@handball/types/match/action'
 import { Pairing } from '@handball/rules/match/sides'
 import { Side } from '@handball/types/match/match'
-import { suspensionsOf } from '@handball/rules/match/suspensions'
+import { CARD_TYPES, CountedFigure } from '@handball/types/match/action-types'
+import {
+    DISQUALIFYING_SUSPENSIONS,
+    suspensionsOf,
+} from '@handball/rules/match/suspensions'
+import { Origin, byOrigin } from '@handball/types/reports/origins'
 import { originOf, shooterOf, traitsOf } from '@handball/rules/match/actions'
 
-const NOTHING = {
-    goals: 0,
-    shots: 0,
-    sevenMeterGoals: 0,
-    sevenMeterShots: 0,
-    turnovers: 0,
-    interceptions: 0,
-    fouls: 0,
-    suspensions: 0,
-    yellowCards: 0,
-    timeouts: 0,
+export interface ShotCount {
+    goals: number
+    shots: number
 }
-export type Tally = typeof NOTHING
+
+/** Counts only, so that `sumCounts` can add those of several matches. */
+export interface Tally extends ShotCount, Record<CountedFigure, number> {
+    /** Of any colour. */
+    cards: number
+    /** By a red or blue card or a third suspension. */
+    disqualifications: number
+    from: Record<Origin, ShotCount>
+}
 
 export interface PlayerLine {
     /** Left out on the Team row, which holds unknown players and officials. */
     player?: LineUpPlayer
     tally: Tally
-    disqualified: boolean
+    /** On a line that sums several matches. */
+    matches?: number
 }
 
 export interface BoxScore {
@@ -31,57 +37,81 @@ export interface BoxScore {
     total: Tally
 }
 
-function count(tally: Tally, action: MatchAction): void {
+export const emptyTally = (): Tally => ({
+    goals: 0,
+    shots: 0,
+    turnovers: 0,
+    interceptions: 0,
+    fouls: 0,
+    suspensions: 0,
+    yellowCards: 0,
+    cards: 0,
+    disqualifications: 0,
+    timeouts: 0,
+    from: byOrigin(() => ({ goals: 0, shots: 0 })),
+})
+
+function count(tally: Tally, action: MatchAction, disqualifies: boolean): void {
     const { figure, outcome } = traitsOf(action)
+    tally.cards += Number(CARD_TYPES.some(type => type === action.type))
+    tally.disqualifications += Number(disqualifies)
     if (figure) {
         tally[figure] += 1
     }
     if (outcome) {
-        tally.shots += 1
-        tally.goals += Number(outcome === 'goal')
-        if (originOf(action) === '7m') {
-            tally.sevenMeterShots += 1
-            tally.sevenMeterGoals += Number(outcome === 'goal')
+        for (const counted of [
+            tally,
+            tally.from[originOf(action) ?? 'unknown'],
+        ]) {
+            counted.shots += 1
+            counted.goals += Number(outcome === 'goal')
         }
     }
 }
 
-/** One team's figures, from both teams' actions that count. */
+/** The action with which each disqualified player or official had to leave. */
+export function disqualificationsOf(actions: MatchAction[]): Set<MatchAction> {
+    const first = new Map<string, MatchAction>()
+    for (const { action, disqualifies } of suspensionsOf(actions)) {
+        const who = action.playerId ?? action.id
+        if (disqualifies && !first.has(who)) {
+            first.set(who, action)
+        }
+    }
+    return new Set(first.values())
+}
+
+/**
+ * One team's figures, from both teams' actions that count. `disqualifications`
+ * are the whole match's, since a third suspension builds on earlier periods.
+ */
 export function boxScoreOf(
     match: Pairing,
     side: Side,
     players: LineUpPlayer[],
     actions: MatchAction[],
+    disqualifications: Set<MatchAction>,
 ): BoxScore {
-    const sentOff = new Set(
-        suspensionsOf(actions)
-            .filter(one => one.disqualifies)
-            .map(one => one.action.playerId),
-    )
     const lines = new Map<string | undefined, PlayerLine>(
-        players.map(player => [
-            player.id,
-            {
-                player,
-                tally: { ...NOTHING },
-                disqualified: sentOff.has(player.id),
-            },
-        ]),
+        players.map(player => [player.id, { player, tally: emptyTally() }]),
     )
-    const unknown = { tally: { ...NOTHING }, disqualified: false }
-    const total = { ...NOTHING }
+    let unknown: PlayerLine | undefined
+    const total = emptyTally()
     for (const action of actions) {
         // A save is the keeper's action, but the other team's shot.
         const actor = shooterOf(match, action)
         if (actor.side === side) {
+            const disqualifies = disqualifications.has(action)
             if (!traitsOf(action).ofTeam) {
-                count((lines.get(actor.playerId) ?? unknown).tally, action)
+                const line =
+                    lines.get(actor.playerId) ??
+                    (unknown ??= { tally: emptyTally() })
+                count(line.tally, action, disqualifies)
             }
-            count(total, action)
+            count(total, action, disqualifies)
         }
     }
-    const used = Object.values(unknown.tally).some(Boolean)
-    return { lines: [...lines.values(), ...(used ? [unknown] : [])], total }
+    return { lines: [...lines.values(), ...(unknown ? [unknown] : [])], total }
 }
 
 /** The players who scored most; of equals, the one who needed fewer shots. */
@@ -95,3 +125,12 @@ export const topScorers = ({ lines }: BoxScore, most: number): PlayerLine[] =>
                 Number(one.player?.number) - Number(other.player?.number),
         )
         .slice(0, most)
+
+/** The players whom one more suspension disqualifies. */
+export const nearDisqualification = ({ lines }: BoxScore): PlayerLine[] =>
+    lines.filter(
+        ({ player, tally }) =>
+            player &&
+            tally.suspensions === DISQUALIFYING_SUSPENSIONS - 1 &&
+            tally.disqualifications === 0,
+    )

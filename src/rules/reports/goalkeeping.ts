@@ -1,9 +1,7 @@
 import { LineUpPlayer } from '@handball/types/match/line-up'
-import { MatchAction, ZONES } from '@handball/types/match/action'
+import { MatchAction } from '@handball/types/match/action'
+import { Origin, byOrigin } from '@handball/types/reports/origins'
 import { baseTypeOf, keeperOf, originOf } from '@handball/rules/match/actions'
-
-export const ORIGINS = [...ZONES, 'unknown'] as const
-export type Origin = (typeof ORIGINS)[number]
 
 export interface SaveCount {
     saves: number
@@ -15,6 +13,8 @@ export interface KeeperLine {
     /** Left out for shots with nobody in goal, and on the total. */
     player?: LineUpPlayer
     from: Record<Origin | 'all', SaveCount>
+    /** On a line that sums several matches. */
+    matches?: number
 }
 
 export interface Goalkeeping {
@@ -22,11 +22,11 @@ export interface Goalkeeping {
     total: KeeperLine
 }
 
-const emptyLine = (player?: LineUpPlayer): KeeperLine => ({
+const noSaves = (): SaveCount => ({ saves: 0, faced: 0 })
+
+export const emptyKeeperLine = (player?: LineUpPlayer): KeeperLine => ({
     player,
-    from: Object.fromEntries(
-        [...ORIGINS, 'all'].map(origin => [origin, { saves: 0, faced: 0 }]),
-    ) as KeeperLine['from'],
+    from: { ...byOrigin(noSaves), all: noSaves() },
 })
 
 /** Every GK of a team, and anybody else who faced a shot. */
@@ -36,10 +36,10 @@ export function goalkeepingOf(
     actions: MatchAction[],
 ): Goalkeeping {
     const lines = new Map<string | undefined, KeeperLine>(
-        players.map(player => [player.id, emptyLine(player)]),
+        players.map(player => [player.id, emptyKeeperLine(player)]),
     )
-    const nobody = emptyLine()
-    const total = emptyLine()
+    const nobody = emptyKeeperLine()
+    const total = emptyKeeperLine()
     for (const action of actions) {
         const own = action.teamId === teamId
         if (baseTypeOf(action) === (own ? 'save' : 'goal')) {

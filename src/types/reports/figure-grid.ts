@@ -4,6 +4,8 @@ export interface FigureCell {
     detail?: string
     /** What its column sorts by. */
     rank?: number
+    /** Nothing happened here, so it recedes. */
+    nil?: boolean
     testID?: string
 }
 

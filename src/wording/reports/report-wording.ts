@@ -1,12 +1,14 @@
 import { Match } from '@handball/types/match/match'
 import { MatchReport } from '@handball/rules/reports/report'
+import { Origin } from '@handball/types/reports/origins'
 import { PdfSection } from '@handball/types/match/match-log'
 import { Peak } from '@handball/rules/reports/score-flow'
+import { ZONE_NAMES } from '@handball/wording/match/match-wording'
 import { clockText } from '@handball/utils/clock-text'
 import { dateText } from '@handball/utils/date-text'
 import { readClock } from '@handball/rules/match/clock'
 
-const NO_FIGURE = '–'
+export const NO_FIGURE = '–'
 
 export const SECTION_NAMES: Record<PdfSection, string> = {
     players: 'Players',
@@ -57,3 +59,8 @@ const pairingText = ({ lineUps }: MatchReport): string =>
 /** Names the match in the CSV and in file names, which then sort by date. */
 export const matchTitle = (report: MatchReport): string =>
     `${report.match.date} ${pairingText(report)}`
+
+export const ORIGIN_NAMES: Record<Origin, string> = {
+    ...ZONE_NAMES,
+    unknown: 'Unknown origin',
+}

@@ -67,7 +67,9 @@ export function FigureTable({ grid }: { grid: FigureGrid }): ReactElement {
     const [sortKey, setSortKey] = useState<string>()
     const { columns, total } = grid
     const sortable =
-        grid.rows.length > 1 && grid.rows[0]?.cells[0]?.rank !== undefined
+        grid.rows.length > 1 &&
+        total !== undefined &&
+        grid.rows[0]?.cells[0]?.rank !== undefined
     const sorted = sortedRows(
         grid.rows,
         columns.findIndex(column => column.key === sortKey),
