@@ -21,7 +21,7 @@ import { ReactElement, useState } from 'react'
 import {
     selectPdfSections,
     togglePdfSection,
-} from '@handball/store/reports/export-match'
+} from '@handball/store/reports/choose-pdf-sections'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
 const useStyles = themedStyles(colors => ({

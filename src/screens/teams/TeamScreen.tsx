@@ -6,7 +6,9 @@ import { PillButton } from '@handball/components/atoms/PillButton'
 import { RosterEditor } from '@handball/components/organisms/teams/RosterEditor'
 import { RouteProps } from '@handball/types/routes'
 import { ScreenFrame } from '@handball/components/molecules/ScreenFrame'
+import { TabStrip } from '@handball/components/molecules/TabStrip'
 import { TeamDialog } from '@handball/components/organisms/teams/TeamDialog'
+import { TeamSeason } from '@handball/components/organisms/reports/TeamSeason'
 import { useAsk } from '@handball/hooks/use-ask'
 import { ReactElement, useState } from 'react'
 import {
@@ -15,6 +17,8 @@ import {
     selectHasMatches,
 } from '@handball/store/teams/keep-teams'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
+
+const TABS = { roster: 'Roster', season: 'Season' }
 
 export function TeamScreen({
     navigation,
@@ -26,6 +30,7 @@ export function TeamScreen({
     const roster = useStoreValue(state => state.data.rosters[teamId])
     const hasMatches = useStoreValue(state => selectHasMatches(state, teamId))
     const [editing, setEditing] = useState(false)
+    const [tab, setTab] = useState<keyof typeof TABS>('roster')
     if (!roster) {
         return <ScreenFrame title="Team" />
     }
@@ -52,33 +57,45 @@ export function TeamScreen({
                     onPress={() => setEditing(true)}
                 />
             }>
-            <RosterEditor roster={roster} />
-            <Column>
-                <PillButton
-                    icon="archive"
-                    label={team.isArchived ? 'Restore team' : 'Archive team'}
-                    testID="team-archive"
-                    onPress={() =>
-                        dispatch(
-                            editTeam(teamId, { isArchived: !team.isArchived }),
-                        )
-                    }
-                />
-                {hasMatches ? (
-                    <AppText variant="caption">
-                        This team has matches, so it cannot be deleted. An
-                        archived team is not offered for new matches.
-                    </AppText>
-                ) : (
+            {hasMatches && (
+                <>
+                    <TabStrip titles={TABS} value={tab} onChange={setTab} />
+                    <TeamSeason roster={roster} hidden={tab !== 'season'} />
+                </>
+            )}
+            {tab === 'roster' && <RosterEditor roster={roster} />}
+            {tab === 'roster' && (
+                <Column>
                     <PillButton
-                        danger
-                        icon="delete"
-                        label="Delete team"
-                        testID="team-delete"
-                        onPress={remove}
+                        icon="archive"
+                        label={
+                            team.isArchived ? 'Restore team' : 'Archive team'
+                        }
+                        testID="team-archive"
+                        onPress={() =>
+                            dispatch(
+                                editTeam(teamId, {
+                                    isArchived: !team.isArchived,
+                                }),
+                            )
+                        }
                     />
-                )}
-            </Column>
+                    {hasMatches ? (
+                        <AppText variant="caption">
+                            This team has matches, so it cannot be deleted. An
+                            archived team is not offered for new matches.
+                        </AppText>
+                    ) : (
+                        <PillButton
+                            danger
+                            icon="delete"
+                            label="Delete team"
+                            testID="team-delete"
+                            onPress={remove}
+                        />
+                    )}
+                </Column>
+            )}
             {editing && (
                 <Overlay>
                     <TeamDialog team={team} onClose={() => setEditing(false)} />

@@ -1,27 +1,7 @@
-import { MatchReport } from '@handball/rules/reports/report'
-import { causeText } from '@handball/utils/text'
 import { commit } from '@handball/store/commit'
-import { errorShown } from '@handball/store/notice-state'
-import { matchCsv } from '@handball/wording/reports/match-csv'
-import { matchTitle } from '@handball/wording/reports/report-wording'
-import { shareTextFile } from '@handball/services/device/share'
 import { Operation, StoreState } from '@handball/store/types'
 import { PDF_SECTIONS, PdfSection } from '@handball/types/match/match-log'
 import { selectMatchLog, selectSettings } from '@handball/store/selectors'
-
-export const shareCsv =
-    (report: MatchReport): Operation<Promise<void>> =>
-    async (dispatch, getState) => {
-        try {
-            await shareTextFile({
-                name: `${matchTitle(report)}.csv`,
-                mimeType: 'text/csv',
-                text: matchCsv(report, selectSettings(getState()).csvSeparator),
-            })
-        } catch (error) {
-            dispatch(errorShown(`The CSV was not shared (${causeText(error)})`))
-        }
-    }
 
 const NO_SECTIONS: PdfSection[] = []
 
