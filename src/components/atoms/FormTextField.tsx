@@ -18,6 +18,8 @@ interface Props<Values extends FieldValues, Output> extends Pick<
     | 'autoCapitalize'
     | 'autoFocus'
     | 'keyboardType'
+    | 'multiline'
+    | 'numberOfLines'
     | 'onSubmitEditing'
     | 'placeholder'
     | 'selectTextOnFocus'

@@ -10,6 +10,7 @@ interface Props {
     /** Something was typed or chosen that closing would lose. */
     changed: boolean
     saveLabel?: string
+    cancelLabel?: string
     /** As for `DialogPanel`. */
     clearAbove?: number
     onSave: () => unknown
@@ -24,6 +25,7 @@ export function FormDialog({
     children,
     changed,
     saveLabel = 'Save',
+    cancelLabel = 'Cancel',
     clearAbove,
     onSave,
     onDelete,
@@ -49,7 +51,7 @@ export function FormDialog({
                         />
                     )}
                     <PillButton
-                        label="Cancel"
+                        label={cancelLabel}
                         testID={`${testID}-cancel`}
                         onPress={onClose}
                     />
