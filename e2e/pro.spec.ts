@@ -37,11 +37,45 @@ test('the sample and unfinished matches are never locked and lock no other', asy
     await expect(app.byId('match-lock')).toHaveCount(0)
 })
 
-test('Video leads a free user to the Paywall, where Restore unlocks it', async ({
+test('Video leads a free user to the Paywall, and Pro leads on to Video', async ({
     app,
 }) => {
     await app.startWith(pastMatches(1, 5))
     await app.tap('match-row', 'open-video', 'paywall-restore', 'paywall-done')
-    await app.tap('open-video')
     await expect(app.byId('video-address')).toBeVisible()
+})
+
+test('a match that Finish locks says so, and stays open until it is left', async ({
+    app,
+    page,
+}) => {
+    const backDated = stagedMatch({
+        status: 'paused',
+        clockSec: 60,
+        date: '2001-01-01',
+    })
+    await app.startWith([...pastMatches(10, 5), backDated])
+    await app.byId('match-row').nth(10).tap()
+    await app.tap('match-menu', 'match-finish')
+    await expect(
+        page.getByText(/once you leave it, it is locked/),
+    ).toBeVisible()
+    await app.tap('confirm-yes', 'open-editor')
+    await expect(app.byId('undo')).toBeVisible()
+    await app.tap('nav-back')
+    await expect(app.byId('export-csv')).toBeVisible()
+    await app.tap('nav-back', 'match-lock')
+    await expect(app.byId('paywall')).toBeVisible()
+})
+
+test('reopening a match unlocks no other, and a locked one can be deleted', async ({
+    app,
+}) => {
+    await app.startWith(pastMatches(11, 5))
+    await app.tap('match-row', 'summary-reopen')
+    await expect(app.byId('action-goal')).toBeVisible()
+    await app.start()
+    await app.tap('match-lock', 'match-delete', 'confirm-yes')
+    await expect(app.byId('match-row')).toHaveCount(10)
+    await expect(app.byId('match-lock')).toHaveCount(0)
 })

@@ -13,8 +13,8 @@ export type Routes = {
     PdfOptions: OfMatch
     Video: OfMatch
     Settings: undefined
-    /** `lockedId` is the match to open once Pro is there. */
-    Paywall: { lockedId: string } | undefined
+    /** `lockedId` is the match to open once Pro is there: its summary, or `screen`. */
+    Paywall: { lockedId: string; screen?: 'Video' } | undefined
 }
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<

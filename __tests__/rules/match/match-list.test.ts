@@ -36,3 +36,18 @@ test('the eleventh finished match is beyond the free history; the sample and unf
     ]
     expect([...beyondFreeHistory(newestFirst(listings))]).toEqual(['day 10'])
 })
+
+test('reopening a match of a tournament day changes no other lock', () => {
+    const day = Array.from({ length: 12 }, (_, at) =>
+        listing(`at ${at + 10}`, '2027-01-20', endedAt(`${at + 10}:00`)),
+    )
+    const lockedWith = (reopened: string) => [
+        ...beyondFreeHistory(
+            newestFirst(
+                day.map(one => ({ ...one, isFinished: one.id !== reopened })),
+            ),
+        ),
+    ]
+    expect(lockedWith('at 15')).toEqual(['at 11', 'at 10'])
+    expect(lockedWith('at 10')).toEqual(['at 11'])
+})

@@ -34,11 +34,36 @@ export const newestFirst = (listings: MatchListing[]): MatchListing[] =>
                 compareText(other.createdAt, one.createdAt),
         )
 
-/** The matches that need Pro, given all of them with the newest first. */
-export const beyondFreeHistory = (ordered: MatchListing[]): Set<string> =>
-    new Set(
-        ordered
-            .filter(listing => listing.isFinished && !listing.isSample)
-            .slice(FREE_MATCH_COUNT)
-            .map(listing => listing.id),
+/** The matches that need Pro. A reopened one keeps its place, but can always be tagged. */
+export function beyondFreeHistory(ordered: MatchListing[]): Set<string> {
+    const older = ordered
+        .filter(
+            ({ isFinished, finishedAt, isSample }) =>
+                (isFinished || finishedAt) && !isSample,
+        )
+        .sort(
+            (one, other) =>
+                compareText(other.date, one.date) ||
+                compareText(other.finishedAt, one.finishedAt),
+        )
+        .slice(FREE_MATCH_COUNT)
+    return new Set(
+        older.filter(({ isFinished }) => isFinished).map(({ id }) => id),
     )
+}
+
+export function isLockedByFinishing(
+    ordered: MatchListing[],
+    matchId: string,
+    now: number,
+): boolean {
+    const finished = {
+        isFinished: true,
+        finishedAt: new Date(now).toISOString(),
+    }
+    return beyondFreeHistory(
+        ordered.map(one =>
+            one.id === matchId ? { ...one, ...finished } : one,
+        ),
+    ).has(matchId)
+}

@@ -31,7 +31,10 @@ export function SummaryScreen({
         if (isPro) {
             navigation.navigate('Video', { matchId })
         } else {
-            navigation.navigate('Paywall')
+            navigation.navigate('Paywall', {
+                lockedId: matchId,
+                screen: 'Video',
+            })
         }
     }
     async function reopen(): Promise<void> {

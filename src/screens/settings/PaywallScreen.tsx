@@ -2,18 +2,21 @@ import { AppText } from '@handball/components/atoms/AppText'
 import { FREE_MATCH_COUNT } from '@handball/rules/match/match-list'
 import { ListRow } from '@handball/components/molecules/ListRow'
 import { PillButton } from '@handball/components/atoms/PillButton'
-import { ReactElement } from 'react'
 import { RouteProps } from '@handball/types/routes'
+import { SIDES } from '@handball/types/match/match'
 import { ScreenFrame } from '@handball/components/molecules/ScreenFrame'
 import { StyleSheet } from 'react-native'
 import { TEST_PURCHASES } from '@handball/services/billing/test-purchases'
 import { TestOutcomeChoice } from '@handball/components/molecules/settings/TestOutcomeChoice'
-import { selectIsPro } from '@handball/store/selectors'
+import { teamIdOf } from '@handball/rules/match/sides'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
 import { useBilling } from '@handball/hooks/settings/use-billing'
+import { useDeleteMatch } from '@handball/hooks/match/use-delete-match'
 import { useStoreValue } from '@handball/hooks/use-store'
 import { AppIcon, IconName } from '@handball/components/atoms/AppIcon'
 import { Column, WrapRow } from '@handball/components/atoms/Stacks'
+import { ReactElement, ReactNode } from 'react'
+import { selectIsPro, selectRoster } from '@handball/store/selectors'
 
 const FEATURES: { icon: IconName; title: string; detail: string }[] = [
     {
@@ -40,6 +43,37 @@ const FEATURES: { icon: IconName; title: string; detail: string }[] = [
 
 const styles = StyleSheet.create({ grow: { flexGrow: 1 } })
 
+function LockedMatch({ matchId }: { matchId: string }): ReactNode {
+    const deleteMatch = useDeleteMatch(matchId)
+    const name = useStoreValue(state => {
+        const listing = state.data.listings[matchId]
+        return (
+            listing &&
+            SIDES.map(
+                side => selectRoster(state, teamIdOf(listing, side)).team.name,
+            ).join(' – ')
+        )
+    })
+    return (
+        name && (
+            <Column>
+                <AppText testID="paywall-match">
+                    {name} is stored, but older than your {FREE_MATCH_COUNT}{' '}
+                    most recent matches.
+                </AppText>
+                <WrapRow>
+                    <PillButton
+                        danger
+                        label="Delete match"
+                        testID="match-delete"
+                        onPress={deleteMatch}
+                    />
+                </WrapRow>
+            </Column>
+        )
+    )
+}
+
 export function PaywallScreen({
     navigation,
     route,
@@ -54,7 +88,7 @@ export function PaywallScreen({
             testID="paywall-done"
             onPress={() =>
                 route.params
-                    ? navigation.replace('Summary', {
+                    ? navigation.replace(route.params.screen ?? 'Summary', {
                           matchId: route.params.lockedId,
                       })
                     : navigation.goBack()
@@ -82,6 +116,9 @@ export function PaywallScreen({
     )
     return (
         <ScreenFrame title="Pro" testID="paywall" footer={footer}>
+            {!isPro && route.params && !route.params.screen && (
+                <LockedMatch matchId={route.params.lockedId} />
+            )}
             <AppText testID="paywall-status">
                 {isPro
                     ? 'You have Pro. It works offline too.'

@@ -5,8 +5,8 @@ import { PillButton } from '@handball/components/atoms/PillButton'
 import { Portal } from 'react-native-paper'
 import { ScreenFrame } from '@handball/components/molecules/ScreenFrame'
 import { openMatch } from '@handball/store/match/open-match'
-import { selectIsLocked } from '@handball/store/selectors'
 import { useDeleteMatch } from '@handball/hooks/match/use-delete-match'
+import { useHistoryLock } from '@handball/hooks/match/use-history-lock'
 import { useNavigator } from '@handball/hooks/use-navigator'
 import { ReactElement, ReactNode, useEffect } from 'react'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
@@ -53,7 +53,7 @@ export function MatchGate({ matchId, children }: Props): ReactElement {
     const listed = useStoreValue(state => matchId in state.data.listings)
     const loaded = useStoreValue(state => matchId in state.data.matchLogs)
     const cause = useStoreValue(state => state.data.unreadable[matchId])
-    const locked = useStoreValue(state => selectIsLocked(state, matchId))
+    const locked = useHistoryLock(matchId)
 
     useEffect(() => {
         if (listed && !loaded && !locked) {
