@@ -29,6 +29,28 @@ export class Driver {
         }
     }
 
+    /** Taps each tab, also those that others reveal, and gives the texts found by test id. */
+    async figuresOnAllTabs(testIds: RegExp) {
+        const shown = (pattern: RegExp) =>
+            this.byId(pattern).evaluateAll(all =>
+                all.map(
+                    one => [one.dataset.testid!, one.textContent!] as const,
+                ),
+            )
+        const figures = new Map<string, string>()
+        const tabs = new Map(await shown(/^tab-/))
+        for (const [tab] of tabs) {
+            await this.tap(tab)
+            for (const [found, entries] of [
+                [figures, await shown(testIds)],
+                [tabs, await shown(/^tab-/)],
+            ] as const) {
+                entries.forEach(entry => found.set(...entry))
+            }
+        }
+        return figures
+    }
+
     async start() {
         await this.page.goto(this.url)
         await this.byId('home-new-match').waitFor()

@@ -25,9 +25,17 @@ export interface Recording {
     published: BySide<{
         goals: number
         halfTimeGoals: number
+        fullTimeGoals?: number
+        timeouts?: number
         players: Record<
             string,
-            Record<'goals' | 'shots' | 'saves' | 'shotsFaced', number>
+            Record<'goals' | 'shots' | 'saves' | 'shotsFaced', number> &
+                Partial<
+                    Record<
+                        'yellowCards' | 'suspensions' | 'disqualifications',
+                        number
+                    >
+                >
         >
     }>
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import {
     FINISHED,
+    THROW_OFF,
     addAction,
     idOf,
     stagedMatch,
@@ -28,9 +29,10 @@ async function openEditor(match: Parameters<typeof stagedMatch>[0] = FINISHED) {
         goalkeeperId: idOf(staged, 'away', 1),
     })
     addAction(staged, 'away', 9, { type: 'suspension', clockSec: 480 })
+    staged.matchLog.undo.push({ op: 'add', index: 1 })
     const app = await renderApp([staged])
     await press('match-row')
-    await (match === FINISHED
+    await (match.status === 'finished'
         ? press('open-editor')
         : press('match-menu', 'match-editor'))
     return app
@@ -46,7 +48,7 @@ test('a goal given to another player moves in the player table', async () => {
     expect(screen.getByTestId('stat-home-7-goals')).toHaveTextContent('0')
 })
 
-test('an edit of kind and time is one step, which Undo names and Redo restores', async () => {
+test('an edit of type and time is one entry, which Undo names and Redo restores', async () => {
     await openEditor()
     const edited = [SUSPENSION, '41:05 Save · SUD #1 shot by NOR #7 · 7m']
     await press('editor-row')
@@ -121,4 +123,46 @@ test('a correction that was not stored stays in its form, to be saved again', as
     )
     await choose('save')
     expect(rows()).toEqual(['05:00 Miss · NOR #7 L9', SUSPENSION])
+})
+
+test('a missed save stays with the team that was chosen before it', async () => {
+    await openEditor()
+    await press('editor-insert')
+    await typeInto('correction-time', '6:00')
+    await choose('team-away', 'kind-save', 'kind-goal', 'kind-save', 'save')
+    expect(rows()).toEqual([GOAL, '06:00 Save · SUD #1', SUSPENSION])
+})
+
+test('a missed action at the end of a level match can be a throw of its shoot-out', async () => {
+    await openEditor({
+        ...FINISHED,
+        status: 'paused',
+        hasShootOut: true,
+        period: 3,
+    })
+    await press('editor-insert')
+    await typeInto('correction-time', '60:00')
+    await choose('period-3', 'player-4', 'save')
+    expect(rows().at(-1)).toBe('60:00 Shoot-out goal · NOR #4')
+})
+
+test('in a finished match, Undo asks before it takes back a live action, and not before a correction', async () => {
+    await openEditor({
+        ...FINISHED,
+        finishedAt: new Date(THROW_OFF + 480_000).toISOString(),
+    })
+    await press('editor-row', 'correction-delete', 'undo', 'undo', 'confirm-no')
+    expect(rows()).toEqual([GOAL, SUSPENSION])
+    await press('undo', 'confirm-yes')
+    expect(rows()).toEqual([GOAL])
+})
+
+test('a match finished at 34:00 takes no goal at 55:00', async () => {
+    await openEditor({ ...FINISHED, clockSec: 2040 })
+    await press('editor-insert')
+    await typeInto('correction-time', '55:00')
+    await choose('save')
+    expect(screen.getByTestId('correction-time-error')).toHaveTextContent(
+        /ended at 34:00/,
+    )
 })

@@ -19,8 +19,13 @@ import { PointInMatch, momentOf } from './moments'
 import { Sanction, Suspension, sanctionOn } from './suspensions'
 import { sideOf, teamIdOf } from './sides'
 
+export interface TappedMoment extends Moment {
+    /** Set while a match is tagged from its video. */
+    videoSec?: number
+}
+
 /** An action as it is entered, whether tapped live or typed as a correction. */
-export interface Draft extends Actor, Moment {
+export interface Draft extends Actor, TappedMoment {
     type: BaseType
     origin?: Zone
     goalkeeperId?: string
@@ -47,7 +52,7 @@ export const isInShootOut = (match: Match, { period }: Moment): boolean =>
 export function actionFrom(
     match: Match,
     draft: Draft,
-    base: Pick<MatchAction, 'id' | 'createdAt'>,
+    base: Pick<MatchAction, 'id' | 'createdAt' | 'videoSec'>,
 ): MatchAction {
     const { type } = draft
     const [shot, save] = [isShot(type), type === 'save']

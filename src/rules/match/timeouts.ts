@@ -18,8 +18,12 @@ export function timeoutMsLeft(
     timeout: MatchAction | undefined,
     now: number,
 ): number {
-    // One that was added afterwards lies at an earlier time than the clock.
-    if (!timeout || compareMoments(timeout, match) !== 0) {
+    // One that was added afterwards, or seen in a recording, is long over.
+    if (
+        !timeout ||
+        timeout.videoSec !== undefined ||
+        compareMoments(timeout, match) !== 0
+    ) {
         return 0
     }
     const calledAt = Date.parse(timeout.createdAt)

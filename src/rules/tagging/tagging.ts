@@ -1,11 +1,15 @@
 import { BaseType } from '@handball/types/match/action-types'
-import { Moment } from '@handball/types/match/moment'
 import { Zone } from '@handball/types/match/action'
 import { pauseIfRunning } from '@handball/rules/match/clock'
 import { withAdded } from '@handball/rules/match/undo'
 import { Actor, traitsOf } from '@handball/rules/match/actions'
 import { BySide, Match } from '@handball/types/match/match'
-import { Draft, actionFrom, draftOf } from '@handball/rules/match/drafts'
+import {
+    Draft,
+    TappedMoment,
+    actionFrom,
+    draftOf,
+} from '@handball/rules/match/drafts'
 import {
     InGoal,
     KeeperSpell,
@@ -46,7 +50,7 @@ export function saveCredit(
 }
 
 /** An action's button, with the clock's time of the tap. */
-export interface TappedAction extends Moment {
+export interface TappedAction extends TappedMoment {
     type: BaseType
     origin?: Zone
 }
@@ -93,7 +97,7 @@ export function withTag(
         : matchLog.match
     return withAdded(
         { ...matchLog, match },
-        actionFrom(match, draft, { id, createdAt }),
+        actionFrom(match, draft, { id, createdAt, videoSec: draft.videoSec }),
     )
 }
 

@@ -1,14 +1,16 @@
 import { Match } from '@handball/types/match/match'
 import { MatchLog } from '@handball/types/match/match-log'
-import { Moment } from '@handball/types/match/moment'
+import { TappedMoment } from '@handball/rules/match/drafts'
 import { commit } from '@handball/store/commit'
 import { momentOf } from '@handball/rules/match/moments'
 import { selectMatchLog } from '@handball/store/selectors'
+import { selectVideoTagging } from '@handball/store/tagging/live-selectors'
 import { showClock } from '@handball/store/tagging/show-clock'
 import { IDLE, tagProgressed } from '@handball/store/tagging/live-state'
 import { Operation, StoreState } from '@handball/store/types'
 import { caughtUp, readClock } from '@handball/rules/match/clock'
 import { errorShown, infoCleared } from '@handball/store/notice-state'
+import { matchInVideo, settledInVideo } from '@handball/rules/video/video-clock'
 
 /** The last device time at which the match's clock was read. */
 export const lastSeenAt = (state: StoreState, matchId: string): number =>
@@ -16,23 +18,28 @@ export const lastSeenAt = (state: StoreState, matchId: string): number =>
         ? state.live.seenAt
         : (selectMatchLog(state, matchId).seenAt ?? 0)
 
-export const matchAt = (
+/** The match with its clock as it is at `now`, or at the position of the video that it is tagged from. */
+export function matchAt(
     state: StoreState,
     matchId: string,
     now: number,
-): Match =>
-    caughtUp(
-        selectMatchLog(state, matchId).match,
-        lastSeenAt(state, matchId),
-        now,
-    )
+): Match {
+    const { match } = selectMatchLog(state, matchId)
+    const tagging = selectVideoTagging(state, matchId)
+    return tagging
+        ? matchInVideo(match, tagging, now)
+        : caughtUp(match, lastSeenAt(state, matchId), now)
+}
 
 /** The time that an action tapped at `now` gets. */
 export const momentAt = (
     state: StoreState,
     matchId: string,
     now: number,
-): Moment => momentOf(readClock(matchAt(state, matchId, now), now))
+): TappedMoment => ({
+    ...momentOf(readClock(matchAt(state, matchId, now), now)),
+    videoSec: selectVideoTagging(state, matchId)?.positionSec,
+})
 
 /**
  * The one way to change an open match's actions or clock. `change` gets the
@@ -53,7 +60,15 @@ export const changeMatch =
             return false
         }
         const match = matchAt(state, matchId, now)
-        const next = { ...change({ ...matchLog, match }, now), seenAt: now }
+        const tagging = selectVideoTagging(state, matchId)
+        const changed = { ...change({ ...matchLog, match }, now), seenAt: now }
+        const next = tagging
+            ? settledInVideo(
+                  { stored: matchLog.match, inVideo: match, tagging },
+                  changed,
+                  now,
+              )
+            : changed
         const stored = dispatch(
             commit({ matchLogs: { [matchId]: next } }, subject),
         )
@@ -63,7 +78,12 @@ export const changeMatch =
                 dispatch(tagProgressed(IDLE))
                 dispatch(infoCleared())
             }
-            dispatch(showClock(next.match, now))
+            dispatch(
+                showClock(
+                    tagging ? matchAt(getState(), matchId, now) : next.match,
+                    now,
+                ),
+            )
         }
         return stored
     }

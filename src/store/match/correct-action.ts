@@ -7,6 +7,7 @@ import { announcePunishment } from '@handball/store/tagging/announce-sanctions'
 import { errorShown } from '@handball/store/notice-state'
 import { parseMoment } from '@handball/forms/match/parse-moment'
 import { selectMatchLog } from '@handball/store/selectors'
+import { selectTaggedVideo } from '@handball/store/tagging/live-selectors'
 import { v4 as uuid } from 'uuid'
 import { Draft, actionLimitProblem } from '@handball/rules/match/drafts'
 import { changeMatch, matchAt } from './change-match'
@@ -29,7 +30,10 @@ export const checkTypedTime =
     ): Operation<Parsed<Moment>> =>
     (_, getState, tools) => {
         const now = tools.now()
-        const match = matchAt(getState(), matchId, now)
+        // A video may have been wound back: the furthest point reached counts.
+        const match = selectTaggedVideo(getState(), matchId)
+            ? selectMatchLog(getState(), matchId).match
+            : matchAt(getState(), matchId, now)
         return parseMoment(typed, match, { original, period, now })
     }
 

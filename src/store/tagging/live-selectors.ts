@@ -1,6 +1,8 @@
 import { MatchPlay } from '@handball/types/match/match-log'
 import { Moment } from '@handball/types/match/moment'
 import { StoreState } from '@handball/store/types'
+import { VideoLink } from '@handball/types/video/video-link'
+import { VideoTagging } from '@handball/types/video/video-tagging'
 import { lruMemoize } from '@reduxjs/toolkit'
 import { numberText } from '@handball/wording/match/match-wording'
 import { playerOf } from '@handball/rules/teams/roster'
@@ -23,7 +25,11 @@ import { ShootOut, shootOutOf } from '@handball/rules/match/shoot-out'
 import { bySide, teamIdOf } from '@handball/rules/match/sides'
 import { figureCountsOf, isShot, scoreOf } from '@handball/rules/match/actions'
 import { lastTimeoutOf, timeoutMsLeft } from '@handball/rules/match/timeouts'
-import { selectLineUps, selectMatchLog } from '@handball/store/selectors'
+import {
+    selectIsPro,
+    selectLineUps,
+    selectMatchLog,
+} from '@handball/store/selectors'
 
 // Every tile asks on every tap and tick, so each is worked out once.
 const latestSuspensions = lruMemoize(suspensionsOf)
@@ -86,6 +92,31 @@ export const selectLastTimeout = (
     matchId: string,
 ): MatchAction | undefined =>
     latestTimeout(selectMatchLog(state, matchId).actions)
+
+/** Set while the tagging screen follows the match's video. It has the player's position. */
+export function selectVideoTagging(
+    state: StoreState,
+    matchId: string,
+): VideoTagging | undefined {
+    const tagging = selectTaggedVideo(state, matchId)?.tagging
+    const { live } = state
+    return tagging && live.matchId === matchId
+        ? { ...tagging, positionSec: live.videoSec ?? tagging.positionSec }
+        : undefined
+}
+
+/** The video that an unfinished match is tagged from. */
+export function selectTaggedVideo(
+    state: StoreState,
+    matchId: string,
+): VideoLink | undefined {
+    const { match, videoLink } = selectMatchLog(state, matchId)
+    return videoLink?.tagging &&
+        match.status !== 'finished' &&
+        selectIsPro(state)
+        ? videoLink
+        : undefined
+}
 
 /** The seconds left of the team's time-out; 0 if none is running. */
 export function selectTimeoutSec(

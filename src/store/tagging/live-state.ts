@@ -38,6 +38,8 @@ export interface LiveState {
     seenAt: number
     /** Set while the clock's button waits after a period has run out. */
     buzzerWaitMs?: number
+    /** The player's position, while the match is tagged from its video. */
+    videoSec?: number
     tag: TagProgress
     lastTouch?: Touch
     /** Its button, pressed again soon, goes on with it. */
@@ -72,6 +74,9 @@ const liveSlice = createSlice({
         buzzerWaitSet(live, { payload }: PayloadAction<number | undefined>) {
             live.buzzerWaitMs = payload
         },
+        videoMoved(live, { payload }: PayloadAction<number>) {
+            live.videoSec = payload
+        },
         tagProgressed(live, { payload }: PayloadAction<TagProgress>) {
             live.tag = payload
         },
@@ -89,6 +94,7 @@ export const {
     taggingLeft,
     clockSeen,
     buzzerWaitSet,
+    videoMoved,
     tagProgressed,
     controlTouched,
     shotPressed,

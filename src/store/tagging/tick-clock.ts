@@ -1,7 +1,6 @@
 import { Operation } from '@handball/store/types'
 import { clockText } from '@handball/utils/clock-text'
 import { newsShown } from '@handball/store/notice-state'
-import { selectLastTimeout } from './live-selectors'
 import { selectMatchLog } from '@handball/store/selectors'
 import { showClock } from './show-clock'
 import { taggingEntered } from './live-state'
@@ -17,6 +16,7 @@ import {
     readClock,
     withoutTimeLeap,
 } from '@handball/rules/match/clock'
+import { selectLastTimeout, selectTaggedVideo } from './live-selectors'
 
 /** A shorter leap may be a device that slept without telling the app. */
 const LEAST_IGNORED_LEAP_MS = 45 * 60_000
@@ -79,7 +79,7 @@ export const tickClock =
         if (timeoutMs > 0) {
             return timeoutMs % 1000 || 1000
         }
-        return clock.phase === 'running'
+        return clock.phase === 'running' && !selectTaggedVideo(state, matchId)
             ? msToNextSecond(match, now)
             : undefined
     }

@@ -1,4 +1,5 @@
 import { loggedAtSchema } from './moment'
+import { videoSecSchema } from '@handball/types/video/video-link'
 import { z } from 'zod'
 import { Team, playerSchema } from '@handball/types/teams/team'
 import { idSchema, optional } from '@handball/types/fields'
@@ -19,5 +20,6 @@ export const keeperChangeSchema = loggedAtSchema.extend({
     playerId: optional(idSchema),
     /** For the next shot. The keeper then comes back. */
     emptyGoal: optional(z.boolean()),
+    videoSec: optional(videoSecSchema),
 })
 export type KeeperChange = z.infer<typeof keeperChangeSchema>

@@ -1,5 +1,6 @@
 import { LIMITS } from '@handball/types/limits'
 import { loggedAtSchema } from '@handball/types/match/moment'
+import { videoTaggingSchema } from './video-tagging'
 import { z } from 'zod'
 import {
     MAX_ADDRESS_LENGTH,
@@ -46,6 +47,7 @@ const linkFieldsSchema = z.object({
     /** What a local file was called when it was chosen. */
     fileName: optional(z.string().max(VIDEO_LIMITS.fileNameLength)),
     changedAt: optional(instantSchema),
+    tagging: optional(videoTaggingSchema),
     /** The actions that are ticked. */
     highlightIds: optional(z.array(idSchema).max(LIMITS.actionsPerMatch)),
 })
