@@ -1,5 +1,5 @@
+import { BUTTON_TYPES } from '@handball/layout/tagging/pad-layout'
 import { Fingers } from './fingers'
-import { TAPPED_TYPES } from '@handball/types/match/action'
 import { Driver, SIZES } from './driver'
 import {
     SIXTEEN,
@@ -100,7 +100,7 @@ test('acceptance 5: turned to portrait, Bench logs every action from the lower t
     await app.tap('player-home-7')
     await page.setViewportSize(SIZES.phone)
     await expect(app.byId('layout-bench')).toBeVisible()
-    for (const type of TAPPED_TYPES) {
+    for (const type of BUTTON_TYPES) {
         const box = await app.byId(`action-${type}`).boundingBox()
         expect(box!.y).toBeGreaterThanOrEqual(SIZES.phone.height / 3)
         // The first time round, the player chosen before the turn is still chosen.

@@ -19,12 +19,22 @@ body,
     display: flex;
 }
 
-[data-touch] {
-    cursor: pointer;
+/* A sideways slide must not be the browser's swipe back, which would leave the match. */
+#tagging-board {
     touch-action: none;
     user-select: none;
     -webkit-user-select: none;
     -webkit-touch-callout: none;
+}
+
+/* A line-up that scrolls would take both directions back. */
+#home-line-up,
+#away-line-up {
+    touch-action: pan-y;
+}
+
+[data-touch] {
+    cursor: pointer;
 }
 
 [data-touch] * {
@@ -38,23 +48,28 @@ body,
     inset: -2px;
 }
 
+/* The board's text is measured in the body's font. */
+body,
 .board-text {
-    max-width: 100%;
-    overflow: hidden;
-    flex-shrink: 0;
     font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+}
+
+.board-text {
+    flex-shrink: 0;
     font-weight: 700;
     font-variant-numeric: tabular-nums;
     line-height: 1.17;
     text-align: center;
-}
-
-.board-text.lines-1 {
     white-space: nowrap;
-    text-overflow: ellipsis;
 }
 
-.board-text.lines-2 {
-    max-height: 2.34em;
+.board-text.wraps {
     white-space: pre-line;
+    overflow-wrap: anywhere;
+}
+
+.board-text.cut {
+    max-width: 100%;
+    overflow: hidden;
+    text-overflow: ellipsis;
 }

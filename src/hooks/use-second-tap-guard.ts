@@ -1,4 +1,4 @@
-import { createContext, useContext, useLayoutEffect } from 'react'
+import { createContext, useCallback, useContext, useLayoutEffect } from 'react'
 
 /** From the first tap's lift to the second's landing, as Android counts it. */
 const DOUBLE_TAP_GAP_MS = 300
@@ -28,12 +28,21 @@ export function useSinglePress(
     }
 }
 
-/** For what appears under a finger that has only just landed, as on a tagging button. */
-export function useSecondTapGuard(shown = true): void {
+/** Shields the spot of a finger that has only just landed, as on a tagging button. */
+export function useLandingShield(): () => void {
     const shieldSpot = useContext(ShieldSpotContext)
+    return useCallback(
+        () => shieldSpot(TAP_MS + DOUBLE_TAP_GAP_MS),
+        [shieldSpot],
+    )
+}
+
+/** For what appears under such a finger. */
+export function useSecondTapGuard(shown = true): void {
+    const shieldLanding = useLandingShield()
     useLayoutEffect(() => {
         if (shown) {
-            shieldSpot(TAP_MS + DOUBLE_TAP_GAP_MS)
+            shieldLanding()
         }
-    }, [shieldSpot, shown])
+    }, [shieldLanding, shown])
 }

@@ -13,6 +13,8 @@ export interface Point {
 /** A length: its least size, and its weight in sharing what is left over. */
 export type Share = readonly [least: number, weight: number]
 
+export const EVEN: Share = [0, 1]
+
 function spans<Name extends string>(
     total: number,
     shares: Record<Name, Share>,

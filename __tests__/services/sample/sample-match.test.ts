@@ -1,10 +1,11 @@
+import { BUTTON_TYPES } from '@handball/layout/tagging/pad-layout'
+import { ZONES } from '@handball/types/match/action'
 import { draftOf } from '@handball/rules/match/drafts'
 import { matchLogSchema } from '@handball/types/match/match-log'
 import { randomUUID } from 'node:crypto'
 import { rosterSchema } from '@handball/types/teams/team'
 import { sampleMatch } from '@handball/services/sample/sample-match'
 import { sanctionedPlayerInCorrection } from '@handball/rules/match/corrections'
-import { TAPPED_TYPES, ZONES } from '@handball/types/match/action'
 import { actionProblem, teamsOfPlayers } from '@handball/rules/backup/checks'
 import {
     baseTypeOf,
@@ -32,7 +33,7 @@ it('is the same finished match every time', () => {
 
 it('shows every kind of action, every origin and a change of keeper', () => {
     const shots = actions.filter(action => isShot(baseTypeOf(action)))
-    expect(new Set(actions.map(baseTypeOf))).toEqual(new Set(TAPPED_TYPES))
+    expect(new Set(actions.map(baseTypeOf))).toEqual(new Set(BUTTON_TYPES))
     expect(new Set(shots.map(originOf))).toEqual(new Set(ZONES))
     expect(new Set(shots.map(shot => shot.goalkeeperId)).size).toBe(3)
 })

@@ -1,14 +1,16 @@
 import { BySide } from '@handball/types/match/match'
 import { MIN_TARGET } from '@handball/theme/tokens'
 import {
-    Point,
-    Rect,
-    Share,
-    cutColumns,
-    cutRows,
-    holds,
-} from '@handball/utils/rects'
-import { TappedType, ZONES, Zone } from '@handball/types/match/action'
+    ControlsLayout,
+    SIDE_BY_SIDE,
+    TIGHT_TARGET,
+    sideBySideControls,
+    stackedControls,
+    stackedHeight,
+    teamColumns,
+    threeColumns,
+} from './controls-layout'
+import { EVEN, Rect, Share, cutColumns, cutRows } from '@handball/utils/rects'
 
 export type LayoutName = 'bench' | 'live'
 
@@ -18,239 +20,188 @@ export interface Room {
     insets: { top: number; right: number; bottom: number; left: number }
 }
 
-/** The keys below or between the rosters. The court covers the four rarer actions. */
-interface Pad {
-    actions: Record<TappedType, Rect>
-    court: Rect
-    /** The part of `court` that is drawn as one. */
-    floor: Rect
-    zones: Record<Zone, Rect>
-    undo: Rect
-    clockButton: Rect
-    redo: Rect
+interface ScoreboardLayout {
+    scores: BySide<Rect>
+    clock: Rect
 }
 
-interface Information {
+interface Information extends ScoreboardLayout {
     back: Rect
-    scoreboard: Rect
-    layoutButton: Rect
     menu: Rect
-    suspensions: BySide<Rect>
+    /** Each team's suspensions, or its throws in a shoot-out. */
+    strips: BySide<Rect>
     status: Rect
-    recent: Rect
+    /** Where a notice goes that is too long for `status`. It covers no control. */
+    longNotice: Rect
+    /** These two are left out where they would squeeze the controls. */
+    recent?: Rect
+    layoutButton?: Rect
 }
-
-type Controls = Pad & { rosters: BySide<Rect> }
 
 /** Every part has a fixed place, so nothing shifts under a thumb during play. */
-export type TaggingLayout = Information & Controls & { textScale: number }
+export type TaggingLayout = Information & ControlsLayout & { textScale: number }
 
-const EVEN: Share = [0, 1]
-const GAP: Share = [4, 0]
-const ICON_BUTTON: Share = [MIN_TARGET, 0.1]
-// Four by five holds sixteen players, Team, the keeper and the key for new numbers.
-const ROSTER_WIDTH = 4 * MIN_TARGET
-const ROSTER_HEIGHT = 5 * MIN_TARGET
-const PAD_WIDTH = 6 * MIN_TARGET + 12
-const PAD_HEIGHT = 4 * MIN_TARGET
-const CONTROLS_HEIGHT = ROSTER_HEIGHT + PAD_HEIGHT
+const ICON_BUTTON: Share = [MIN_TARGET, 0.06]
+const HEADER: Share = [48, 1.5]
+const STRIPS: Share = [28, 0.3]
+const RECENT: Share = [MIN_TARGET, 0.9]
+const STATUS: Share = [MIN_TARGET, 0.4]
+const INFORMATION_HEIGHT = HEADER[0] + STRIPS[0] + RECENT[0] + STATUS[0]
+/** Parts are left out before the targets shrink to less than this share of their size. */
+const LEAST_SQUEEZE = 0.82
 
-const INFORMATION_ROWS = {
-    header: [52, 1.2],
-    suspensions: [24, 0.3],
-    recent: [48, 1.2],
-    status: [MIN_TARGET, 0.4],
-} as const
+const textScaleOf = (...ratios: number[]): number =>
+    Math.min(Math.max(Math.min(...ratios), 1), 1.5)
 
-const halves = (rect: Rect): BySide<Rect> => {
-    const { home, away } = cutColumns(rect, {
+function scoreboardIn(rect: Rect): ScoreboardLayout {
+    const gap: Share = [0, 0.06]
+    const { home, clock, away } = cutColumns(rect, {
         home: EVEN,
-        gap: GAP,
+        gap,
+        clock: [Math.min(rect.width * 0.42, rect.height * 2.4), 0],
+        secondGap: gap,
         away: EVEN,
     })
-    return { home, away }
+    return { scores: { home, away }, clock }
 }
 
-function padIn(rect: Rect): Pad {
-    const { court, shots, steps } = cutRows(rect, {
-        court: [2 * MIN_TARGET, 3],
-        shots: [MIN_TARGET, 1.6],
-        steps: [MIN_TARGET, 0.7],
-    })
-    const rarer = cutRows(court, { upper: EVEN, lower: EVEN })
-    const { floor, side } = cutColumns(court, {
-        floor: [5 * MIN_TARGET, 4],
-        side: [MIN_TARGET + 12, 1],
-    })
-    const { near, far } = cutRows(floor, {
-        near: [MIN_TARGET, 1.6],
-        far: [MIN_TARGET, 1],
-    })
-    return {
-        actions: {
-            ...cutColumns(shots, { miss: EVEN, goal: [0, 1.25], save: EVEN }),
-            ...cutColumns(rarer.lower, { turnover: EVEN, interception: EVEN }),
-            ...cutColumns(rarer.upper, { foul: EVEN, suspension: EVEN }),
-        },
-        court,
-        floor,
-        zones: {
-            ...cutColumns(near, {
-                LW: EVEN,
-                L6: EVEN,
-                C6: EVEN,
-                R6: EVEN,
-                RW: EVEN,
-            }),
-            ...cutColumns(far, { L9: EVEN, C9: EVEN, R9: EVEN }),
-            ...cutRows(side, {
-                '7m': EVEN,
-                breakthrough: EVEN,
-                fastbreak: EVEN,
-            }),
-        },
-        ...cutColumns(steps, { undo: EVEN, clockButton: EVEN, redo: EVEN }),
-    }
-}
-
-function stackedControls(rect: Rect): Controls {
-    const { rosters, pad } = cutRows(rect, {
-        rosters: [ROSTER_HEIGHT, 5],
-        pad: [PAD_HEIGHT, 5.3],
-    })
-    return { ...padIn(pad), rosters: halves(rosters) }
-}
-
-const narrowInformation = (
-    rows: Record<keyof typeof INFORMATION_ROWS, Rect>,
-): Information => ({
-    ...cutColumns(rows.header, {
+function headerIn(
+    row: Rect,
+): ScoreboardLayout & Pick<Information, 'back' | 'menu'> {
+    const { back, scoreboard, menu } = cutColumns(row, {
         back: ICON_BUTTON,
-        scoreboard: [0, 2],
+        scoreboard: [0, 4],
         menu: ICON_BUTTON,
-    }),
-    ...cutColumns(rows.status, { status: [0, 2.1], layoutButton: ICON_BUTTON }),
-    suspensions: halves(rows.suspensions),
-    recent: rows.recent,
-})
+    })
+    return { back, menu, ...scoreboardIn(scoreboard) }
+}
 
-/** One hand: all controls in the lower two-thirds, or on its side, at the right. */
-function benchIn(safe: Rect, room: Room): Information & Controls {
-    const bottom = safe.top + safe.height
-    const top = Math.min(Math.ceil(room.height / 3), bottom - CONTROLS_HEIGHT)
-    const { information, controls } =
-        room.width > room.height
-            ? cutColumns(safe, {
-                  information: [280, 1],
-                  controls: [2 * ROSTER_WIDTH + GAP[0], 2.5],
-              })
+/** Bench keeps all controls in the lower two-thirds, for one hand. Live Tagging has the log below. */
+function upright(
+    name: LayoutName,
+    safe: Rect,
+    room: Room,
+    places: BySide<number>,
+): TaggingLayout {
+    const least = stackedHeight(safe.width)
+    const third = Math.ceil(room.height / 3) - safe.top
+    const tight = TIGHT_TARGET / MIN_TARGET
+    const above = Math.max(
+        Math.min(third, safe.height - least * tight),
+        INFORMATION_HEIGHT * tight,
+    )
+    const bench = cutRows(safe, {
+        information: [above, 0],
+        controls: [least * tight, 1],
+    })
+    const rows =
+        name === 'bench'
+            ? {
+                  ...cutRows(bench.information, {
+                      header: HEADER,
+                      strips: STRIPS,
+                      recent: RECENT,
+                      status: STATUS,
+                  }),
+                  controls: bench.controls,
+              }
             : cutRows(safe, {
-                  information: [Math.max(top - safe.top, 130), 0],
-                  controls: EVEN,
+                  header: HEADER,
+                  strips: STRIPS,
+                  status: STATUS,
+                  controls: [least, 9],
+                  recent: RECENT,
               })
-    // On its side the column is far taller than these rows need.
-    const used = {
-        ...information,
-        height: Math.min(information.height, information.width),
-    }
-    return {
-        ...narrowInformation(cutRows(used, INFORMATION_ROWS)),
-        ...stackedControls(controls),
-    }
-}
-
-/** Score on top, log below, and where it fits, a roster under each thumb. */
-function liveIn(safe: Rect): Information & Controls {
-    if (safe.width < 2 * (ROSTER_WIDTH + GAP[0]) + PAD_WIDTH) {
-        const { header, suspensions, status, recent } = INFORMATION_ROWS
-        const rows = cutRows(safe, {
-            header,
-            suspensions,
-            status,
-            controls: [CONTROLS_HEIGHT, 14],
-            recent,
-        })
-        return { ...narrowInformation(rows), ...stackedControls(rows.controls) }
-    }
-    const { header, news, middle, recent } = cutRows(safe, {
-        header: [48, 0.8],
-        news: [34, 0.25],
-        middle: [ROSTER_HEIGHT, 6],
-        recent: [MIN_TARGET, 0.7],
+    const { status, layoutButton } = cutColumns(rows.status, {
+        status: [0, 4],
+        layoutButton: ICON_BUTTON,
     })
-    const columns = {
-        home: [ROSTER_WIDTH, 1],
-        leftGap: GAP,
-        centre: [PAD_WIDTH, 1.5],
-        rightGap: GAP,
-        away: [ROSTER_WIDTH, 1],
-    } as const
-    const [above, below] = [
-        cutColumns(news, columns),
-        cutColumns(middle, columns),
-    ]
     return {
-        ...cutColumns(header, {
-            back: ICON_BUTTON,
-            balance: ICON_BUTTON,
-            scoreboard: [0, 4],
-            layoutButton: ICON_BUTTON,
-            menu: ICON_BUTTON,
-        }),
-        suspensions: { home: above.home, away: above.away },
-        status: above.centre,
-        recent,
-        ...padIn(below.centre),
-        rosters: { home: below.home, away: below.away },
+        ...headerIn(rows.header),
+        ...stackedControls(rows.controls, places),
+        strips: teamColumns(rows.strips),
+        recent: rows.recent,
+        status,
+        longNotice: status,
+        layoutButton,
+        textScale: textScaleOf(safe.width / 420, safe.height / 720),
     }
 }
 
-export function taggingLayout(name: LayoutName, room: Room): TaggingLayout {
-    const { width, height, insets } = room
-    const safe = {
-        left: insets.left,
-        top: insets.top,
-        width: width - insets.left - insets.right,
-        height: height - insets.top - insets.bottom,
-    }
-    const shortSide = Math.min(width, height)
-    return {
-        ...(name === 'bench' ? benchIn(safe, room) : liveIn(safe)),
-        textScale: Math.min(Math.max(shortSide / 560, 1), 1.45),
-    }
-}
-
-export const zoneAt = (
-    { zones }: TaggingLayout,
-    point: Point,
-): Zone | undefined => ZONES.find(zone => holds(zones[zone], point))
-
-export interface TileGrid {
-    columns: number
-    width: number
-    height: number
-    /** The tiles do not fit at the smallest size. */
-    scrolls: boolean
-}
-
-/** The grid that gives `count` tiles the longest short side. */
-export function tileGrid(rect: Rect, count: number): TileGrid {
-    const gridOf = (columns: number): TileGrid => ({
-        columns,
-        width: rect.width / columns,
-        height: rect.height / Math.ceil(count / columns),
-        scrolls: false,
+/** In part of a screen, such as below a video. */
+function cramped(safe: Rect, places: BySide<number>): TaggingLayout {
+    const { header, strips, status, controls } = cutRows(safe, {
+        header: [MIN_TARGET, 0],
+        strips: [20, 0],
+        status: [30, 0],
+        controls: [stackedHeight(safe.width), 1],
     })
-    const shortSide = (grid: TileGrid): number =>
-        Math.min(grid.width, grid.height)
-    const mostColumns = Math.max(1, Math.floor(rect.width / MIN_TARGET))
-    const best = Array.from({ length: mostColumns }, (_, at) =>
-        gridOf(at + 1),
-    ).reduce((one, other) => (shortSide(other) > shortSide(one) ? other : one))
-    if (best.height >= MIN_TARGET) {
-        return best
+    return {
+        ...headerIn(header),
+        ...stackedControls(controls, places),
+        strips: teamColumns(strips),
+        status,
+        longNotice: status,
+        textScale: 1,
     }
-    // Half a row shows, so that the roster looks as if it goes on.
-    const rows = Math.max(1, Math.floor(rect.height / MIN_TARGET - 0.5)) + 0.5
-    return { ...gridOf(mostColumns), height: rect.height / rows, scrolls: true }
+}
+
+/** Live Tagging has a line-up under each thumb and the log below. Bench has the actions at the right. */
+function onItsSide(
+    name: LayoutName,
+    safe: Rect,
+    places: BySide<number>,
+): TaggingLayout {
+    const top = { header: [48, 0.8], news: [32, 0.3] } as const
+    const recent: Share = [MIN_TARGET, 0.5]
+    const controls: Share = [SIDE_BY_SIDE.height, 6]
+    const rows = cutRows(
+        safe,
+        name === 'bench'
+            ? { ...top, recent, controls }
+            : { ...top, controls, recent },
+    )
+    const news = threeColumns(rows.news, 'middle')
+    const { back, scoreboard, layoutButton, menu } = cutColumns(rows.header, {
+        back: ICON_BUTTON,
+        balance: ICON_BUTTON,
+        scoreboard: [0, 2.5],
+        layoutButton: ICON_BUTTON,
+        menu: ICON_BUTTON,
+    })
+    return {
+        back,
+        layoutButton,
+        menu,
+        ...scoreboardIn(scoreboard),
+        ...sideBySideControls(
+            rows.controls,
+            places,
+            name === 'bench' ? 'right' : 'middle',
+        ),
+        strips: news,
+        status: news.pad,
+        longNotice: rows.news,
+        recent: rows.recent,
+        textScale: textScaleOf(safe.width / 780, safe.height / 480),
+    }
+}
+
+/** `places` is how many tiles each team's grid must hold. */
+export function taggingLayout(
+    name: LayoutName,
+    room: Room,
+    places: BySide<number>,
+): TaggingLayout {
+    const { insets } = room
+    const width = room.width - insets.left - insets.right
+    const height = room.height - insets.top - insets.bottom
+    const safe = { left: insets.left, top: insets.top, width, height }
+    const uprightFit = height / (INFORMATION_HEIGHT + stackedHeight(width))
+    if (width > height && width / SIDE_BY_SIDE.width >= LEAST_SQUEEZE) {
+        return onItsSide(name, safe, places)
+    }
+    return uprightFit >= LEAST_SQUEEZE
+        ? upright(name, safe, room, places)
+        : cramped(safe, places)
 }

@@ -1,20 +1,8 @@
+import { ACTION_TYPES } from './action-types'
 import { loggedAtSchema } from './moment'
 import { videoSecSchema } from '@handball/types/video/video-link'
 import { z } from 'zod'
-import { ACTION_TYPES, BaseType } from './action-types'
 import { idSchema, instantSchema, optional } from '@handball/types/fields'
-
-/** The types that have a button of their own. */
-export const TAPPED_TYPES = [
-    'goal',
-    'miss',
-    'save',
-    'turnover',
-    'interception',
-    'foul',
-    'suspension',
-] as const satisfies BaseType[]
-export type TappedType = (typeof TAPPED_TYPES)[number]
 
 /** Named as the shooter sees them. */
 export const ZONES = [

@@ -1,14 +1,15 @@
-import { BoardTextProps } from './board-text-props'
 import { ReactElement } from 'react'
 import { useTaggingLayout } from '@handball/hooks/tagging/use-tagging-layout'
+import { withNamesIsolated } from '@handball/utils/text-direction'
+import { BoardTextProps, TEXT_MARGIN } from './board-text-props'
 import { StyleSheet, Text } from 'react-native'
 
 const styles = StyleSheet.create({
     text: {
-        maxWidth: '100%',
         textAlign: 'center',
         fontWeight: '700',
         fontVariant: ['tabular-nums'],
+        includeFontPadding: false,
     },
 })
 
@@ -16,19 +17,25 @@ const styles = StyleSheet.create({
 export function BoardText({
     size,
     color,
+    width,
+    height,
     lines = 1,
     testID,
     children,
 }: BoardTextProps): ReactElement {
     const fontSize = Math.round(size * useTaggingLayout().textScale)
+    const maxWidth = width === undefined ? '100%' : width - TEXT_MARGIN
     return (
         <Text
             testID={testID}
             numberOfLines={lines}
-            adjustsFontSizeToFit
+            adjustsFontSizeToFit={width !== undefined}
             maxFontSizeMultiplier={1.3}
-            style={[styles.text, { fontSize, color }]}>
-            {children}
+            style={[
+                styles.text,
+                { fontSize, color, maxWidth, maxHeight: height },
+            ]}>
+            {withNamesIsolated(String(children))}
         </Text>
     )
 }

@@ -1,29 +1,32 @@
 import { ACTION_TRAITS } from '@handball/types/match/action-types'
-import { BoardText } from '@handball/components/atoms/tagging/BoardText'
+import { ActionName } from '@handball/components/atoms/tagging/ActionName'
 import { Point } from '@handball/utils/rects'
 import { TouchSurface } from '@handball/components/atoms/tagging/TouchSurface'
+import { Zone } from '@handball/types/match/action'
 import { colorOfType } from '@handball/theme/type-colors'
 import { isShot } from '@handball/rules/match/actions'
-import { selectSavedByText } from '@handball/store/tagging/live-selectors'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
 import { useBoardStyles } from '@handball/hooks/tagging/use-board-styles'
 import { useMatchId } from '@handball/hooks/match/use-match'
 import { useTaggingLayout } from '@handball/hooks/tagging/use-tagging-layout'
-import { zoneAt } from '@handball/layout/tagging/tagging-layout'
+import { ButtonType, zoneAt } from '@handball/layout/tagging/pad-layout'
 import { ReactElement, useRef } from 'react'
-import { TappedType, Zone } from '@handball/types/match/action'
 import {
     liftFromShot,
     lightZone,
     tagAction,
 } from '@handball/store/tagging/tag-action'
+import {
+    selectSavedByText,
+    selectWaitingType,
+} from '@handball/store/tagging/live-selectors'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
-// A thumb that rolls over the key's edge has not chosen a zone.
+// A thumb that rolls over the button's edge has not chosen a zone.
 const LEAST_SLIDE = 14
 
-/** Logs when touched. From a shot's key the finger may slide on to the origin. */
-export function ActionButton({ type }: { type: TappedType }): ReactElement {
+/** Logs when touched. From a shot's button the finger may slide on to the origin. */
+export function ActionButton({ type }: { type: ButtonType }): ReactElement {
     const board = useBoardStyles()
     const { colors } = useAppTheme()
     const dispatch = useStoreDispatch()
@@ -32,6 +35,7 @@ export function ActionButton({ type }: { type: TappedType }): ReactElement {
     const savedBy = useStoreValue(state =>
         type === 'save' ? selectSavedByText(state, matchId) : undefined,
     )
+    const waits = useStoreValue(state => selectWaitingType(state) === type)
     const landed = useRef<Point | undefined>(undefined)
     const rect = layout.actions[type]
 
@@ -51,11 +55,12 @@ export function ActionButton({ type }: { type: TappedType }): ReactElement {
 
     const shot = isShot(type)
     const color = colors[colorOfType(type)]
-    const text = savedBy ?? ACTION_TRAITS[type].name
+    const { name } = ACTION_TRAITS[type]
     return (
         <TouchSurface
             testID={`action-${type}`}
-            label={text}
+            label={savedBy ?? name}
+            selected={waits}
             onPress={point => {
                 landed.current = point
                 dispatch(tagAction(matchId, type))
@@ -65,13 +70,18 @@ export function ActionButton({ type }: { type: TappedType }): ReactElement {
                 }
             }}
             {...(shot && slide)}
-            style={[board.button, rect, shot && { backgroundColor: color }]}>
-            <BoardText
+            style={[
+                board.button,
+                rect,
+                waits ? board.selected : shot && { backgroundColor: color },
+            ]}>
+            <ActionName
+                rect={rect}
                 size={shot && !savedBy ? 22 : 16}
                 color={shot ? colors.onFill : color}
-                lines={2}>
-                {savedBy ?? text.toUpperCase()}
-            </BoardText>
+                waits={waits}>
+                {savedBy ?? name.toUpperCase()}
+            </ActionName>
         </TouchSurface>
     )
 }

@@ -1,9 +1,7 @@
-import { AppIcon } from '@handball/components/atoms/AppIcon'
-import { BoardText } from '@handball/components/atoms/tagging/BoardText'
+import { IconTitle } from '@handball/components/atoms/tagging/IconTitle'
 import { OpensDialog } from '@handball/types/tagging/tagging-dialog'
 import { ReactElement } from 'react'
 import { Tappable } from '@handball/components/atoms/Tappable'
-import { View } from 'react-native'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
 import { useBoardStyles } from '@handball/hooks/tagging/use-board-styles'
 import { useClockButton } from '@handball/hooks/tagging/use-clock-button'
@@ -14,29 +12,25 @@ import { useTaggingLayout } from '@handball/hooks/tagging/use-tagging-layout'
 export function ClockButton(props: OpensDialog): ReactElement {
     const board = useBoardStyles()
     const { colors } = useAppTheme()
-
-    const rect = useTaggingLayout().clockButton
-    const phase = useStoreValue(state => state.live.clock.phase)
-    const face = useClockButton(props)
-    const stands = phase !== 'running'
-    const ink = stands ? colors.onFill : colors.accent
+    const { clockButton: rect, textScale } = useTaggingLayout()
+    const stands = useStoreValue(state => state.live.clock.phase !== 'running')
+    const { icon, text, ...button } = useClockButton(props)
     return (
         <Tappable
+            {...button}
             testID="clock-toggle"
-            label={face.label}
-            disabled={face.disabled}
-            onPress={face.onPress}
             style={[
                 board.button,
                 rect,
                 stands && { backgroundColor: colors.accent },
             ]}>
-            <View style={board.row}>
-                <AppIcon name={face.icon} color={ink} size={22} />
-                <BoardText size={16} color={ink}>
-                    {face.text}
-                </BoardText>
-            </View>
+            <IconTitle
+                icon={icon}
+                text={text}
+                color={stands ? colors.onFill : colors.accent}
+                width={rect.width}
+                height={Math.min(22 * textScale, rect.width / 5)}
+            />
         </Tappable>
     )
 }

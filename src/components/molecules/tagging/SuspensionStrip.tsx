@@ -1,16 +1,15 @@
 import { BoardText } from '@handball/components/atoms/tagging/BoardText'
+import { RADIUS } from '@handball/theme/tokens'
 import { ReactElement } from 'react'
 import { Side } from '@handball/types/match/match'
+import { View } from 'react-native'
 import { countdownText } from '@handball/utils/clock-text'
 import { numberText } from '@handball/wording/match/match-wording'
 import { playerOf } from '@handball/rules/teams/roster'
+import { sameItems } from '@handball/store/same-items'
 import { selectSuspensions } from '@handball/store/tagging/live-selectors'
-import { shallowEqual } from 'react-redux'
-import { useBoardStyles } from '@handball/hooks/tagging/use-board-styles'
 import { useStoreValue } from '@handball/hooks/use-store'
 import { useTaggingLayout } from '@handball/hooks/tagging/use-tagging-layout'
-import { RADIUS, SPACE } from '@handball/theme/tokens'
-import { ScrollView, View } from 'react-native'
 import {
     Suspension,
     runningSuspensions,
@@ -18,16 +17,22 @@ import {
 import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
 import { useLineUps, useMatchId } from '@handball/hooks/match/use-match'
 
+const WIDEST_ENTRY = 78
+// Below this width the number stands above the time.
+const ONE_LINE_ENTRY = 56
+
 const useStyles = themedStyles(colors => ({
-    entries: {
-        flexGrow: 1,
+    strip: {
+        position: 'absolute',
+        flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 2,
     },
     entry: {
-        paddingHorizontal: SPACE.xs - 1,
-        paddingVertical: 2,
+        minHeight: '70%',
+        alignItems: 'center',
+        justifyContent: 'center',
+        marginHorizontal: 1,
         borderRadius: RADIUS.sm,
         backgroundColor: colors.error,
     },
@@ -36,10 +41,16 @@ const useStyles = themedStyles(colors => ({
 interface EntryProps {
     side: Side
     suspension: Suspension
-    size: number
+    width: number
+    height: number
 }
 
-function Countdown({ side, suspension, size }: EntryProps): ReactElement {
+function Countdown({
+    side,
+    suspension,
+    width,
+    height,
+}: EntryProps): ReactElement {
     const styles = useStyles()
     const { colors } = useAppTheme()
     const player = playerOf(useLineUps()[side], suspension.action.playerId)
@@ -54,24 +65,24 @@ function Countdown({ side, suspension, size }: EntryProps): ReactElement {
             role="timer"
             aria-label={`${numberText(player)} is suspended for ${left}`}
             testID={`suspension-${side}-${player?.number ?? 'team'}`}
-            style={styles.entry}>
-            <BoardText size={size} color={colors.onFill}>
+            style={[styles.entry, { width: width - 2 }]}>
+            <BoardText
+                size={15}
+                color={colors.onFill}
+                width={width + 2}
+                height={height}
+                lines={width < ONE_LINE_ENTRY ? 2 : 1}>
                 {`${numberText(player)} ${left}`}
             </BoardText>
         </View>
     )
 }
 
-const sameSuspensions = (one: Suspension[], other: Suspension[]): boolean =>
-    one.length === other.length &&
-    one.every((each, at) => shallowEqual(each, other[at]))
-
 /** One team's suspended players, with the time until each returns. */
 export function SuspensionStrip({ side }: { side: Side }): ReactElement {
-    const board = useBoardStyles()
     const styles = useStyles()
     const matchId = useMatchId()
-    const rect = useTaggingLayout().suspensions[side]
+    const { strips, textScale } = useTaggingLayout()
     const teamId = useLineUps()[side].team.id
     const running = useStoreValue(
         state =>
@@ -79,22 +90,24 @@ export function SuspensionStrip({ side }: { side: Side }): ReactElement {
                 selectSuspensions(state, matchId),
                 state.live.clock,
             ).filter(suspension => suspension.action.teamId === teamId),
-        sameSuspensions,
+        sameItems,
+    )
+    const rect = strips[side]
+    const width = Math.min(
+        rect.width / running.length,
+        WIDEST_ENTRY * textScale,
     )
     return (
-        <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            style={[board.placed, rect]}
-            contentContainerStyle={styles.entries}>
+        <View style={[styles.strip, rect]}>
             {running.map(suspension => (
                 <Countdown
                     key={suspension.action.id}
                     side={side}
                     suspension={suspension}
-                    size={[15, 15, 15, 12][running.length] ?? 10}
+                    width={width}
+                    height={rect.height}
                 />
             ))}
-        </ScrollView>
+        </View>
     )
 }

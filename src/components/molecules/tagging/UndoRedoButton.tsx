@@ -1,26 +1,15 @@
-import { AppIcon } from '@handball/components/atoms/AppIcon'
 import { BoardText } from '@handball/components/atoms/tagging/BoardText'
 import { Direction } from '@handball/rules/match/undo'
+import { IconTitle } from '@handball/components/atoms/tagging/IconTitle'
+import { ReactElement } from 'react'
 import { Tappable } from '@handball/components/atoms/Tappable'
-import { View } from 'react-native'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
-import { useBoardStyles } from '@handball/hooks/tagging/use-board-styles'
 import { useTaggingLayout } from '@handball/hooks/tagging/use-tagging-layout'
 import { useUndoRedo } from '@handball/hooks/match/use-undo-redo'
-import { ReactElement, memo } from 'react'
-
-const Title = memo(({ direction }: { direction: Direction }): ReactElement => {
-    const board = useBoardStyles()
-    const { colors } = useAppTheme()
-    return (
-        <View style={board.row}>
-            <AppIcon name={direction} color={colors.accent} size={18} />
-            <BoardText size={15} color={colors.accent}>
-                {direction.toUpperCase()}
-            </BoardText>
-        </View>
-    )
-})
+import {
+    BUTTON_BORDER,
+    useBoardStyles,
+} from '@handball/hooks/tagging/use-board-styles'
 
 /** Undo or Redo, saying what it will change. */
 export function UndoRedoButton({
@@ -30,13 +19,26 @@ export function UndoRedoButton({
 }): ReactElement {
     const board = useBoardStyles()
     const { colors } = useAppTheme()
-    const rect = useTaggingLayout()[direction]
+    const { [direction]: rect, textScale } = useTaggingLayout()
     const { text, button } = useUndoRedo(direction)
+    const inner = rect.height - 2 * BUTTON_BORDER
+    const titleHeight = Math.min(Math.floor(inner * 0.42), 19 * textScale)
     return (
         <Tappable {...button} style={[board.button, rect]}>
-            <Title direction={direction} />
+            <IconTitle
+                icon={direction}
+                text={direction.toUpperCase()}
+                color={colors.accent}
+                width={rect.width}
+                height={titleHeight}
+            />
             {text !== undefined && (
-                <BoardText size={11} color={colors.mutedText}>
+                <BoardText
+                    size={12}
+                    color={colors.mutedText}
+                    width={rect.width}
+                    height={inner - titleHeight}
+                    lines={2}>
                     {text}
                 </BoardText>
             )}

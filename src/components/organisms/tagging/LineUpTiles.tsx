@@ -1,76 +1,75 @@
-import { AppIconButton } from '@handball/components/atoms/AppIconButton'
-import { KeeperTile } from '@handball/components/molecules/tagging/KeeperTile'
-import { OpensDialog } from '@handball/types/tagging/tagging-dialog'
+import { NoNumbers } from '@handball/components/molecules/tagging/NoNumbers'
 import { PlayerTile } from '@handball/components/molecules/tagging/PlayerTile'
-import { ReactElement } from 'react'
-import { Rect } from '@handball/utils/rects'
 import { Side } from '@handball/types/match/match'
-import { activePlayers } from '@handball/rules/teams/roster'
-import { tileGrid } from '@handball/layout/tagging/tagging-layout'
+import { sameItems } from '@handball/store/same-items'
+import { selectTiles } from '@handball/store/tagging/select-tiles'
+import { tileRects } from '@handball/layout/tagging/tile-grid'
 import { useBoardStyles } from '@handball/hooks/tagging/use-board-styles'
+import { useStoreValue } from '@handball/hooks/use-store'
 import { useTaggingLayout } from '@handball/hooks/tagging/use-tagging-layout'
+import { ReactElement, useMemo } from 'react'
 import { ScrollView, View } from 'react-native'
-import { useLineUps, useTeamPaints } from '@handball/hooks/match/use-match'
+import {
+    useLineUps,
+    useMatchId,
+    useTeamPaints,
+} from '@handball/hooks/match/use-match'
 
-/** A team's players, its Team tile, its keeper in goal, and the key for new numbers. */
-export function LineUpTiles({
-    side,
-    onOpen,
-}: { side: Side } & OpensDialog): ReactElement {
+/** A team's players and its Team tile. One subscription to the store serves them all. */
+export function LineUpTiles({ side }: { side: Side }): ReactElement {
     const board = useBoardStyles()
-    const lineUp = useLineUps()[side]
-    const paint = useTeamPaints()[side]
-    const area = useTaggingLayout().rosters[side]
-    const players = [...activePlayers(lineUp), undefined]
-    const { columns, width, height, scrolls } = tileGrid(
-        area,
-        players.length + 2,
+    const matchId = useMatchId()
+    const team = {
+        side,
+        teamName: useLineUps()[side].team.name,
+        paint: useTeamPaints()[side],
+    }
+    const layout = useTaggingLayout()
+    const tiles = useStoreValue(
+        state => selectTiles(state, matchId, side),
+        sameItems,
     )
-    const rows = Math.ceil((players.length + 2) / columns)
-    const cell = (at: number): Rect => ({
-        left: (at % columns) * width,
-        top: Math.floor(at / columns) * height,
-        width,
-        height,
-    })
-    // Where the roster scrolls, the three keys come first, so that they are in view.
-    const keeperCell = scrolls ? 1 : rows * columns - 2
-    const cellOf = (at: number): number =>
-        scrolls ? (at + 3) % (players.length + 2) : at
-    const tiles = (
+    const chosen = useStoreValue(({ live: { tag } }) =>
+        tag.awaits === 'action' && tag.actor.side === side
+            ? tag.actor
+            : undefined,
+    )
+    const grid = layout.tiles[side]
+    const rects = useMemo(
+        () => tileRects(grid, tiles.length),
+        [grid, tiles.length],
+    )
+    const beyond = rects.slice(grid.columns * grid.rows).at(-1)
+    const players = tiles.map((tile, at) => (
+        <PlayerTile
+            key={tile.player.id}
+            {...team}
+            {...tile}
+            rect={rects[at]!}
+            selected={chosen?.playerId === tile.player.id}
+            waitsForLift={beyond !== undefined}
+        />
+    ))
+    return (
         <>
-            {players.map((player, at) => (
-                <PlayerTile
-                    key={player?.id ?? 'team'}
-                    side={side}
-                    teamName={lineUp.team.name}
-                    player={player}
-                    paint={paint}
-                    rect={cell(cellOf(at))}
-                    waitsForLift={scrolls}
-                />
-            ))}
-            <KeeperTile
-                side={side}
-                rect={cell(keeperCell)}
-                onPress={() => onOpen({ name: 'keeper', side })}
-            />
-            <AppIconButton
-                icon="account-plus"
-                label={`Add or edit players of ${lineUp.team.name}`}
-                testID={`roster-${side}`}
-                onPress={() => onOpen({ name: 'roster', side })}
-                style={[board.button, cell(keeperCell + 1)]}
+            {beyond ? (
+                <ScrollView
+                    id={`${side}-line-up`}
+                    style={[board.placed, grid.area]}
+                    contentContainerStyle={{
+                        height: beyond.top + beyond.height,
+                    }}>
+                    {players}
+                </ScrollView>
+            ) : (
+                <View style={[board.placed, grid.area]}>{players}</View>
+            )}
+            {tiles.length === 0 && <NoNumbers area={grid.area} />}
+            <PlayerTile
+                {...team}
+                rect={layout.teamButtons[side].team}
+                selected={chosen !== undefined && !chosen.playerId}
             />
         </>
-    )
-    return scrolls ? (
-        <ScrollView
-            style={[board.placed, area]}
-            contentContainerStyle={{ height: rows * height }}>
-            {tiles}
-        </ScrollView>
-    ) : (
-        <View style={[board.placed, area]}>{tiles}</View>
     )
 }

@@ -2,12 +2,12 @@ import { BoardText } from '@handball/components/atoms/tagging/BoardText'
 import { OpensDialog } from '@handball/types/tagging/tagging-dialog'
 import { ReactElement } from 'react'
 import { RecentAction } from '@handball/components/molecules/tagging/RecentAction'
+import { Rect } from '@handball/utils/rects'
 import { lastLogged } from '@handball/rules/match/actions'
 import { selectMatchLog } from '@handball/store/selectors'
 import { shallowEqual } from 'react-redux'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
 import { useStoreValue } from '@handball/hooks/use-store'
-import { useTaggingLayout } from '@handball/hooks/tagging/use-tagging-layout'
 import { StyleSheet, View } from 'react-native'
 import {
     useLineUps,
@@ -23,21 +23,26 @@ const styles = StyleSheet.create({
 })
 
 /** The last five actions, the newest first. A tap on one corrects it. */
-export function RecentActions({ onOpen }: OpensDialog): ReactElement {
+export function RecentActions({
+    rect,
+    onOpen,
+}: { rect: Rect } & OpensDialog): ReactElement {
     const { colors } = useAppTheme()
     const matchId = useMatchId()
     const lineUps = useLineUps()
     const paints = useTeamPaints()
-    const { recent, textScale } = useTaggingLayout()
     const actions = useStoreValue(
         state => lastLogged(selectMatchLog(state, matchId).actions, SHOWN),
         shallowEqual,
     )
     return (
-        <View
-            style={[styles.row, recent, actions.length === 0 && styles.empty]}>
+        <View style={[styles.row, rect, actions.length === 0 && styles.empty]}>
             {actions.length === 0 && (
-                <BoardText size={13} color={colors.mutedText} lines={2}>
+                <BoardText
+                    size={13}
+                    color={colors.mutedText}
+                    width={rect.width}
+                    lines={2}>
                     Your last five actions show here. Tap one to correct it.
                 </BoardText>
             )}
@@ -47,7 +52,8 @@ export function RecentActions({ onOpen }: OpensDialog): ReactElement {
                     action={action}
                     lineUps={lineUps}
                     paints={paints}
-                    width={recent.width / SHOWN / textScale}
+                    width={rect.width / SHOWN}
+                    height={rect.height}
                     onOpen={onOpen}
                 />
             ))}

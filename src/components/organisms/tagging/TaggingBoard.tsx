@@ -1,5 +1,7 @@
 import { ActionButton } from '@handball/components/molecules/tagging/ActionButton'
-import { AppIconButton } from '@handball/components/atoms/AppIconButton'
+import { BUTTON_TYPES } from '@handball/layout/tagging/pad-layout'
+import { BoardIconButton } from '@handball/components/atoms/tagging/BoardIconButton'
+import { CardButton } from '@handball/components/molecules/tagging/CardButton'
 import { ClockButton } from '@handball/components/molecules/tagging/ClockButton'
 import { LineUpTiles } from './LineUpTiles'
 import { OpensDialog } from '@handball/types/tagging/tagging-dialog'
@@ -8,30 +10,44 @@ import { RecentActions } from './RecentActions'
 import { SIDES } from '@handball/types/match/match'
 import { Scoreboard } from './Scoreboard'
 import { StatusLine } from '@handball/components/molecules/tagging/StatusLine'
-import { SuspensionStrip } from '@handball/components/molecules/tagging/SuspensionStrip'
-import { TAPPED_TYPES } from '@handball/types/match/action'
 import { TaggingLayoutContext } from '@handball/hooks/tagging/use-tagging-layout'
+import { TeamRow } from './TeamRow'
+import { TeamStrips } from './TeamStrips'
 import { UndoRedoButton } from '@handball/components/molecules/tagging/UndoRedoButton'
-import { useBoardStyles } from '@handball/hooks/tagging/use-board-styles'
+import { WaitingFrames } from '@handball/components/molecules/tagging/WaitingFrames'
 import { useNavigator } from '@handball/hooks/use-navigator'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useTilePlaces } from '@handball/hooks/tagging/use-tile-places'
+import { Fragment, ReactElement, memo, useMemo, useState } from 'react'
 import {
     LayoutName,
     taggingLayout,
 } from '@handball/layout/tagging/tagging-layout'
-import { ReactElement, memo, useMemo, useState } from 'react'
 import { StyleSheet, View, useWindowDimensions } from 'react-native'
+
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 }
+
+const SWITCHES = {
+    bench: { icon: 'cellphone', label: 'Switch to Bench' },
+    live: { icon: 'view-column-outline', label: 'Switch to Live Tagging' },
+} as const
 
 const styles = StyleSheet.create({
     board: { flex: 1 },
 })
 
+interface Props extends OpensDialog {
+    /** The part of the screen that it has, clear of the system's bars. With none, it fills the window. */
+    size?: { width: number; height: number }
+}
+
 /** Bench and Live Tagging: the same parts, in the places that the layout gives them. */
-export const TaggingBoard = memo(({ onOpen }: OpensDialog): ReactElement => {
-    const board = useBoardStyles()
+export const TaggingBoard = memo(({ onOpen, size }: Props): ReactElement => {
     const navigator = useNavigator()
-    const { width, height } = useWindowDimensions()
-    const insets = useSafeAreaInsets()
+    const [window, windowInsets] = [useWindowDimensions(), useSafeAreaInsets()]
+    const { width, height } = size ?? window
+    const insets = size ? NO_INSETS : windowInsets
+    const places = useTilePlaces()
     const natural: LayoutName = width > height ? 'live' : 'bench'
     // The toggle holds for the orientation in which it was used.
     const [chosen, setChosen] = useState<Record<LayoutName, LayoutName>>({
@@ -41,51 +57,56 @@ export const TaggingBoard = memo(({ onOpen }: OpensDialog): ReactElement => {
     const name = chosen[natural]
     const other = name === 'bench' ? 'live' : 'bench'
     const layout = useMemo(
-        () => taggingLayout(name, { width, height, insets }),
-        [name, width, height, insets],
+        () => taggingLayout(name, { width, height, insets }, places),
+        [name, width, height, insets, places],
     )
     return (
         <TaggingLayoutContext value={layout}>
-            <View testID={`layout-${name}`} style={styles.board}>
-                <AppIconButton
+            <View
+                id="tagging-board"
+                testID={`layout-${name}`}
+                style={size ? { width, height } : styles.board}>
+                <BoardIconButton
                     icon="arrow-left"
                     label="Back"
                     testID="nav-back"
                     onPress={() => navigator.goBack()}
-                    style={[board.placed, layout.back]}
+                    style={layout.back}
                 />
                 <Scoreboard onOpen={onOpen} />
-                <AppIconButton
+                <BoardIconButton
                     icon="dots-vertical"
                     label="Match menu"
                     testID="match-menu"
                     onPress={() => onOpen({ name: 'menu' })}
-                    style={[board.placed, layout.menu]}
+                    style={layout.menu}
                 />
-                {SIDES.map(side => (
-                    <SuspensionStrip key={side} side={side} />
-                ))}
-                <RecentActions onOpen={onOpen} />
+                <TeamStrips />
+                {layout.recent && (
+                    <RecentActions rect={layout.recent} onOpen={onOpen} />
+                )}
                 <StatusLine />
-                <AppIconButton
-                    icon={
-                        other === 'bench' ? 'cellphone' : 'view-column-outline'
-                    }
-                    label={
-                        other === 'bench'
-                            ? 'Switch to Bench'
-                            : 'Switch to Live Tagging'
-                    }
-                    testID="layout-toggle"
-                    onPress={() => setChosen({ ...chosen, [natural]: other })}
-                    style={[board.placed, layout.layoutButton]}
-                />
+                {layout.layoutButton && (
+                    <BoardIconButton
+                        {...SWITCHES[other]}
+                        testID="layout-toggle"
+                        onPress={() =>
+                            setChosen({ ...chosen, [natural]: other })
+                        }
+                        style={layout.layoutButton}
+                    />
+                )}
                 {SIDES.map(side => (
-                    <LineUpTiles key={side} side={side} onOpen={onOpen} />
+                    <Fragment key={side}>
+                        <LineUpTiles side={side} />
+                        <TeamRow side={side} onOpen={onOpen} />
+                    </Fragment>
                 ))}
-                {TAPPED_TYPES.map(type => (
+                <WaitingFrames />
+                {BUTTON_TYPES.map(type => (
                     <ActionButton key={type} type={type} />
                 ))}
+                <CardButton onOpen={onOpen} />
                 <OriginCourt />
                 <UndoRedoButton direction="undo" />
                 <ClockButton onOpen={onOpen} />

@@ -1,0 +1,24 @@
+import { BoardText } from '@handball/components/atoms/tagging/BoardText'
+import { ReactElement } from 'react'
+import { Rect } from '@handball/utils/rects'
+import { View } from 'react-native'
+import { useAppTheme } from '@handball/hooks/use-app-theme'
+import { useBoardStyles } from '@handball/hooks/tagging/use-board-styles'
+
+/** Stands where a team's tiles will be. */
+export function NoNumbers({ area }: { area: Rect }): ReactElement {
+    const board = useBoardStyles()
+    const { colors } = useAppTheme()
+    return (
+        <View style={[board.placed, board.centred, area]}>
+            <BoardText
+                size={12}
+                color={colors.mutedText}
+                width={area.width}
+                height={area.height}
+                lines={8}>
+                {'No numbers yet.\nTap Team, or add them.'}
+            </BoardText>
+        </View>
+    )
+}
