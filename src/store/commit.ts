@@ -4,6 +4,7 @@ import { Write } from './write-queue'
 import { causeText } from '@handball/utils/text'
 import { errorShown } from './notice-state'
 import { listingOf } from '@handball/rules/match/match-list'
+import { stamped } from '@handball/rules/backup/change-times'
 import { vibrate } from '@handball/services/device/haptics'
 import { ById, Change, ReportProgress } from '@handball/types/stored-data'
 import { IDLE, tagProgressed } from '@handball/store/tagging/live-state'
@@ -44,11 +45,12 @@ const presentValues = <Value>(
 /** Shows a change at once and stores it. Resolves to whether it was stored. */
 export const commit =
     (
-        edit: Omit<Change, 'wipe' | 'listings'>,
+        wanted: Omit<Change, 'wipe' | 'listings'>,
         subject: string,
     ): Operation<Promise<boolean>> =>
-    (dispatch, getState, { writes }) => {
+    (dispatch, getState, { writes, now }) => {
         const { data } = getState()
+        const edit = stamped(wanted, data, now())
         const listings = changedListings(data.listings, edit.matchLogs)
         const change = listings ? { ...edit, listings } : edit
         const rollback: Change = {

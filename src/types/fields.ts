@@ -16,3 +16,7 @@ export const optional = <Schema extends z.ZodType>(
         .nullable()
         .transform(value => value ?? undefined)
         .optional()
+
+/** When each field was last changed, for Merge. The write path fills it in. */
+export const changeTimesSchema = optional(z.record(z.string(), instantSchema))
+export type ChangeTimes = z.infer<typeof changeTimesSchema>

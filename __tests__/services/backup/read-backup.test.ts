@@ -38,6 +38,17 @@ function edited(edit) {
 }
 const withFields = (list, position, fields) =>
     edited(file => Object.assign(file[list][position], fields))
+const withLineUp = edit => edited(file => edit(file.matches[0].lineUps.home))
+const withKeeperChange = fields =>
+    withFields('matches', 0, {
+        keeperChanges: [
+            {
+                ...BEFORE_THROW_OFF,
+                teamId: staged.rosters.home.team.id,
+                ...fields,
+            },
+        ],
+    })
 const copies = (entry, length) =>
     Array.from({ length }, () => ({ ...entry, id: randomUUID() }))
 const stranger = randomUUID()
@@ -120,16 +131,8 @@ const FAULTS = [
         '00:00 is outside the second half',
     ],
     [
-        withFields('matches', 0, {
-            keeperChanges: [
-                {
-                    ...BEFORE_THROW_OFF,
-                    teamId: staged.rosters.home.team.id,
-                    playerId: awayPlayer,
-                },
-            ],
-        }),
-        'keeperChanges names a player who is not in the home line-up',
+        withKeeperChange({ playerId: awayPlayer }),
+        'in keeper change 1, playerId is a player who is not in the home line-up',
     ],
     [
         withFields('actions', 1, { matchId: stranger }),
@@ -197,13 +200,54 @@ const FAULTS = [
         '3001 actions, and the limit is 3000',
     ],
     [
-        edited(file =>
-            file.players.push(
-                ...copies({ ...file.players[0], active: false }, 3000),
-            ),
-        ),
-        'too much to store',
+        withLineUp(home => (home[1].id = stranger)),
+        '#2 of the home line-up is a player who is not in the file',
     ],
+    [
+        withLineUp(home => (home[1].id = awayPlayer)),
+        '#2 of the home line-up is a player who is not in the home team',
+    ],
+    [withLineUp(home => home.push(home[1])), 'its line-ups hold the player'],
+    [
+        withLineUp(home => (home[1].number = 7)),
+        'in the home line-up, two active players wear number 7',
+    ],
+    [
+        withLineUp(home => home.splice(5, 1)),
+        'playerId is a player who is not in the home line-up',
+    ],
+    [
+        withKeeperChange({ teamId: stranger }),
+        'in keeper change 1, teamId is not one of the two teams',
+    ],
+    [
+        withKeeperChange({ period: 3 }),
+        'in keeper change 1, period is 3, and the match has no such period',
+    ],
+    [
+        withKeeperChange({ clockSec: 1801 }),
+        'in keeper change 1, the clock time 30:01 is outside',
+    ],
+    [
+        withKeeperChange({ playerId: homePlayer, emptyGoal: true }),
+        'an empty goal has a playerId',
+    ],
+    [
+        withFields('actions', 0, { type: 'shootOutGoal' }),
+        'type is "shootOutGoal", but period 1 is not a shoot-out',
+    ],
+    [
+        edited(file => {
+            file.matches[0].hasShootOut = true
+            Object.assign(file.actions[0], { period: 3, clockSec: 3600 })
+        }),
+        'type is "goal", but period 3 is the shoot-out',
+    ],
+    [
+        withFields('actions', 0, { type: 'timeout' }),
+        'type is "timeout", which has no playerId',
+    ],
+    [withFields('actions', 0, { entersGoal: true }), 'entersGoal needs a save'],
 ].map(([text, cause]) => ({ text, cause }))
 
 it.each(FAULTS)('refuses a file with: $cause', async ({ text, cause }) => {

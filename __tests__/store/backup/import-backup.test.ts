@@ -187,11 +187,13 @@ describe('Merge', () => {
     it.each([
         [
             'is in another team',
-            file =>
+            file => {
+                file.matches[0].lineUps.home.splice(1, 1)
                 Object.assign(file.players[1], {
                     teamId: file.teams[1].id,
                     number: 50,
-                }),
+                })
+            },
         ],
         [
             'another halfLengthSec',

@@ -1,26 +1,27 @@
-import { BACKUP_LIMITS } from '@handball/types/backup/backup'
 import { ById } from '@handball/types/stored-data'
 import { LIMITS } from '@handball/types/limits'
 import { MatchAction } from '@handball/types/match/action'
-import { MatchLog } from '@handball/types/match/match-log'
+import { MatchPlay } from '@handball/types/match/match-log'
+import { Moment } from '@handball/types/match/moment'
 import { Roster } from '@handball/types/teams/team'
-import { activePlayers } from '@handball/rules/teams/roster'
 import { clockText } from '@handball/utils/clock-text'
-import { Match, Side } from '@handball/types/match/match'
+import { KeeperChange, LineUpPlayer } from '@handball/types/match/line-up'
+import { Match, SIDES, Side } from '@handball/types/match/match'
+import { Pairing, otherSide, sideOf } from '@handball/rules/match/sides'
+import { Period, periodsOf } from '@handball/rules/match/periods'
+import { activePlayers, playerOf } from '@handball/rules/teams/roster'
 import {
-    Pairing,
-    bySide,
-    otherSide,
-    sideOf,
-    teamIdOf,
-} from '@handball/rules/match/sides'
-import { PeriodPlan, periodsOf } from '@handball/rules/match/periods'
-import { baseTypeOf, defendingSide } from '@handball/rules/match/actions'
+    baseTypeOf,
+    defendingSide,
+    isShootOutThrow,
+    isShot,
+    traitsOf,
+} from '@handball/rules/match/actions'
 
-// Each check gives the cause, or nothing if all is well. None may refuse what
-// the app itself can store: an action can lie beyond the match's clock, say,
-// because a period can be taken back.
-type Problem = string | undefined
+// Every write and every import passes these checks. Each gives the cause, or
+// nothing if all is well. An action may lie beyond the match's clock, because a
+// period can be taken back.
+export type Problem = string | undefined
 
 export function firstProblem<Item>(
     items: readonly Item[],
@@ -41,7 +42,9 @@ export function firstRepeated<Value>(values: Value[]): Value | undefined {
 }
 
 /** Each player's team, by the player's id. */
-export const teamsOfPlayers = (rosters: Roster[]): ById<string> =>
+export const teamsOfPlayers = (
+    rosters: Pick<Roster, 'players'>[],
+): ById<string> =>
     Object.fromEntries(
         rosters.flatMap(({ players }) =>
             players.map(player => [player.id, player.teamId]),
@@ -54,13 +57,6 @@ export interface PlayerReference {
     /** The side that the player must be on. */
     side: Side
 }
-
-const keeperReferences = (match: Match): PlayerReference[] =>
-    match.keeperChanges.map(({ teamId, playerId }) => ({
-        field: 'keeperChanges',
-        playerId,
-        side: sideOf(match, teamId),
-    }))
 
 export function playerReferences(
     match: Pairing,
@@ -82,103 +78,149 @@ export function playerReferences(
     ]
 }
 
-const referenceProblem = (
-    match: Pairing,
-    references: PlayerReference[],
-    teamOf: ById<string>,
+const lineUpProblem = (
+    match: Match,
+    { field, playerId, side }: PlayerReference,
 ): Problem =>
-    firstProblem(references, ({ field, playerId, side }) => {
-        if (!playerId || teamOf[playerId] === teamIdOf(match, side)) {
-            return undefined
-        }
-        return teamOf[playerId]
-            ? `${field} is a player who is not in the ${side} team`
-            : `${field} is a player who is not in the file`
-    })
+    playerId && !playerOf({ players: match.lineUps[side] }, playerId)
+        ? `${field} is a player who is not in the ${side} line-up`
+        : undefined
 
-const lineUpProblem = (match: Match, actions: MatchAction[]): Problem => {
-    const playing = bySide(
-        side => new Set(match.lineUps[side].map(player => player.id)),
-    )
-    return firstProblem(
-        [
-            ...keeperReferences(match),
-            ...actions.flatMap(action => playerReferences(match, action)),
-        ],
-        ({ field, playerId, side }) =>
-            playerId && !playing[side].has(playerId)
-                ? `${field} names a player who is not in the ${side} line-up`
-                : undefined,
-    )
-}
+export const teamProblem = (match: Pairing, teamId: string): Problem =>
+    teamId === match.homeTeamId || teamId === match.awayTeamId
+        ? undefined
+        : 'teamId is not one of the two teams of its match'
 
-function timeProblem(match: PeriodPlan, number: number, sec: number): Problem {
-    const period = periodsOf(match)[number - 1]
+export const pairingProblem = (match: Pairing): Problem =>
+    match.homeTeamId === match.awayTeamId
+        ? 'it needs two different teams'
+        : undefined
+
+function timeProblem(periods: Period[], moment: Moment): Problem {
+    const period = periods[moment.period - 1]
     if (!period) {
-        return `period is ${number}, and the match has no such period`
+        return `period is ${moment.period}, and the match has no such period`
     }
     const { name, startSec, endSec } = period
-    return sec < startSec || sec > endSec
-        ? `the clock time ${clockText(Math.floor(sec))} is outside the ${name.toLowerCase()}, which runs from ${clockText(startSec)} to ${clockText(endSec)}`
+    return moment.clockSec < startSec || moment.clockSec > endSec
+        ? `the clock time ${clockText(Math.floor(moment.clockSec))} is outside the ${name.toLowerCase()}, which runs from ${clockText(startSec)} to ${clockText(endSec)}`
         : undefined
 }
 
-const sizeProblem = (value: object): Problem =>
-    JSON.stringify(value).length > BACKUP_LIMITS.valueLength
-        ? `it takes more than ${BACKUP_LIMITS.valueLength} characters, which is too much to store`
-        : undefined
-
-const SAMPLE_PROBLEM = 'it is marked as the sample, which no backup holds'
-
-export function rosterProblem(roster: Roster): Problem {
-    if (roster.team.isSample) {
-        return SAMPLE_PROBLEM
-    }
+function numbersProblem(players: LineUpPlayer[]): Problem {
     const number = firstRepeated(
-        activePlayers(roster).map(player => player.number),
+        activePlayers({ players }).map(player => player.number),
     )
     return number === undefined
-        ? sizeProblem(roster)
+        ? undefined
         : `two active players wear number ${number}`
 }
 
-export function actionProblem(
-    match: Pairing & PeriodPlan,
-    action: MatchAction,
-    teamOf: ById<string>,
+const within = (place: string, problem: Problem): Problem =>
+    problem && `in ${place}, ${problem}`
+
+export function rosterProblem({ players }: Roster): Problem {
+    const repeated = firstRepeated(players.map(player => player.id))
+    return repeated
+        ? `two of its players have the id ${repeated}`
+        : numbersProblem(players)
+}
+
+function lineUpsProblem({ lineUps }: Match): Problem {
+    const repeated = firstRepeated(
+        [...lineUps.home, ...lineUps.away].map(player => player.id),
+    )
+    return repeated
+        ? `its line-ups hold the player ${repeated} twice`
+        : firstProblem(SIDES, side =>
+              within(`the ${side} line-up`, numbersProblem(lineUps[side])),
+          )
+}
+
+function keeperChangeProblem(
+    match: Match,
+    change: KeeperChange,
+    periods: Period[],
 ): Problem {
-    if (![match.homeTeamId, match.awayTeamId].includes(action.teamId)) {
-        return 'teamId is not one of the two teams of its match'
+    const { teamId, playerId, emptyGoal } = change
+    if (playerId && emptyGoal) {
+        return 'an empty goal has a playerId'
     }
+    const side = sideOf(match, teamId)
     return (
-        timeProblem(match, action.period, action.clockSec) ??
-        referenceProblem(match, playerReferences(match, action), teamOf)
+        teamProblem(match, teamId) ??
+        timeProblem(periods, change) ??
+        lineUpProblem(match, { field: 'playerId', playerId, side })
     )
 }
 
-/** Of the match as a whole. `actionProblem` checks each action. */
-export function matchLogProblem({
-    match,
-    actions,
-    videoLink,
-}: MatchLog): Problem {
-    if (match.isSample) {
-        return SAMPLE_PROBLEM
-    }
+/** Of a match without its actions. */
+export function matchProblem(match: Match): Problem {
+    const periods = periodsOf(match)
+    return (
+        pairingProblem(match) ??
+        timeProblem(periods, match) ??
+        firstProblem(match.clockLog ?? [], ({ period, clockMs }) =>
+            within(
+                'clockLog',
+                timeProblem(periods, { period, clockSec: clockMs / 1000 }),
+            ),
+        ) ??
+        lineUpsProblem(match) ??
+        firstProblem(match.keeperChanges, (change, at) =>
+            within(
+                `keeper change ${at + 1}`,
+                keeperChangeProblem(match, change, periods),
+            ),
+        )
+    )
+}
 
+function typeProblem(action: MatchAction, periods: Period[]): Problem {
+    const { type, playerId, entersGoal, deleted } = action
+    if (playerId && traitsOf(action).ofTeam) {
+        return `type is "${type}", which has no playerId`
+    }
+    if (entersGoal && !(playerId && baseTypeOf(action) === 'save')) {
+        return 'entersGoal needs a save with a playerId'
+    }
+    const inShootOut = periods[action.period - 1]?.stage === 'shootOut'
+    // The throws of a shoot-out that was taken back stay, deleted, in the period before it.
+    if (deleted || !isShot(type) || isShootOutThrow(action) === inShootOut) {
+        return undefined
+    }
+    return `type is "${type}", but period ${action.period} is ${inShootOut ? 'the' : 'not a'} shoot-out`
+}
+
+export const actionProblem = (
+    match: Match,
+    action: MatchAction,
+    periods: Period[] = periodsOf(match),
+): Problem =>
+    teamProblem(match, action.teamId) ??
+    timeProblem(periods, action) ??
+    typeProblem(action, periods) ??
+    firstProblem(playerReferences(match, action), reference =>
+        lineUpProblem(match, reference),
+    )
+
+/** Of the list as a whole. `actionProblem` checks each action. */
+function actionListProblem(actions: MatchAction[]): Problem {
     if (actions.length > LIMITS.actionsPerMatch) {
         return `it has ${actions.length} actions, and the limit is ${LIMITS.actionsPerMatch}`
     }
     const repeated = firstRepeated(actions.map(action => action.id))
-    if (repeated) {
-        return `two of its actions have the id ${repeated}`
-    }
+    return repeated && `two of its actions have the id ${repeated}`
+}
+
+export function matchLogProblem({ match, actions }: MatchPlay): Problem {
+    const periods = periodsOf(match)
     return (
-        timeProblem(match, match.period, match.clockSec) ??
-        firstProblem(match.clockLog ?? [], ({ period, clockMs }) =>
-            timeProblem(match, period, clockMs / 1000),
-        ) ??
-        lineUpProblem(match, actions) ??
-        sizeProblem({ match, videoLink })
+        matchProblem(match) ??
+        actionListProblem(actions) ??
+        firstProblem(actions, action => {
+            const problem = actionProblem(match, action, periods)
+            return problem && within(`the action ${action.id}`, problem)
+        })
     )
 }

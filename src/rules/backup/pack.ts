@@ -1,4 +1,3 @@
-import { MatchLog } from '@handball/types/match/match-log'
 import { Roster } from '@handball/types/teams/team'
 import { SIDES } from '@handball/types/match/match'
 import { teamIdOf } from '@handball/rules/match/sides'
@@ -8,7 +7,7 @@ import {
     Backup,
     TeamsAndMatches,
 } from '@handball/types/backup/backup'
-import { actionProblem, matchLogProblem, teamsOfPlayers } from './checks'
+import { matchLogProblem, teamsOfPlayers } from './checks'
 
 /**
  * Adds a stand-in for each team and player that a match needs and that could
@@ -31,24 +30,23 @@ function withStandIns({ rosters, matchLogs }: TeamsAndMatches): Roster[] {
                 ({ id }) => !teamOf[id],
             )) {
                 teamOf[player.id] = teamId
-                roster.players.push({ ...player, teamId, active: false })
+                roster.players.push({
+                    ...player,
+                    teamId,
+                    active: false,
+                    changeTimes: undefined,
+                })
             }
         }
     }
     return [...whole.values()]
 }
 
-/** Leaves out any match that contradicts itself: an import would refuse the whole file. */
-export function packable(contents: TeamsAndMatches): TeamsAndMatches {
-    const rosters = withStandIns(contents)
-    const teamOf = teamsOfPlayers(rosters)
-    const isSound = (matchLog: MatchLog): boolean =>
-        !matchLogProblem(matchLog) &&
-        !matchLog.actions.some(one =>
-            actionProblem(matchLog.match, one, teamOf),
-        )
-    return { rosters, matchLogs: contents.matchLogs.filter(isSound) }
-}
+/** Leaves out a match that damage has made contradict itself: an import would refuse the whole file. */
+export const packable = (contents: TeamsAndMatches): TeamsAndMatches => ({
+    rosters: withStandIns(contents),
+    matchLogs: contents.matchLogs.filter(one => !matchLogProblem(one)),
+})
 
 export function backupText(
     { rosters, matchLogs }: TeamsAndMatches,

@@ -16,8 +16,6 @@ export const BACKUP_VERSION = 2
 export const BACKUP_LIMITS = {
     fileBytes: 150_000_000,
     teams: 2 * LIMITS.matches,
-    /** Of a team with its players, or a match without its actions, as JSON. */
-    valueLength: 300_000,
 } as const
 
 export const backupSchema = z.object({
@@ -41,4 +39,6 @@ export interface TeamsAndMatches {
 /** A file that has passed every check. */
 export interface CheckedBackup extends TeamsAndMatches {
     exportedAt: string
+    /** The matches whose line-ups and keeper changes were worked out from rosters and shots. */
+    inferredIds: Set<string>
 }

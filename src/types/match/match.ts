@@ -1,8 +1,13 @@
 import { LIMITS } from '@handball/types/limits'
 import { z } from 'zod'
 import { LineUp, keeperChangeSchema, lineUpPlayerSchema } from './line-up'
+import {
+    changeTimesSchema,
+    idSchema,
+    instantSchema,
+    optional,
+} from '@handball/types/fields'
 import { clockSecSchema, periodSchema } from './moment'
-import { idSchema, instantSchema, optional } from '@handball/types/fields'
 
 export const SIDES = ['home', 'away'] as const
 export type Side = (typeof SIDES)[number]
@@ -58,6 +63,7 @@ export const matchSchema = z.object({
     lineUps: z.object({ home: lineUpSchema, away: lineUpSchema }),
     /** In the order of logging. */
     keeperChanges: z.array(keeperChangeSchema),
+    changeTimes: changeTimesSchema,
 })
 export type Match = z.infer<typeof matchSchema>
 

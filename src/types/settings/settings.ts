@@ -15,6 +15,7 @@ export const settingsSchema = z.object({
     /** The last choice, for matches that have none of their own. */
     pdfSections: matchLogSchema.shape.pdfSections,
     entitlement: optional(entitlementSchema),
+    lastBackupAt: optional(instantSchema),
 })
 export type Settings = z.infer<typeof settingsSchema>
 

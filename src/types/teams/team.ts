@@ -1,6 +1,11 @@
 import { LIMITS } from '@handball/types/limits'
 import { z } from 'zod'
-import { idSchema, instantSchema, optional } from '@handball/types/fields'
+import {
+    changeTimesSchema,
+    idSchema,
+    instantSchema,
+    optional,
+} from '@handball/types/fields'
 
 export const POSITIONS = ['GK', 'LW', 'LB', 'CB', 'RB', 'RW', 'PV'] as const
 export type Position = (typeof POSITIONS)[number]
@@ -16,6 +21,7 @@ export const teamSchema = z.object({
     isArchived: z.boolean(),
     createdAt: instantSchema,
     isSample: optional(z.boolean()),
+    changeTimes: changeTimesSchema,
 })
 export type Team = z.infer<typeof teamSchema>
 
@@ -26,6 +32,7 @@ export const playerSchema = z.object({
     name: nameSchema,
     position: z.enum(POSITIONS),
     active: z.boolean(),
+    changeTimes: changeTimesSchema,
 })
 export type Player = z.infer<typeof playerSchema>
 
