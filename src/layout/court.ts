@@ -1,13 +1,13 @@
 import { MIN_TARGET } from '@handball/theme/tokens'
 import { Zone } from '@handball/types/match/action'
-import { Point, Rect, Share, cutColumns, cutRows } from '@handball/utils/rects'
+import { EVEN, Point, Rect, cutColumns, cutRows } from '@handball/utils/rects'
+
 export interface CourtLayout {
     /** The part of the court's place that is drawn as one. */
     floor: Rect
     zones: Record<Zone, Rect>
 }
 
-const EVEN: Share = [0, 1]
 export const NEAR_ZONES = { LW: EVEN, L6: EVEN, C6: EVEN, R6: EVEN, RW: EVEN }
 export const FAR_ZONES = { L9: EVEN, C9: EVEN, R9: EVEN }
 
@@ -35,11 +35,14 @@ export function courtLayout(court: Rect): CourtLayout {
     }
 }
 
-/** SVG paths, as the shooter sees them, measured from the floor's corner. */
-export function courtLines({
-    floor,
-    zones,
-}: CourtLayout): Record<'goal' | 'goalArea' | 'freeThrowLine', string> {
+/**
+ * SVG paths, as the shooter sees them, measured from the floor's corner.
+ * The goal area leaves `labelHeight` of the near zones free.
+ */
+export function courtLines(
+    { floor, zones }: CourtLayout,
+    labelHeight = 0,
+): Record<'goal' | 'goalArea' | 'freeThrowLine', string> {
     const { width } = floor
     const near = zones.C6.height
     const post = width * 0.425
@@ -49,8 +52,11 @@ export function courtLines({
         `H${width - post}A${reach} ${depth} 0 0 0 ${width - post + reach} 0`
     return {
         goal: `M${post} 0H${width - post}V5H${post}Z`,
-        goalArea: arc(width * 0.27, near * 0.62),
-        freeThrowLine: arc(width * 0.5, near * 1.1),
+        goalArea: arc(
+            width * 0.27,
+            Math.max(Math.min(near * 0.62, near - labelHeight), near * 0.3),
+        ),
+        freeThrowLine: arc(width * 0.66, near * 1.08),
     }
 }
 

@@ -1,14 +1,26 @@
-import { ReactElement } from 'react'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
 import { CourtLayout, courtLines } from '@handball/layout/court'
+import { ReactElement, ReactNode } from 'react'
 import Svg, { Path } from 'react-native-svg'
 
+interface Props {
+    court: CourtLayout
+    labelHeight?: number
+    /** Drawn beneath the lines. */
+    children?: ReactNode
+}
+
 /** The goal, its area and the free-throw line, at the size of the court's floor. */
-export function CourtLines({ court }: { court: CourtLayout }): ReactElement {
+export function CourtLines({
+    court,
+    labelHeight,
+    children,
+}: Props): ReactElement {
     const { colors } = useAppTheme()
-    const { goal, goalArea, freeThrowLine } = courtLines(court)
+    const { goal, goalArea, freeThrowLine } = courtLines(court, labelHeight)
     return (
         <Svg width={court.floor.width} height={court.floor.height} aria-hidden>
+            {children}
             <Path
                 d={goalArea}
                 fill={colors.secondAccent}

@@ -152,16 +152,18 @@ function onItsSide(
     safe: Rect,
     places: BySide<number>,
 ): TaggingLayout {
-    const top = { header: [48, 0.8], news: [32, 0.3] } as const
+    const header: Share = [48, 0.8]
+    const news: Share = [32, 0.3]
     const recent: Share = [MIN_TARGET, 0.5]
     const controls: Share = [SIDE_BY_SIDE.height, 6]
     const rows = cutRows(
         safe,
         name === 'bench'
-            ? { ...top, recent, controls }
-            : { ...top, controls, recent },
+            ? { header, recent, news, controls }
+            : { header, news, controls, recent },
     )
-    const news = threeColumns(rows.news, 'middle')
+    const padPlace = name === 'bench' ? 'right' : 'middle'
+    const { pad: status, home, away } = threeColumns(rows.news, padPlace)
     const { back, scoreboard, layoutButton, menu } = cutColumns(rows.header, {
         back: ICON_BUTTON,
         balance: ICON_BUTTON,
@@ -174,13 +176,9 @@ function onItsSide(
         layoutButton,
         menu,
         ...scoreboardIn(scoreboard),
-        ...sideBySideControls(
-            rows.controls,
-            places,
-            name === 'bench' ? 'right' : 'middle',
-        ),
-        strips: news,
-        status: news.pad,
+        ...sideBySideControls(rows.controls, places, padPlace),
+        strips: { home, away },
+        status,
         longNotice: rows.news,
         recent: rows.recent,
         textScale: textScaleOf(safe.width / 780, safe.height / 480),

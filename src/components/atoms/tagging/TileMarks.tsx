@@ -1,16 +1,18 @@
 import { CARD_COLORS } from '@handball/theme/type-colors'
-import { MIN_TARGET } from '@handball/theme/tokens'
 import { ReactElement } from 'react'
 import { Rect } from '@handball/utils/rects'
 import { THEMES } from '@handball/theme/themes'
+import { MIN_TARGET, RADIUS } from '@handball/theme/tokens'
 import { StyleSheet, View } from 'react-native'
 
 const CARD = { width: 6, height: 9 }
-const TICK = { width: 6, height: 3 }
+const DOT = 5.5
 
 const styles = StyleSheet.create({
-    mark: { position: 'absolute', borderRadius: 1 },
+    dot: { position: 'absolute', borderRadius: RADIUS.pill },
     card: {
+        position: 'absolute',
+        borderRadius: 1,
         borderWidth: 1,
         borderColor: THEMES.dark.colors.onFill,
         backgroundColor: CARD_COLORS.yellowCard,
@@ -24,7 +26,7 @@ interface Props {
     ink: string
 }
 
-/** Left of a tile's number stands a yellow card, and right of it lies a bar for each suspension. */
+/** Left of a tile's number stands a yellow card, and right of it a dot for each suspension. */
 export function TileMarks({
     tile,
     yellowCard,
@@ -37,13 +39,12 @@ export function TileMarks({
         1.8,
     )
     const edge = Math.max(0, (tile.width - 40) / 7)
-    const top = tile.height * 0.14
+    const top = tile.height * 0.17
     return (
         <>
             {yellowCard && (
                 <View
                     style={[
-                        styles.mark,
                         styles.card,
                         {
                             top,
@@ -58,12 +59,12 @@ export function TileMarks({
                 <View
                     key={at}
                     style={[
-                        styles.mark,
+                        styles.dot,
                         {
-                            top: top + at * (TICK.height + 2) * scale,
+                            top: top + at * (DOT + 1.5) * scale,
                             right: edge,
-                            width: TICK.width * scale,
-                            height: TICK.height * scale,
+                            width: DOT * scale,
+                            height: DOT * scale,
                             backgroundColor: ink,
                         },
                     ]}

@@ -20,6 +20,7 @@ import { ReactElement, ReactNode, memo } from 'react'
 import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
 
 const SANCTION_CAPTIONS = { suspended: '2 MIN', disqualified: 'OUT' }
+const NARROW_TILE = 48
 const ROOMY_TILE = 58
 const NAMED_KEEPER_TILE = 68
 
@@ -85,7 +86,7 @@ export const PlayerTile = memo((props: Props): ReactElement => {
     function caption(): ReactNode {
         if (sanction) {
             return (
-                <BoardText size={11} color={ink} width={rect.width}>
+                <BoardText size={11} color={ink} width={rect.width - SPACE.xs}>
                     {SANCTION_CAPTIONS[sanction]}
                 </BoardText>
             )
@@ -103,7 +104,9 @@ export const PlayerTile = memo((props: Props): ReactElement => {
         return (
             surname &&
             rect.height >= TIGHT_TARGET && (
-                <BoardText size={11} color={ink}>
+                <BoardText
+                    size={rect.width < NARROW_TILE ? 10 : 11}
+                    color={ink}>
                     {surname}
                 </BoardText>
             )

@@ -49,6 +49,7 @@ interface Props extends OpensDialog {
     paints: BySide<TeamPaint>
     width: number
     height: number
+    clearAbove: number
 }
 
 export const RecentAction = memo(
@@ -58,6 +59,7 @@ export const RecentAction = memo(
         paints,
         width,
         height,
+        clearAbove,
         onOpen,
     }: Props): ReactElement => {
         const styles = useStyles()
@@ -89,7 +91,9 @@ export const RecentAction = memo(
             <Tappable
                 testID="last-action"
                 label={`${time} ${actionText(pairing, lineUps, action)}. Correct`}
-                onPress={() => onOpen({ name: 'correction', action })}
+                onPress={() =>
+                    onOpen({ name: 'correction', action, clearAbove })
+                }
                 style={[
                     styles.cell,
                     { width, borderBottomColor: paints[actor.side].mark },

@@ -52,7 +52,7 @@ export function SideScore({ side, rect, onPress }: Props): ReactElement {
         : rect.width
     return (
         <Tappable
-            testID={`glance-${side}`}
+            testID="open-glance"
             label={`${team.name} ${goals}. The match at a glance`}
             onPress={onPress}
             style={[

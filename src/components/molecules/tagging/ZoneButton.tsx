@@ -18,11 +18,11 @@ const useStyles = themedStyles(colors => ({
         position: 'absolute',
         alignItems: 'center',
         justifyContent: 'center',
-        paddingVertical: 3,
+        paddingVertical: 2,
         borderRadius: RADIUS.md,
     },
     // The labels lie along the goal area's line, as the players do.
-    wing: { justifyContent: 'flex-start', paddingTop: SPACE.sm },
+    wing: { justifyContent: 'flex-start', paddingTop: SPACE.xs },
     line: { justifyContent: 'flex-end' },
     lit: { backgroundColor: colors.accent },
 }))
@@ -39,10 +39,10 @@ const LABEL_PLACES: Partial<Record<Zone, 'wing' | 'line'>> = {
 const SITUATIONS: Partial<Record<Zone, [wide: string, narrow: string]>> = {
     '7m': [ZONE_NAMES['7m'], '7 m throw'],
     fastbreak: [ZONE_NAMES.fastbreak, ZONE_NAMES.fastbreak],
-    breakthrough: [ZONE_NAMES.breakthrough, 'Break-\nthrough'],
+    breakthrough: [ZONE_NAMES.breakthrough, 'Break\nthru'],
 }
 const WIDE_BUTTON = 84
-const ROOM_FOR_WORDS = { width: 58, height: 46 }
+const ROOM_FOR_WORDS = { width: 58, height: 50 }
 
 export const ZoneButton = memo(
     ({ zone, lit }: { zone: Zone; lit: boolean }): ReactElement => {

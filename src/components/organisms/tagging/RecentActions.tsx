@@ -22,11 +22,18 @@ const styles = StyleSheet.create({
     empty: { alignItems: 'center', justifyContent: 'center' },
 })
 
+interface Props extends OpensDialog {
+    rect: Rect
+    /** The window's y of the scoreboard's lower edge. */
+    clearAbove: number
+}
+
 /** The last five actions, the newest first. A tap on one corrects it. */
 export function RecentActions({
     rect,
+    clearAbove,
     onOpen,
-}: { rect: Rect } & OpensDialog): ReactElement {
+}: Props): ReactElement {
     const { colors } = useAppTheme()
     const matchId = useMatchId()
     const lineUps = useLineUps()
@@ -54,6 +61,7 @@ export function RecentActions({
                     paints={paints}
                     width={rect.width / SHOWN}
                     height={rect.height}
+                    clearAbove={clearAbove}
                     onOpen={onOpen}
                 />
             ))}

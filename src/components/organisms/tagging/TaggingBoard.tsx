@@ -7,6 +7,7 @@ import { LineUpTiles } from './LineUpTiles'
 import { OpensDialog } from '@handball/types/tagging/tagging-dialog'
 import { OriginCourt } from './OriginCourt'
 import { RecentActions } from './RecentActions'
+import { Rect } from '@handball/utils/rects'
 import { SIDES } from '@handball/types/match/match'
 import { Scoreboard } from './Scoreboard'
 import { StatusLine } from '@handball/components/molecules/tagging/StatusLine'
@@ -34,19 +35,20 @@ const SWITCHES = {
 
 const styles = StyleSheet.create({
     board: { flex: 1 },
+    placed: { position: 'absolute' },
 })
 
 interface Props extends OpensDialog {
-    /** The part of the screen that it has, clear of the system's bars. With none, it fills the window. */
-    size?: { width: number; height: number }
+    /** Its place in the window, clear of the system's bars. With none, it fills the window. */
+    rect?: Rect
 }
 
 /** Bench and Live Tagging: the same parts, in the places that the layout gives them. */
-export const TaggingBoard = memo(({ onOpen, size }: Props): ReactElement => {
+export const TaggingBoard = memo(({ onOpen, rect }: Props): ReactElement => {
     const navigator = useNavigator()
     const [window, windowInsets] = [useWindowDimensions(), useSafeAreaInsets()]
-    const { width, height } = size ?? window
-    const insets = size ? NO_INSETS : windowInsets
+    const { width, height } = rect ?? window
+    const insets = rect ? NO_INSETS : windowInsets
     const places = useTilePlaces()
     const natural: LayoutName = width > height ? 'live' : 'bench'
     // The toggle holds for the orientation in which it was used.
@@ -65,7 +67,7 @@ export const TaggingBoard = memo(({ onOpen, size }: Props): ReactElement => {
             <View
                 id="tagging-board"
                 testID={`layout-${name}`}
-                style={size ? { width, height } : styles.board}>
+                style={rect ? [styles.placed, rect] : styles.board}>
                 <BoardIconButton
                     icon="arrow-left"
                     label="Back"
@@ -83,7 +85,15 @@ export const TaggingBoard = memo(({ onOpen, size }: Props): ReactElement => {
                 />
                 <TeamStrips />
                 {layout.recent && (
-                    <RecentActions rect={layout.recent} onOpen={onOpen} />
+                    <RecentActions
+                        rect={layout.recent}
+                        clearAbove={
+                            (rect?.top ?? 0) +
+                            layout.clock.top +
+                            layout.clock.height
+                        }
+                        onOpen={onOpen}
+                    />
                 )}
                 <StatusLine />
                 {layout.layoutButton && (
