@@ -31,7 +31,7 @@ test('acceptance 6: a goal given to another player shows in the table and the PD
         'correction-save',
     )
     await expect(app.byId('editor-row')).toContainText('#9 Shirt 9')
-    await app.tap('nav-back')
+    await app.tap('nav-back', 'tab-players')
     await expect(app.byId(/^stat-home-[79]-goals$/)).toHaveText(['0', '1'])
     await app.tap('export-pdf')
     await expect(previewOf(app).locator('body')).toContainText('Shirt 9')

@@ -17,7 +17,7 @@ const offeredPairs = offered.flatMap(home =>
 describe.each(Object.values(THEMES))('the $name theme', theme => {
     const { colors } = theme
 
-    test.each(['text', 'mutedText', ...FILLS] as const)(
+    test.each(['text', 'mutedText', 'faintText', ...FILLS] as const)(
         '%s is readable on both grounds',
         ink => {
             expect(

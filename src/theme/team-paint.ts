@@ -23,7 +23,7 @@ export interface TeamPaint {
 }
 
 /** Black or white: one of them reaches 4.5:1 on any colour. */
-const inkOn = (color: string): string =>
+export const inkOn = (color: string): string =>
     colord(color).contrast('#000000') >= colord(color).contrast('#ffffff')
         ? '#000000'
         : '#ffffff'

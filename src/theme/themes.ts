@@ -5,6 +5,8 @@ export interface Colors {
     surface: string
     text: string
     mutedText: string
+    /** Zeros in a table. */
+    faintText: string
     accent: string
     secondAccent: string
     success: string
@@ -28,6 +30,7 @@ export const THEMES: Record<Settings['theme'], AppTheme> = {
             surface: '#1a1a1a',
             text: '#ffffff',
             mutedText: '#cec6b4',
+            faintText: '#9c9c9c',
             accent: '#ffd600',
             secondAccent: '#7ac6ff',
             success: '#40dd50',
@@ -44,6 +47,7 @@ export const THEMES: Record<Settings['theme'], AppTheme> = {
             surface: '#dddddd',
             text: '#111111',
             mutedText: '#454545',
+            faintText: '#606060',
             accent: '#005d8f',
             secondAccent: '#665600',
             success: '#1b6b2c',

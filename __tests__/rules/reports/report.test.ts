@@ -1,11 +1,13 @@
 import { ORIGINS } from '@handball/types/reports/origins'
 import { SIDES } from '@handball/types/match/match'
 import fc from 'fast-check'
-import { flowLayout } from '@handball/layout/reports/flow-layout'
 import { otherSide } from '@handball/rules/match/sides'
+import { periodsOf } from '@handball/rules/match/periods'
 import { playedMatch } from '../../../fixtures/played-match'
-import { reportOf } from '@handball/rules/reports/report'
+import { scoreText } from '@handball/wording/match/match-wording'
 import { sumCounts } from '@handball/rules/reports/sum-counts'
+import { suspensionLists } from '@handball/wording/reports/leaders'
+import { BADGE_SIZE, flowLayout } from '@handball/layout/reports/flow-layout'
 import {
     FINISHED,
     addAction,
@@ -14,6 +16,10 @@ import {
     twoRosters,
 } from '../../../fixtures/factories'
 import {
+    decisionText,
+    resultLines,
+} from '@handball/wording/reports/report-wording'
+import {
     keepersGrid,
     originsGrid,
     peaksGrid,
@@ -21,6 +27,7 @@ import {
     scorersGrid,
     teamsGrid,
 } from '@handball/wording/reports/report-grids'
+import { reportOf, withinPeriods } from '@handball/rules/reports/report'
 
 const report = ({ matchLog, rosters }) =>
     reportOf(matchLog.match, rosters, matchLog.actions)
@@ -31,6 +38,10 @@ const lines = grid =>
 const goals = (staged, sides) =>
     [...sides].forEach(side =>
         addAction(staged, side === 'h' ? 'home' : 'away', 7, { type: 'goal' }),
+    )
+const breaks = staged =>
+    resultLines(report(staged)).map(
+        ({ name, score }) => `${name} ${scoreText(score)}`,
     )
 
 let staged
@@ -110,6 +121,174 @@ describe('players', () => {
     })
 })
 
+describe('cards and time-outs', () => {
+    const keys = () =>
+        playersGrid(report(staged), 'home').columns.map(one => one.key)
+
+    it('have no column or row in a match without them', () => {
+        addAction(staged, 'home', 7, { type: 'suspension' })
+        expect(keys().at(-1)).toBe('suspensions')
+        expect(lines(teamsGrid(report(staged))).join()).not.toMatch(
+            /card|Disq|Time-out/,
+        )
+    })
+
+    it.each(['timeout', 'yellowCard', 'redCard', 'blueCard'])(
+        'are all shown for both teams after one %s',
+        type => {
+            addAction(staged, 'away', undefined, { type })
+            expect(keys().slice(-2)).toEqual(['yellow', 'red'])
+            expect(lines(teamsGrid(report(staged)))).toContain(
+                `Time-outs|0|${Number(type === 'timeout')}`,
+            )
+        },
+    )
+
+    it.each([
+        ['yellowCard yellowCard', '0|2|0'],
+        ['redCard', '0|0|1'],
+        ['suspension redCard blueCard', '1|0|1'],
+        ['suspension suspension suspension redCard', '3|0|1'],
+        ['yellowCard suspension suspension suspension suspension', '4|1|1'],
+    ])('count %s as %s', (types, figures) => {
+        types.split(' ').forEach(type => addAction(staged, 'home', 7, { type }))
+        expect(lines(playersGrid(report(staged), 'home')).at(-1)).toBe(
+            `#7|0|0|–|0/0|0|0|0|${figures}`,
+        )
+    })
+
+    it('leave only those on two suspensions who may still play', () => {
+        for (const number of [0, 0, 1, 1, 7, 7, 7, undefined, undefined]) {
+            addAction(staged, 'home', number, { type: 'suspension' })
+        }
+        addAction(staged, 'home', 1, { type: 'redCard' })
+        expect(suspensionLists(report(staged)).rows).toMatchObject({
+            home: [{ name: '#0' }],
+            away: [],
+        })
+    })
+})
+
+it('estimates attack efficiency from shots and turnovers', () => {
+    for (const type of ['goal', 'miss', 'turnover', 'turnover', 'foul']) {
+        addAction(staged, 'home', 7, { type })
+    }
+    expect(lines(teamsGrid(report(staged)))).toContain(
+        'Attack efficiency (estimate)|25 %|–',
+    )
+})
+
+describe('periods', () => {
+    /** The home team scores once in each period that was begun. */
+    function playedAs(plan) {
+        const played = stagedMatch({ status: 'finished', ...plan })
+        const { match } = played.matchLog
+        for (const { number, stage, startSec } of periodsOf(match).slice(
+            0,
+            match.period,
+        )) {
+            addAction(played, 'home', 7, {
+                type: stage === 'shootOut' ? 'shootOutGoal' : 'goal',
+                period: number,
+                clockSec: startSec,
+            })
+        }
+        return played
+    }
+    const THIRDS = { periodCount: 3, halfLengthSec: 1200 }
+
+    it.each([
+        [
+            { period: 1, status: 'paused' },
+            'First half 1–0',
+            '0 10 20 30 40 50 60',
+            1,
+        ],
+        [
+            { period: 1, status: 'halftime' },
+            'Half-time 1–0',
+            '0 10 20 30 40 50 60',
+            1,
+        ],
+        [{ period: 1, periodCount: 1 }, '', '0 10 20 30', 0],
+        [
+            { period: 2, status: 'paused', ...THIRDS },
+            'After 1st period 1–0',
+            '0 20 40 60',
+            2,
+        ],
+        [
+            { period: 3, ...THIRDS },
+            'After 1st period 1–0, After 2nd period 2–0',
+            '0 20 40 60',
+            2,
+        ],
+        [
+            { period: 4, extraHalfLengthsSec: [300] },
+            '4–0 after extra time, Half-time 1–0, Full time 2–0',
+            '0 10 20 30 40 50 60 70',
+            3,
+        ],
+        [
+            { period: 3, hasShootOut: true },
+            '2–0, 1–0 on 7-metre throws, Half-time 1–0',
+            '0 10 20 30 40 50 60',
+            1,
+        ],
+        [
+            { period: 7, extraHalfLengthsSec: [300, 300], hasShootOut: true },
+            '6–0, 1–0 on 7-metre throws, Half-time 1–0, Full time 2–0, After first extra time 4–0',
+            '0 10 20 30 40 50 60 70 80',
+            5,
+        ],
+    ])(
+        'gives %j its result and its chart',
+        (plan, result, minutes, breakCount) => {
+            const played = playedAs(plan)
+            const chart = flowLayout(report(played), 288, 280)
+            expect(
+                [decisionText(report(played)) ?? [], breaks(played)]
+                    .flat()
+                    .join(', '),
+            ).toBe(result)
+            expect(
+                chart.minutes.map(({ text }) => parseInt(text, 10)).join(' '),
+            ).toBe(minutes)
+            expect(chart.breakXs).toHaveLength(breakCount)
+        },
+    )
+
+    it('keeps shoot-out throws out of every figure', () => {
+        const played = playedAs({ period: 2, hasShootOut: true })
+        const { box, goalkeeping, flow, score } = report(played)
+        for (const type of ['shootOutGoal', 'shootOutMiss', 'shootOutSave']) {
+            addAction(played, 'away', 1, { type, period: 3, clockSec: 3600 })
+        }
+        expect(report(played)).toMatchObject({
+            box,
+            goalkeeping,
+            flow,
+            score,
+            shootOutScore: { home: 0, away: 1 },
+        })
+    })
+
+    it('counts a third suspension’s disqualification in its own period', () => {
+        for (const clockSec of [100, 900, 2000]) {
+            addAction(staged, 'home', 7, { type: 'suspension', clockSec })
+        }
+        expect(
+            [1, 2].map(
+                period =>
+                    withinPeriods(report(staged), [period]).box.home.total,
+            ),
+        ).toMatchObject([
+            { suspensions: 2, disqualifications: 0 },
+            { suspensions: 1, disqualifications: 1 },
+        ])
+    })
+})
+
 describe('keepers', () => {
     it('counts saves and goals by origin, but no miss, and an empty goal against nobody', () => {
         const goalkeeperId = idOf(staged, 'away', 1)
@@ -166,6 +345,28 @@ describe('score flow', () => {
         },
     )
 
+    it('marks time-outs and red cards inside the chart, clear of each other', () => {
+        for (const clockSec of [0, 0, 0, 3590, 3600]) {
+            addAction(staged, 'away', undefined, {
+                type: clockSec === 3600 ? 'redCard' : 'timeout',
+                clockSec,
+            })
+        }
+        const { sides, legend } = flowLayout(report(staged), 288, 280)
+        const xs = [
+            -BADGE_SIZE / 2,
+            ...sides[1].badges.map(({ x }) => x),
+            288 + BADGE_SIZE / 2,
+        ]
+        expect(
+            sides.map(({ badges }) => badges.map(one => one.text).join('')),
+        ).toEqual(['', 'TTTTR'])
+        expect(
+            Math.min(...xs.slice(1).map((x, at) => x - xs[at])),
+        ).toBeGreaterThanOrEqual(BADGE_SIZE)
+        expect(legend.text).toBe('T: time-out · R: red card')
+    })
+
     it('lets the earliest win a tie', () => {
         goals(staged, 'hhaahh')
         const { lead, run } = report(staged).flow
@@ -184,7 +385,7 @@ describe('score flow', () => {
             clockSec: 1800,
             period: 1,
         })
-        expect(report(staged).firstHalf).toEqual({ home: 1, away: 0 })
+        expect(breaks(staged)).toEqual(['Half-time 1–0'])
         expect(lines(peaksGrid(report(staged)))[0]).toBe('Biggest lead|+1|–')
     })
 })

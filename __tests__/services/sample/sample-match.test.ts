@@ -2,7 +2,9 @@ import { BUTTON_TYPES } from '@handball/layout/tagging/pad-layout'
 import { ZONES } from '@handball/types/match/action'
 import { draftOf } from '@handball/rules/match/drafts'
 import { matchLogSchema } from '@handball/types/match/match-log'
+import { nearDisqualification } from '@handball/rules/reports/box-score'
 import { randomUUID } from 'node:crypto'
+import { reportOf } from '@handball/rules/reports/report'
 import { rosterSchema } from '@handball/types/teams/team'
 import { sampleMatch } from '@handball/services/sample/sample-match'
 import { sanctionedPlayerInCorrection } from '@handball/rules/match/corrections'
@@ -31,11 +33,18 @@ it('is the same finished match every time', () => {
     )
 })
 
-it('shows every kind of action, every origin and a change of keeper', () => {
+it('shows every button’s action, cards, time-outs, every origin and a change of keeper', () => {
     const shots = actions.filter(action => isShot(baseTypeOf(action)))
-    expect(new Set(actions.map(baseTypeOf))).toEqual(new Set(BUTTON_TYPES))
+    expect(new Set(actions.map(baseTypeOf))).toEqual(
+        new Set([...BUTTON_TYPES, 'yellowCard', 'redCard', 'timeout']),
+    )
     expect(new Set(shots.map(originOf))).toEqual(new Set(ZONES))
     expect(new Set(shots.map(shot => shot.goalkeeperId)).size).toBe(3)
+})
+
+it('has somebody on two suspensions for the glance to name', () => {
+    const { box } = reportOf(match, rosters, actions)
+    expect(Object.values(box).flatMap(nearDisqualification)).not.toEqual([])
 })
 
 it('can be stored, and has no action by a suspended player', () => {

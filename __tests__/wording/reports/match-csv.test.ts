@@ -74,3 +74,35 @@ it('gives any other name back unchanged', () => {
         { seed: 4 },
     )
 })
+
+it('keeps its seven columns for cards, time-outs, extra time and a shoot-out', () => {
+    const staged = stagedMatch({
+        ...FINISHED,
+        extraHalfLengthsSec: [300],
+        hasShootOut: true,
+        period: 5,
+    })
+    addAction(staged, 'home', 1, {
+        type: 'shootOutSave',
+        period: 5,
+        clockSec: 4200,
+    })
+    addAction(staged, 'home', 7, {
+        type: 'goal',
+        originZone: 'breakthrough',
+        clockSec: 4200,
+    })
+    addAction(staged, 'away', undefined, { type: 'timeout', clockSec: 3597 })
+    addAction(staged, 'away', 4, { type: 'redCard', clockSec: 3610 })
+    expect(
+        csvOf(staged)
+            .split('\r\n')
+            .slice(1)
+            .map(row => row.replace(/^.*?,/, '')),
+    ).toEqual([
+        '2,00:59:57,TV Sudheim,,timeout,',
+        '3,01:00:10,TV Sudheim,4,redCard,',
+        '4,01:10:00,HC Nordstadt,7,goal,breakthrough',
+        '5,01:10:00,HC Nordstadt,1,shootOutSave,7m',
+    ])
+})

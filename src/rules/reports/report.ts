@@ -16,8 +16,8 @@ import {
 
 export interface PeriodScore {
     period: Period
-    /** Of this period alone. */
-    goals: BySide<number>
+    /** At its end, or so far. */
+    score: BySide<number>
 }
 
 interface SideFigures {
@@ -33,8 +33,6 @@ export interface MatchReport extends SideFigures {
     actions: MatchAction[]
     score: BySide<number>
     shootOutScore?: BySide<number>
-    /** The score after the first period. */
-    firstHalf: BySide<number>
     /** The periods that were begun, without a shoot-out. */
     periodScores: PeriodScore[]
     /** Both teams in the whole match. It decides which figures the tables have. */
@@ -75,10 +73,10 @@ export function reportOf(
     const actions = inMatchOrder(logged)
     const { box, goalkeeping } = sideFiguresOf({ match, lineUps, actions })
     const reached = Math.max(match.period, actions.at(-1)?.period ?? 1)
-    const goalsIn = (period: number): BySide<number> =>
+    const scoreAfter = (period: number): BySide<number> =>
         scoreOf(
             match,
-            actions.filter(action => action.period === period),
+            actions.filter(action => action.period <= period),
         )
     return {
         match,
@@ -86,13 +84,12 @@ export function reportOf(
         actions,
         score: scoreOf(match, actions),
         shootOutScore: shootOutScoreOf(match, actions),
-        firstHalf: goalsIn(1),
         periodScores: periodsOf(match)
             .filter(
                 ({ number, stage }) =>
                     number <= reached && stage !== 'shootOut',
             )
-            .map(period => ({ period, goals: goalsIn(period.number) })),
+            .map(period => ({ period, score: scoreAfter(period.number) })),
         box,
         goalkeeping,
         overall: sumCounts(box.home.total, box.away.total),

@@ -9,9 +9,9 @@ import { FigureGrid, FigureRow } from '@handball/types/reports/figure-grid'
 import {
     LEAD_NOTES,
     SECTION_NAMES,
-    firstHalfName,
     matchTitle,
     occasionText,
+    resultLines,
 } from '@handball/wording/reports/report-wording'
 import { Markup, markup } from './markup'
 import { PDF_SECTIONS, PdfSection } from '@handball/types/match/match-log'
@@ -76,7 +76,9 @@ function frontPage({ report, names }: Sheet): Markup {
     })
     return markup`<section class="front"><h1>Match sheet</h1><p>${occasionText(report.match, Date.now())}</p>
 <table class="score"><tr><td>${large.home}</td>
-<td><b>${scoreText(report.score)}</b><small>${firstHalfName(report.match)} ${scoreText(report.firstHalf)}</small></td>
+<td><b>${scoreText(report.score)}</b><small>${resultLines(report)
+        .map(({ name, score }) => `${name} ${scoreText(score)}`)
+        .join(' · ')}</small></td>
 <td>${large.away}</td></tr></table>
 <h2>Top scorers</h2>${scorers}
 <h2>Team totals</h2>${table(teamsGrid(report))}</section>`

@@ -21,7 +21,27 @@ import { tappedDraft, withTag } from '@handball/rules/tagging/tagging'
 const THROW_OFF = Date.parse('2026-03-14T18:00:00Z')
 const HALF_SEC = 1800
 const BREAK_SEC = 900
+const TIMEOUT_SEC = 60
 const SEED = 1972
+
+interface Incident {
+    minute: number
+    type: BaseType
+    side: Side
+    number?: number
+}
+
+/** What is not left to chance. Each follows the first attack that ends after its minute. */
+const INCIDENTS: Incident[] = [
+    { minute: 3, type: 'yellowCard', side: 'away', number: 15 },
+    { minute: 7, type: 'yellowCard', side: 'home', number: 5 },
+    { minute: 11, type: 'yellowCard', side: 'away', number: 6 },
+    { minute: 17, type: 'timeout', side: 'away' },
+    { minute: 27, type: 'timeout', side: 'home' },
+    { minute: 41, type: 'timeout', side: 'home' },
+    { minute: 47, type: 'redCard', side: 'away', number: 33 },
+    { minute: 56, type: 'timeout', side: 'away' },
+]
 
 /** Where each position shoots from. A zone named twice is twice as likely. */
 const SHOOTS_FROM: Record<Position, Zone[]> = {
@@ -54,7 +74,7 @@ function seededRolls(seed: number): () => number {
 const pickFrom = <Item>(play: Play, items: Item[]): Item | undefined =>
     items[Math.floor(play.roll() * items.length)]
 
-/** Not suspended, and mostly of the first line-up. */
+/** Not suspended, and mostly of the starting seven. */
 function courtPlayer(play: Play, side: Side): Player | undefined {
     const { match, actions } = play.matchLog
     const suspensions = suspensionsOf(actions)
@@ -70,7 +90,7 @@ function tag(
     play: Play,
     type: BaseType,
     side: Side,
-    player = courtPlayer(play, side),
+    player: Player | undefined,
     origin?: Zone,
 ): void {
     const { matchLog, now } = play
@@ -105,7 +125,12 @@ function attack(play: Play, side: Side): void {
     const defence = otherSide(side)
     const fouled = play.roll() < 0.24
     if (fouled) {
-        tag(play, play.roll() < 0.27 ? 'suspension' : 'foul', defence)
+        tag(
+            play,
+            play.roll() < 0.27 ? 'suspension' : 'foul',
+            defence,
+            courtPlayer(play, defence),
+        )
         play.now += 6000
     }
     const penalty = fouled && play.roll() < 0.3
@@ -113,20 +138,45 @@ function attack(play: Play, side: Side): void {
         shoot(play, side, penalty)
         return
     }
-    tag(play, 'turnover', side)
+    tag(play, 'turnover', side, courtPlayer(play, side))
     if (play.roll() < 0.45) {
-        tag(play, 'interception', defence)
+        tag(play, 'interception', defence, courtPlayer(play, defence))
+    }
+}
+
+const clockSecOf = ({ matchLog, now }: Play): number =>
+    readClock(matchLog.match, now).clockSec
+
+function playIncident(play: Play, { type, side, number }: Incident): void {
+    tag(
+        play,
+        type,
+        side,
+        play.rosters[side].players.find(one => one.number === number),
+    )
+    if (type === 'timeout') {
+        play.now += TIMEOUT_SEC * 1000
+        play.matchLog.match = startClock(play.matchLog.match, play.now)
     }
 }
 
 function playHalf(play: Play, first: Side): void {
-    const end = play.now + HALF_SEC * 1000
-    for (let side = first; play.now < end - 55_000; side = otherSide(side)) {
+    const endSec = clockSecOf(play) + HALF_SEC
+    for (
+        let side = first;
+        clockSecOf(play) < endSec - 55;
+        side = otherSide(side)
+    ) {
+        const fromSec = clockSecOf(play)
         play.now += Math.round(14 + play.roll() * 32) * 1000
         attack(play, side)
+        INCIDENTS.filter(
+            ({ minute }) =>
+                fromSec < minute * 60 && minute * 60 <= clockSecOf(play),
+        ).forEach(incident => playIncident(play, incident))
     }
-    play.now = end
-    play.matchLog.match = caughtUp(play.matchLog.match, end, end)
+    play.now += (endSec - clockSecOf(play)) * 1000
+    play.matchLog.match = caughtUp(play.matchLog.match, play.now, play.now)
 }
 
 /** A full match, played attack by attack through the tagging rules. Only its ids vary. */

@@ -26,13 +26,14 @@ import { ORIGINS, Origin } from '@handball/types/reports/origins'
 import { numberText, playerText } from '@handball/wording/match/match-wording'
 
 const TOP_SCORERS = 5
-const TOTAL = { key: 'total', name: 'Total' }
+export const TOTAL_ROW = { key: 'total', name: 'Total' }
 const MATCHES = { key: 'matches', head: 'MP', name: 'Matches played' }
 
 type Line = PlayerLine | KeeperLine
 
 /** The key of a line's row or column. */
-export const lineKey = ({ player }: Line): string => player?.id ?? 'nobody'
+export const lineKey = (line: Line): string =>
+    line.player?.id ?? ('tally' in line ? 'team' : 'empty')
 
 export const keeperText = (player?: LineUpPlayer): string =>
     player ? playerText(player) : 'Nobody in goal, or not recorded'
@@ -106,7 +107,7 @@ export function boxScoreGrid(
             columns: figures,
             rows: lines.map(line => playerRow(figures, line, prefix)),
             total: {
-                ...TOTAL,
+                ...TOTAL_ROW,
                 cells: cellsOf(figures, total, `${prefix}-total`),
             },
         },
@@ -150,7 +151,7 @@ export const goalkeepingGrid = (
                 ),
             })),
             total: {
-                ...TOTAL,
+                ...TOTAL_ROW,
                 cells: cellsOf(
                     KEEPER_FIGURES,
                     total.from.all,
@@ -200,6 +201,6 @@ export function savesByOriginGrid(
             name: ORIGIN_NAMES[origin],
             cells: shown.map(line => cell(line, origin)),
         })),
-        total: { ...TOTAL, cells: shown.map(line => cell(line, 'all')) },
+        total: { ...TOTAL_ROW, cells: shown.map(line => cell(line, 'all')) },
     }
 }

@@ -18,7 +18,7 @@ const COLUMNS = [
 ]
 
 /** `00:25:30`, since a spreadsheet reads `25:30` as hours and minutes. */
-const sheetClockText = (sec: number): string =>
+const spreadsheetTime = (sec: number): string =>
     `${String(Math.floor(sec / 3600)).padStart(2, '0')}:${clockText(sec % 3600)}`
 
 /** One row for each action. */
@@ -32,7 +32,7 @@ export function matchCsv(
         return [
             title,
             action.period,
-            sheetClockText(action.clockSec),
+            spreadsheetTime(action.clockSec),
             lineUp.team.name,
             playerOf(lineUp, action.playerId)?.number,
             action.type,

@@ -2,7 +2,15 @@ import { MatchReport } from '@handball/rules/reports/report'
 import { ORIGINS } from '@handball/types/reports/origins'
 import { Peak } from '@handball/rules/reports/score-flow'
 import { playerText } from '@handball/wording/match/match-wording'
-import { Figure, SAVES, SAVE_RATE, figureOf, teamFigures } from './figures'
+import {
+    EFFICIENCY,
+    Figure,
+    SAVES,
+    SAVE_RATE,
+    TURNOVERS,
+    figureOf,
+    teamFigures,
+} from './figures'
 import {
     FigureColumn,
     FigureGrid,
@@ -90,6 +98,18 @@ export const teamsGrid = (report: MatchReport): FigureGrid => ({
     ],
 })
 
+export const glanceGrid = (report: MatchReport): FigureGrid => ({
+    id: 'glance',
+    corner: '',
+    columns: teamColumns(report),
+    rows: [
+        ...[EFFICIENCY, TURNOVERS].map(one =>
+            teamRow(one, side => report.box[side].total),
+        ),
+        teamRow(SAVE_RATE, side => report.goalkeeping[side].total.from.all),
+    ],
+})
+
 const peakRow = (
     { flow }: MatchReport,
     key: 'lead' | 'run',
@@ -100,6 +120,8 @@ const peakRow = (
         figureOf<Peak | undefined>(key, name, name, peak => ({
             text: textOf(peak),
             detail: peak && spanText(peak),
+            rank: peak?.goals,
+            nil: !peak,
         })),
         side => flow[key][side],
     )
@@ -127,3 +149,15 @@ export const sortedRows = (rows: FigureRow[], column: number): FigureRow[] =>
                 other.rank - one.rank || one.position - other.position,
         )
         .map(({ row }) => row)
+
+/** A row as a screen reader says it. */
+export const spokenRow = (
+    { columns }: FigureGrid,
+    { name, cells }: FigureRow,
+): string =>
+    [
+        name,
+        ...cells.map(({ text, detail = '' }, at) =>
+            `${columns[at]?.name} ${text} ${detail}`.trim(),
+        ),
+    ].join(', ')

@@ -8,13 +8,15 @@ import { useLineUps, useTeamPaints } from '@handball/hooks/match/use-match'
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-    name: { flex: 1 },
+    words: { flex: 1, flexDirection: 'row' },
+    name: { flexShrink: 1, textAlign: 'left' },
+    suffix: { flexShrink: 0, maxWidth: '75%' },
 })
 
 interface Props {
     side: Side
     variant: 'lead' | 'strong' | 'caption'
-    /** Follows the name in its sentence. */
+    /** Follows the name, in a text of its own, so that a right-to-left name cannot turn it round. */
     suffix?: string
     /** Drawn at the end of the line. */
     children?: ReactNode
@@ -29,10 +31,19 @@ export const SideName = ({
 }: Props): ReactElement => (
     <View style={styles.row}>
         <ColorDot color={useTeamPaints()[side].mark} />
-        <AppText variant={variant} style={styles.name}>
-            {useLineUps()[side].team.name}
-            {suffix}
-        </AppText>
+        <View style={styles.words}>
+            <AppText
+                variant={variant}
+                numberOfLines={suffix ? 1 : undefined}
+                style={styles.name}>
+                {useLineUps()[side].team.name}
+            </AppText>
+            {suffix !== undefined && (
+                <AppText variant={variant} style={styles.suffix}>
+                    {suffix}
+                </AppText>
+            )}
+        </View>
         {children}
     </View>
 )

@@ -1,14 +1,21 @@
+import { ActionType } from '@handball/types/match/action-types'
+import { CARD_COLORS } from '@handball/theme/type-colors'
+import { CHART_FONT } from '@handball/theme/chart-font'
 import { MatchReport } from '@handball/rules/reports/report'
-import { Platform } from 'react-native'
 import { ReactElement } from 'react'
+import { inkOn } from '@handball/theme/team-paint'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
 import { useTeamPaints } from '@handball/hooks/match/use-match'
-import { Label, flowLayout } from '@handball/layout/reports/flow-layout'
+import {
+    BADGE_SIZE,
+    Badge,
+    Label,
+    flowLayout,
+} from '@handball/layout/reports/flow-layout'
 import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg'
 
 const FONT = 12
-// A browser would draw the text of an SVG in a serif face.
-const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif' })
+const BADGE_COLORS: Partial<Record<ActionType, string>> = CARD_COLORS
 
 interface Props {
     report: MatchReport
@@ -21,24 +28,40 @@ export function ScoreFlowChart({ report, width, height }: Props): ReactElement {
     const { colors } = useAppTheme()
     const paints = useTeamPaints()
     const layout = flowLayout(report, width, height)
-    const { left, right, top, bottom, halfX, levelY } = layout
+    const { left, right, top, bottom, levelY } = layout
     const write = (
         { x, y, text }: Label,
         anchor: 'end' | 'middle',
-        strong = false,
+        ink?: string,
     ): ReactElement => (
         <Text
             key={`${x} ${y}`}
             x={x}
             y={y + FONT / 3}
-            fill={strong ? colors.text : colors.mutedText}
-            fontFamily={FONT_FAMILY}
+            fill={ink ?? colors.mutedText}
+            fontFamily={CHART_FONT}
             fontSize={FONT}
-            fontWeight={strong ? '700' : '400'}
+            fontWeight={ink ? '700' : '400'}
             textAnchor={anchor}>
             {text}
         </Text>
     )
+    const drawBadge = (badge: Badge): ReactElement => {
+        const fill = BADGE_COLORS[badge.type] ?? colors.mutedText
+        return (
+            <G key={badge.x}>
+                <Rect
+                    x={badge.x - BADGE_SIZE / 2}
+                    y={badge.y - BADGE_SIZE / 2}
+                    width={BADGE_SIZE}
+                    height={BADGE_SIZE}
+                    rx={2}
+                    fill={fill}
+                />
+                {write(badge, 'middle', inkOn(fill))}
+            </G>
+        )
+    }
     return (
         <Svg width={width} height={height}>
             {layout.goalLines.map(({ y }) => (
@@ -52,14 +75,18 @@ export function ScoreFlowChart({ report, width, height }: Props): ReactElement {
                     strokeWidth={y === levelY ? 1 : 0.5}
                 />
             ))}
-            <Line
-                x1={halfX}
-                x2={halfX}
-                y1={top}
-                y2={bottom}
-                stroke={colors.mutedText}
-                strokeDasharray="3 4"
-            />
+            {layout.breakXs.map(x => (
+                <Line
+                    key={x}
+                    x1={x}
+                    x2={x}
+                    y1={top}
+                    y2={bottom}
+                    stroke={colors.mutedText}
+                    strokeDasharray="3 4"
+                />
+            ))}
+            {layout.legend && write(layout.legend, 'middle')}
             {layout.goalLines.map(label => write(label, 'end'))}
             {layout.minutes.map(label => write(label, 'middle'))}
             {layout.sides.map(({ side, area }) => (
@@ -76,7 +103,7 @@ export function ScoreFlowChart({ report, width, height }: Props): ReactElement {
                 stroke={colors.text}
                 strokeWidth={1.5}
             />
-            {layout.sides.map(({ side, lead, run }) => (
+            {layout.sides.map(({ side, lead, run, badges }) => (
                 <G key={side}>
                     {lead && (
                         <Circle
@@ -86,7 +113,7 @@ export function ScoreFlowChart({ report, width, height }: Props): ReactElement {
                             fill={colors.accent}
                         />
                     )}
-                    {lead && write(lead.label, 'middle', true)}
+                    {lead && write(lead.label, 'middle', colors.text)}
                     {run && (
                         <Rect
                             x={run.x}
@@ -96,7 +123,8 @@ export function ScoreFlowChart({ report, width, height }: Props): ReactElement {
                             fill={paints[side].mark}
                         />
                     )}
-                    {run && write(run.label, 'middle', true)}
+                    {run && write(run.label, 'middle', colors.text)}
+                    {badges.map(drawBadge)}
                 </G>
             ))}
         </Svg>

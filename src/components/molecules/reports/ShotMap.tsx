@@ -20,7 +20,13 @@ const useStyles = themedStyles(colors => ({
         alignSelf: 'center',
         gap: SPACE.xs,
     },
-    floor: { position: 'absolute', backgroundColor: colors.surface },
+    floor: {
+        position: 'absolute',
+        backgroundColor: colors.surface,
+        outlineWidth: 1,
+        outlineStyle: 'solid',
+        outlineColor: colors.line,
+    },
     plate: {
         position: 'absolute',
         alignItems: 'center',

@@ -7,8 +7,9 @@ import { themedStyles } from '@handball/hooks/use-app-theme'
 import { FONT_SIZE, RADIUS, SPACE } from '@handball/theme/tokens'
 import { ReactElement, useState } from 'react'
 import {
-    firstHalfName,
+    decisionText,
     occasionText,
+    resultLines,
 } from '@handball/wording/reports/report-wording'
 
 const useStyles = themedStyles(colors => ({
@@ -21,7 +22,13 @@ const useStyles = themedStyles(colors => ({
         borderRadius: RADIUS.md,
     },
     score: { color: colors.accent, fontSize: FONT_SIZE.title + 6 },
-    half: { textAlign: 'right' },
+    decision: { textAlign: 'right' },
+    breaks: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        columnGap: SPACE.lg,
+    },
 }))
 
 export function SummaryScore({
@@ -31,7 +38,8 @@ export function SummaryScore({
 }): ReactElement {
     const styles = useStyles()
     const [openedAt] = useState(Date.now)
-    const { match, score, firstHalf } = report
+    const { match, score } = report
+    const decision = decisionText(report)
     return (
         <View style={styles.panel}>
             <AppText variant="caption">
@@ -48,16 +56,28 @@ export function SummaryScore({
                     </AppText>
                 </SideName>
             ))}
-            <AppText style={styles.half}>
-                {firstHalfName(match)}{' '}
-                <AppText variant="strong" testID="halftime-home">
-                    {firstHalf.home}
+            {decision !== undefined && (
+                <AppText
+                    variant="strong"
+                    testID="result"
+                    style={styles.decision}>
+                    {decision}
                 </AppText>
-                –
-                <AppText variant="strong" testID="halftime-away">
-                    {firstHalf.away}
-                </AppText>
-            </AppText>
+            )}
+            <View style={styles.breaks}>
+                {resultLines(report).map(line => (
+                    <AppText key={line.key}>
+                        {line.name}{' '}
+                        <AppText variant="strong" testID={`${line.key}-home`}>
+                            {line.score.home}
+                        </AppText>
+                        –
+                        <AppText variant="strong" testID={`${line.key}-away`}>
+                            {line.score.away}
+                        </AppText>
+                    </AppText>
+                ))}
+            </View>
         </View>
     )
 }
