@@ -7,8 +7,9 @@ import { OFFLINE_FLAGS, findChromium } from '../scripts/chromium.mjs'
 export async function withApp<Result>(
     work: (app: Driver) => Promise<Result>,
     viewport = SIZES.phone,
+    build = 'dist/web',
 ): Promise<Result> {
-    const server = await serveFolder('dist/web', 0)
+    const server = await serveFolder(build, 0)
     const browser = await chromium.launch({
         executablePath: findChromium(),
         args: OFFLINE_FLAGS,
