@@ -53,7 +53,7 @@ export function courtLines(
     return {
         goal: `M${post} 0H${width - post}V5H${post}Z`,
         goalArea: arc(
-            width * 0.27,
+            width * 0.235,
             Math.max(Math.min(near * 0.62, near - labelHeight), near * 0.3),
         ),
         freeThrowLine: arc(width * 0.66, near * 1.08),

@@ -23,6 +23,6 @@ export const useBoardStyles = themedStyles(colors => ({
         backgroundColor: colors.accent,
     },
     home: { borderRadius: RADIUS.sm },
-    away: { borderRadius: RADIUS.lg - 2 },
+    away: { borderRadius: RADIUS.lg - 3 },
     row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 }))

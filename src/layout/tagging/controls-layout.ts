@@ -86,7 +86,7 @@ export function stackedControls(
     const rows = cutRows(rect, {
         tiles: [tilesHeight(rect.width), 6],
         teamButtons: [MIN_TARGET, 0.8],
-        court: [courtHeight(rect.height - stackedHeight(rect.width)), 3],
+        court: [courtHeight(rect.height - stackedHeight(rect.width)), 4.5],
         shots: [MIN_TARGET, 3.4],
         matchButtons: [MIN_TARGET, 1],
     })
@@ -129,7 +129,7 @@ export function sideBySideControls(
     const lower = threeColumns(rows.lower, padPlace)
     const { court, shots } = cutRows(upper.pad, {
         court: [courtHeight(upper.pad.height - 3 * MIN_TARGET - 8), 3],
-        shots: [MIN_TARGET, 2],
+        shots: [MIN_TARGET, 1.5],
     })
     return {
         ...padLayout(court, shots),

@@ -1,4 +1,4 @@
-export const LINE_HEIGHT = 1.17
+const LINE_HEIGHT = 1.17
 const SMALLEST_SIZE = 8
 const STEP = 0.5
 
@@ -36,9 +36,11 @@ export function fittedSize(
     { width, height, lines }: TextBox,
     emsOf: (word: string) => number,
 ): number {
+    // One line that is a little smaller reads better than a stray word on a second.
+    const fitsOneLine = linesNeeded(text, width / (size * 0.8), emsOf) === 1
     const fits = (tried: number): boolean =>
         linesNeeded(text, width / tried, emsOf) <=
-        Math.min(lines, height / tried / LINE_HEIGHT)
+        Math.min(fitsOneLine ? 1 : lines, height / tried / LINE_HEIGHT)
     let fitted = size
     while (fitted > SMALLEST_SIZE && !fits(fitted)) {
         fitted -= STEP

@@ -32,6 +32,8 @@ export type ButtonType = (typeof BUTTON_TYPES)[number]
 export interface PadLayout extends CourtLayout {
     actions: Record<ButtonType | 'card', Rect>
     court: Rect
+    /** There is room for words below codes such as "C6". */
+    zonesHaveWords: boolean
 }
 
 /** With two rows only, the origins that are no place take the far corners and the side. */
@@ -54,8 +56,12 @@ function lowCourt(court: Rect): CourtLayout {
 
 export function padLayout(court: Rect, shots: Rect): PadLayout {
     const { upper, lower } = cutRows(court, { upper: EVEN, lower: EVEN })
+    const { floor, zones } =
+        court.height >= 3 * MIN_TARGET ? courtLayout(court) : lowCourt(court)
     return {
-        ...(court.height >= 3 * MIN_TARGET ? courtLayout : lowCourt)(court),
+        floor,
+        zones,
+        zonesHaveWords: zones.C6.width >= 58 && zones.C6.height >= 48,
         court,
         actions: {
             ...cutColumns(upper, {

@@ -35,23 +35,26 @@ export interface TileGrid {
     rows: number
 }
 
-/** Both teams' tiles share the rows that give them the longest short side. */
+type Cells = Omit<TileGrid, 'area'>
+
+/** Both teams share the rows that make their tiles the largest targets. */
 export function tileGrids(
     areas: BySide<Rect>,
     places: BySide<number>,
 ): BySide<TileGrid> {
     const larger = places.home >= places.away ? 'home' : 'away'
     const { width, height } = areas[larger]
-    const shortSide = ({ columns, rows }: Omit<TileGrid, 'area'>): number =>
+    const shortSide = ({ columns, rows }: Cells): number =>
         Math.min(width / columns, height / rows)
-    const bestFor = (count: number): Omit<TileGrid, 'area'> =>
+    // Of two grids with like tiles, the one with fewer empty cells wins.
+    const merit = (cells: Cells): number =>
+        shortSide(cells) / Math.sqrt(cells.columns * cells.rows)
+    const bestFor = (count: number): Cells =>
         Array.from({ length: count }, (_, at) => ({
             columns: at + 1,
             // The one column of a team with no numbers holds its spare places.
             rows: Math.max(Math.ceil(count / (at + 1)), SPARE_PLACES),
-        })).reduce((best, next) =>
-            shortSide(next) > shortSide(best) ? next : best,
-        )
+        })).reduce((best, next) => (merit(next) > merit(best) ? next : best))
 
     let shown = places[larger]
     while (shown > FULL_LINE_UP && shortSide(bestFor(shown)) < MIN_TARGET) {

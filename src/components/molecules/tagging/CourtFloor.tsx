@@ -1,13 +1,13 @@
 import { CourtLines } from '@handball/components/atoms/CourtLines'
 import { Path } from 'react-native-svg'
+import { SPACE } from '@handball/theme/tokens'
 import { View } from 'react-native'
 import { useTaggingLayout } from '@handball/hooks/tagging/use-tagging-layout'
 import { within } from '@handball/utils/rects'
 import { ReactElement, memo } from 'react'
 import { themedStyles, useAppTheme } from '@handball/hooks/use-app-theme'
 
-// A zone's code and its words, which the goal area keeps clear of.
-const LABEL_HEIGHT = 35
+const LABEL_HEIGHTS = { code: 24, withWords: 35 }
 
 const useStyles = themedStyles(colors => ({
     floor: { position: 'absolute', backgroundColor: colors.surface },
@@ -18,16 +18,18 @@ export const CourtFloor = memo((): ReactElement => {
     const styles = useStyles()
     const { colors } = useAppTheme()
     const layout = useTaggingLayout()
-    const { court, floor, zones, textScale } = layout
+    const { court, floor, zones, zonesHaveWords, textScale } = layout
+    const labelHeight =
+        LABEL_HEIGHTS[zonesHaveWords ? 'withWords' : 'code'] * textScale
     const borders = [zones.L6, zones.C6, zones.R6, zones.RW, zones.C9, zones.R9]
         .map(zone => within(floor, zone))
         .map(
             ({ left, top, height }) =>
-                `M${left} ${top + height * 0.4}v${height * 0.5}`,
+                `M${left} ${top + height - SPACE.xs}v${SPACE.xs - labelHeight}`,
         )
     return (
         <View style={[styles.floor, within(court, floor)]}>
-            <CourtLines court={layout} labelHeight={LABEL_HEIGHT * textScale}>
+            <CourtLines court={layout} labelHeight={labelHeight}>
                 <Path d={borders.join('')} stroke={colors.line} />
             </CourtLines>
         </View>

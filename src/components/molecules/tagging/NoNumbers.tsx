@@ -1,6 +1,7 @@
 import { BoardText } from '@handball/components/atoms/tagging/BoardText'
 import { ReactElement } from 'react'
 import { Rect } from '@handball/utils/rects'
+import { SPACE } from '@handball/theme/tokens'
 import { View } from 'react-native'
 import { useAppTheme } from '@handball/hooks/use-app-theme'
 import { useBoardStyles } from '@handball/hooks/tagging/use-board-styles'
@@ -14,10 +15,10 @@ export function NoNumbers({ area }: { area: Rect }): ReactElement {
             <BoardText
                 size={12}
                 color={colors.mutedText}
-                width={area.width}
+                width={area.width - SPACE.sm}
                 height={area.height}
-                lines={8}>
-                {'No numbers yet.\nTap Team, or add them.'}
+                lines={3}>
+                No numbers yet
             </BoardText>
         </View>
     )

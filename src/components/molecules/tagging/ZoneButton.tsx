@@ -35,14 +35,21 @@ const LABEL_PLACES: Partial<Record<Zone, 'wing' | 'line'>> = {
     RW: 'wing',
 }
 
-/** These are no place on the court. Each has a name for a wide button and one for a narrow one. */
-const SITUATIONS: Partial<Record<Zone, [wide: string, narrow: string]>> = {
-    '7m': [ZONE_NAMES['7m'], '7 m throw'],
-    fastbreak: [ZONE_NAMES.fastbreak, ZONE_NAMES.fastbreak],
-    breakthrough: [ZONE_NAMES.breakthrough, 'Break\nthru'],
+/** The name of an origin that is no place on the court, as long as its button's width allows. */
+function situationText(zone: Zone, width: number): string | undefined {
+    switch (zone) {
+        case 'fastbreak':
+            return ZONE_NAMES.fastbreak
+        case '7m':
+            return '7 m throw'
+        case 'breakthrough':
+            return width >= 78
+                ? ZONE_NAMES.breakthrough
+                : `Break-\n${width >= 48 ? 'through' : 'thru'}`
+        default:
+            return undefined
+    }
 }
-const WIDE_BUTTON = 84
-const ROOM_FOR_WORDS = { width: 58, height: 50 }
 
 export const ZoneButton = memo(
     ({ zone, lit }: { zone: Zone; lit: boolean }): ReactElement => {
@@ -52,14 +59,10 @@ export const ZoneButton = memo(
         const dispatch = useStoreDispatch()
         const matchId = useMatchId()
         const shieldLanding = useLandingShield()
-        const { court, zones } = useTaggingLayout()
+        const { court, zones, zonesHaveWords } = useTaggingLayout()
         const rect = within(court, zones[zone])
-        const situation = SITUATIONS[zone]?.[rect.width >= WIDE_BUTTON ? 0 : 1]
+        const situation = situationText(zone, rect.width)
         const labelPlace = LABEL_PLACES[zone]
-        const hasWords =
-            !situation &&
-            zones.C6.width >= ROOM_FOR_WORDS.width &&
-            zones.C6.height >= ROOM_FOR_WORDS.height
         return (
             <TouchSurface
                 testID={`zone-${zone}`}
@@ -84,7 +87,7 @@ export const ZoneButton = memo(
                     lines={2}>
                     {situation ?? zone}
                 </BoardText>
-                {hasWords && (
+                {zonesHaveWords && !situation && (
                     <BoardText
                         size={11}
                         color={lit ? colors.onFill : colors.mutedText}
