@@ -2,6 +2,7 @@ import { MatchLog } from '@handball/types/match/match-log'
 import { Roster } from '@handball/types/teams/team'
 import { Settings } from '@handball/types/settings/settings'
 import { StoreState } from './types'
+import { toldApart } from '@handball/rules/teams/short-names'
 import { unreadableRoster } from '@handball/rules/teams/teams'
 import { LineUps, MatchListing } from '@handball/types/match/match'
 import {
@@ -64,12 +65,18 @@ export const selectLineUps: (state: StoreState, matchId: string) => LineUps =
         (state: StoreState, matchId: string) =>
             selectMatchLog(state, matchId).match.lineUps,
         (state: StoreState) => state.data.rosters,
-        (listing, lineUps, rosters) =>
-            bySide(side => {
-                const teamId = teamIdOf(listing, side)
-                const roster = rosters[teamId] ?? standInRoster(teamId)
-                return { team: roster.team, players: lineUps[side] }
-            }),
+        (listing, lineUps, rosters) => {
+            const teams = toldApart(
+                bySide(side => {
+                    const teamId = teamIdOf(listing, side)
+                    return (rosters[teamId] ?? standInRoster(teamId)).team
+                }),
+            )
+            return bySide(side => ({
+                team: teams[side],
+                players: lineUps[side],
+            }))
+        },
     )
 
 /** The user's own teams, those who played last first. */

@@ -7,6 +7,7 @@ export type Routes = {
     Teams: { create: true } | undefined
     Team: { teamId: string }
     MatchSetup: undefined
+    MatchDetails: OfMatch
     Tagging: OfMatch
     Summary: OfMatch
     ActionEditor: OfMatch

@@ -9,6 +9,8 @@ const YEAR_FIRST = ['YYYY M D', 'YYYYMMDD']
 const NAMED_MONTH = ['D MMM YYYY', 'D MMMM YYYY', 'MMM D YYYY', 'MMMM D YYYY']
 const DAY_FIRST = ['D M YYYY', 'D M YY']
 const MONTH_FIRST = ['M D YYYY', 'M D YY']
+/** Short of a year, so that last year's number is caught in January. */
+const FAR_MONTHS = 11
 
 export const isoDateOf = (epochMs: number): string =>
     dayjs(epochMs).format(ISO_DATE)
@@ -16,6 +18,9 @@ export const isoDateOf = (epochMs: number): string =>
 /** `6 Jan 2027`, which reads the same in every country. */
 export const dateText = (isoDate: string): string =>
     dayjs(isoDate).format('D MMM YYYY')
+
+export const isFarFrom = (isoDate: string, epochMs: number): boolean =>
+    Math.abs(dayjs(isoDate).diff(epochMs, 'month')) >= FAR_MONTHS
 
 export function parseDateText(typed: string): Parsed<string> {
     const words = typed

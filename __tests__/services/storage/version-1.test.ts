@@ -1,6 +1,6 @@
 // The files are what users of the first release hold. Never edit or remake them.
 import backup from '../../../fixtures/version-1/backup.json'
-import { editTeam } from '@handball/store/teams/keep-teams'
+import { editTeam } from '@handball/store/teams/edit-team'
 import { playerText } from '@handball/wording/match/match-wording'
 import { storeOn } from '../../../fixtures/test-store'
 import stored from '../../../fixtures/version-1/store.json'

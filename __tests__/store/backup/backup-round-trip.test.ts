@@ -7,21 +7,19 @@ import { chooseKeeper } from '@handball/store/tagging/choose-keeper'
 import { clockText } from '@handball/utils/clock-text'
 import { deleteAllData } from '@handball/store/backup/delete-all-data'
 import { draftOf } from '@handball/rules/match/drafts'
+import { editTeam } from '@handball/store/teams/edit-team'
 import fc from 'fast-check'
 import { periodAfter } from '@handball/rules/match/periods'
 import { provideSample } from '@handball/store/match/provide-sample'
+import { retirePlayer } from '@handball/store/teams/retire-player'
+import { saveRosterPlayers } from '@handball/store/teams/save-roster-players'
 import { stagedMatch } from '../../../fixtures/factories'
 import { storeWith } from '../../../fixtures/test-store'
 import { tickClock } from '@handball/store/tagging/tick-clock'
 import { tieBreaksOf } from '@handball/rules/match/stages'
+import { typeIntoLineUp } from '../../../fixtures/typed-setup'
 import { undoOrRedo } from '@handball/store/match/undo-redo'
 import { withType } from '@handball/rules/match/corrections'
-import {
-    addShirtNumbers,
-    editTeam,
-    retirePlayer,
-    savePlayer,
-} from '@handball/store/teams/keep-teams'
 import {
     answerOrigin,
     chooseActor,
@@ -110,7 +108,8 @@ function stepsFor({ store, time }, id, roll) {
         () => action && correct(),
         () => action && dispatch(removeAction(id, action.id)),
         () => player && dispatch(retirePlayer(teamId, player.id)),
-        () => dispatch(addShirtNumbers(teamId, [roll % 13])),
+        () =>
+            dispatch(typeIntoLineUp({ matchId: id, side }, String(roll % 13))),
         () => {
             const own = pick(
                 activePlayers(store.getState().data.rosters[teamId]),
@@ -118,15 +117,9 @@ function stepsFor({ store, time }, id, roll) {
             return (
                 own &&
                 dispatch(
-                    savePlayer(
-                        teamId,
-                        {
-                            number: own.number,
-                            position: 'PV',
-                            name: pick(NAMES),
-                        },
-                        own.id,
-                    ),
+                    saveRosterPlayers(teamId, [
+                        { ...own, position: 'PV', name: pick(NAMES) },
+                    ]),
                 )
             )
         },

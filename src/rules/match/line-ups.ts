@@ -1,8 +1,8 @@
 import { MatchAction } from '@handball/types/match/action'
 import { MatchPlay } from '@handball/types/match/match-log'
+import { PlayerPool } from '@handball/rules/teams/player-entries'
 import { Roster } from '@handball/types/teams/team'
 import { readClock } from './clock'
-import { teamIdOf } from './sides'
 import {
     BEFORE_THROW_OFF,
     goalkeepersOf,
@@ -12,9 +12,17 @@ import {
 } from './keepers'
 import { LineUp, LineUpPlayer } from '@handball/types/match/line-up'
 import { Match, Side } from '@handball/types/match/match'
-import { activePlayers, byNumber } from '@handball/rules/teams/roster'
+import {
+    activePlayers,
+    byNumber,
+    isRenamed,
+    playerOf,
+    withChangedPlayers,
+    withNameOf,
+} from '@handball/rules/teams/roster'
 import { isShotAt, playersNamedIn } from './actions'
 import { momentOf, nextCreatedAt } from './moments'
+import { sideOf, teamIdOf } from './sides'
 
 export const lineUpPlayerOf = ({
     id,
@@ -45,6 +53,27 @@ export function listedPlayers(
 }
 
 /**
+ * The line-up, then the rest of the roster. Whoever has taken part keeps their
+ * number when taken out, so that adding it again brings their sanctions back.
+ */
+export function lineUpPool(
+    { match, actions }: MatchPlay,
+    side: Side,
+    roster: Roster,
+): PlayerPool {
+    const players = match.lineUps[side]
+    const named = playersNamedIn(actions.filter(action => !action.deleted))
+    const wearers = players.filter(one => one.active || named.has(one.id))
+    const others = roster.players
+        .filter(one => !playerOf({ players: wearers }, one.id))
+        .map(one => ({
+            ...(playerOf({ players }, one.id) ?? lineUpPlayerOf(one)),
+            active: one.active,
+        }))
+    return { wearers, others }
+}
+
+/**
  * Changes players of a line-up, or adds them at its end, so that tiles keep
  * their places. Whoever is in goal stays there, unless they are taken out.
  */
@@ -55,14 +84,7 @@ export function withLineUpPlayers(
     now: number,
 ): Match {
     const { actions } = play
-    const players = [
-        ...new Map(
-            [...play.match.lineUps[side], ...changed].map(player => [
-                player.id,
-                player,
-            ]),
-        ).values(),
-    ]
+    const players = withChangedPlayers(play.match.lineUps[side], changed)
     let match = {
         ...play.match,
         lineUps: { ...play.match.lineUps, [side]: players },
@@ -76,11 +98,19 @@ export function withLineUpPlayers(
             teamId === teamIdOf(match, side) &&
             createdAt === BEFORE_THROW_OFF.createdAt,
     )
+    // Until the first shot, a keeper who proves to be no GK was never in goal.
+    const hasKeptGoal = (id: string): boolean =>
+        hasFacedShots ||
+        goalkeepersOf(players).some(keeper => keeper.id === id) ||
+        !goalkeepersOf(play.match.lineUps[side]).some(
+            keeper => keeper.id === id,
+        )
+    const firstGoalkeeperId = goalkeepersOf(players)[0]?.id
     if (
-        hasFacedShots &&
         !isFirstStored &&
         first?.playerId &&
-        first.playerId !== goalkeepersOf(players)[0]?.id
+        first.playerId !== firstGoalkeeperId &&
+        hasKeptGoal(first.playerId)
     ) {
         match = withKeeperChange(match, side, {
             ...BEFORE_THROW_OFF,
@@ -90,10 +120,10 @@ export function withLineUpPlayers(
 
     const moment = momentOf(readClock(match, now))
     const derived = inGoalAt({ match, actions }, side, moment).playerId
-    const kept =
-        (hasFacedShots && inGoalAt(play, side, moment).playerId) || derived
-    const isOut = players.some(({ id, active }) => id === kept && !active)
-    const playerId = isOut ? goalkeepersOf(players)[0]?.id : kept
+    const kept = inGoalAt(play, side, moment).playerId ?? derived
+    const leaves =
+        kept && !(playerOf({ players }, kept)?.active && hasKeptGoal(kept))
+    const playerId = leaves ? firstGoalkeeperId : kept
     return playerId === derived
         ? match
         : withKeeperChange(match, side, {
@@ -101,4 +131,29 @@ export function withLineUpPlayers(
               playerId,
               createdAt: nextCreatedAt(play, now),
           })
+}
+
+/** The match with these players' names, or nothing if it has them already. */
+export function withPlayerNames(
+    match: Match,
+    teamId: string,
+    players: LineUpPlayer[],
+): Match | undefined {
+    const side = sideOf(match, teamId)
+    const lineUp = match.lineUps[side]
+    const renamed = lineUp.flatMap(player => {
+        const named = playerOf({ players }, player.id)
+        return named && isRenamed(player, named)
+            ? withNameOf(player, named)
+            : []
+    })
+    return renamed.length > 0
+        ? {
+              ...match,
+              lineUps: {
+                  ...match.lineUps,
+                  [side]: withChangedPlayers(lineUp, renamed),
+              },
+          }
+        : undefined
 }

@@ -1,6 +1,4 @@
-import { LIMITS } from '@handball/types/limits'
 import { LineUpPlayer } from '@handball/types/match/line-up'
-import { Parsed } from '@handball/utils/parsed'
 import { Player, Position, Roster } from '@handball/types/teams/team'
 
 const KEEPER_NUMBERS = [1, 12, 16]
@@ -40,42 +38,61 @@ export const wearerOf = <Member extends LineUpPlayer>(
 ): Member | undefined =>
     players.find(player => player.active && player.number === number)
 
-/** Reads a line such as `1 4 7 12, 23`. A number typed twice counts once. */
-export function parseShirtNumbers(typed: string): Parsed<number[]> {
-    const words = typed
-        .normalize('NFKC')
-        .split(/[\s,;.#/]+/)
-        .filter(Boolean)
-    const wrong = words.find(
-        word => !/^\d+$/.test(word) || Number(word) > LIMITS.shirtNumber,
-    )
-    return wrong === undefined
-        ? { value: [...new Set(words.map(Number))] }
-        : {
-              problem: `“${wrong.slice(0, 12)}” is not a shirt number from 0 to ${LIMITS.shirtNumber}.`,
-          }
-}
-
-/** Adds a player for each number that nobody wears. */
-export const withShirtNumbers = (
-    roster: Roster,
-    numbers: number[],
-    newId: () => string,
-): Roster => ({
-    ...roster,
-    players: [
-        ...roster.players,
-        ...numbers
-            .filter(number => !wearerOf(roster, number))
-            .map(number => ({
-                id: newId(),
-                teamId: roster.team.id,
-                number,
-                name: standInName(number),
-                position: usualPosition(number),
-                active: true,
-            })),
-    ],
+/** A name that stood in for the old number follows the new one. */
+export const withNumber = <Member extends LineUpPlayer>(
+    player: Member,
+    number: number,
+): Member => ({
+    ...player,
+    number,
+    name: hasOwnName(player) ? player.name : standInName(number),
 })
 
-export type PlayerDetails = Pick<Player, 'number' | 'name' | 'position'>
+/** The two may wear different numbers. */
+export const withNameOf = <Member extends LineUpPlayer>(
+    player: Member,
+    named: LineUpPlayer,
+): Member => ({ ...player, name: withNumber(named, player.number).name })
+
+/** Each changed player keeps their place. New ones come last. */
+export const withChangedPlayers = <Member extends LineUpPlayer>(
+    players: Member[],
+    changed: Member[],
+): Member[] => [
+    ...new Map(
+        [...players, ...changed].map(player => [player.id, player]),
+    ).values(),
+]
+
+export const withRosterPlayers = (
+    roster: Roster,
+    changed: LineUpPlayer[],
+): Roster => ({
+    ...roster,
+    players: withChangedPlayers(
+        roster.players,
+        changed.map(player => ({
+            ...playerOf(roster, player.id),
+            ...player,
+            teamId: roster.team.id,
+        })),
+    ),
+})
+
+/** Those who were only a number `before`, and now have a name. */
+export const firstNamed = (before: Roster, after: Roster): Player[] =>
+    after.players.filter(player => {
+        const was = playerOf(before, player.id)
+        return was && !hasOwnName(was) && hasOwnName(player)
+    })
+
+/** A "#7" who becomes "#9" is not. */
+export const isRenamed = (was: LineUpPlayer, player: LineUpPlayer): boolean =>
+    withNameOf(was, player).name !== was.name
+
+export const withRetired = (roster: Roster, playerId: string): Roster => ({
+    ...roster,
+    players: roster.players.map(player =>
+        player.id === playerId ? { ...player, active: false } : player,
+    ),
+})

@@ -1,6 +1,8 @@
-import { LIMITS } from '@handball/types/limits'
-import { MatchListing } from '@handball/types/match/match'
+import { bySide } from '@handball/rules/match/sides'
+import { colord } from 'colord'
+import { hasOwnName } from './roster'
 import { sameText } from '@handball/utils/text'
+import { BySide, MatchListing, Side } from '@handball/types/match/match'
 import { Roster, Team } from '@handball/types/teams/team'
 
 export const TEAM_COLORS = {
@@ -16,47 +18,10 @@ export const TEAM_COLORS = {
     Black: '#111111',
 } as const
 
-const SHORT_NAME_LETTERS = 3
-
-const lettersOf = (text: string): string[] => [...text.toUpperCase()]
-
-const abbreviated = (word: string): string =>
-    lettersOf(word).slice(0, SHORT_NAME_LETTERS).join('')
-
-const longestWordsFirst = (text: string): string[] =>
-    text
-        .split(/[ -]/)
-        .filter(Boolean)
-        .sort((one, other) => other.length - one.length)
-
-/** The first letter, past the shared start, in which `word` is not `rival`. */
-function tellingLetter(word: string, rival = ''): string {
-    const theirs = lettersOf(rival)
-    return lettersOf(word).find((letter, at) => letter !== theirs[at]) ?? ''
-}
-
-/**
- * The start of the longest word: `HC Nordstadt` is `NOR`. Where the rival's
- * would be the same, a word that tells them apart (`Team A` is `A`), or else
- * a letter (against `Nordheim`, `NORS`).
- */
-export function shortNameFor(name: string, rival = ''): string {
-    const [own, theirs] = [longestWordsFirst(name), longestWordsFirst(rival)]
-    const [word = name] = own
-    const taken = theirs.map(abbreviated)
-    const start = abbreviated(word)
-    const telling =
-        start === taken[0]
-            ? (own.map(abbreviated).find(one => !taken.includes(one)) ??
-              start + tellingLetter(word, theirs[0]))
-            : start
-    // A bare number would read as a score.
-    const short =
-        /^\d\d?$/.test(telling) && telling !== start ? start + telling : telling
-    // A letter from beyond the basic plane takes two places of the stored length.
-    return short.length > LIMITS.shortNameLength
-        ? lettersOf(short).slice(0, 2).join('')
-        : short
+/** For a new team: blue against a warm colour, and red against any other. */
+export function colorAgainst(rivalColor: string): string {
+    const { r, g, b } = colord(rivalColor).toRgb()
+    return r > b && r >= g ? TEAM_COLORS.Blue : TEAM_COLORS.Red
 }
 
 export const newRoster = (
@@ -76,8 +41,47 @@ export const rosterNamed = (
     name: string,
 ): Roster | undefined => rosters.find(({ team }) => sameText(team.name, name))
 
+/** What a team's name field holds, and the team that was picked into it. */
+export interface TeamChoice {
+    name: string
+    teamId?: string
+}
+
+/** Two teams can share a name. One that is typed means the first in use. */
+export function rosterChosen(
+    rosters: Roster[],
+    { name, teamId }: TeamChoice,
+): Roster | undefined {
+    const named = rosters.filter(({ team }) => sameText(team.name, name))
+    return (
+        named.find(({ team }) => team.id === teamId) ??
+        named.find(({ team }) => !team.isArchived) ??
+        named[0]
+    )
+}
+
 export const playsIn = (teamId: string, listing: MatchListing): boolean =>
     listing.homeTeamId === teamId || listing.awayTeamId === teamId
+
+/** The user's team has played more often than its opponent, or is better known. */
+export function ownSideOf(
+    rosters: BySide<Roster>,
+    listings: MatchListing[],
+): Side {
+    const { home, away } = bySide(side => {
+        const { team, players } = rosters[side]
+        return {
+            matches: listings.filter(one => playsIn(team.id, one)).length,
+            named: players.filter(hasOwnName).length,
+            players: players.length,
+        }
+    })
+    const awayLead =
+        away.matches - home.matches ||
+        away.named - home.named ||
+        away.players - home.players
+    return awayLead > 0 ? 'away' : 'home'
+}
 
 /** Stands in for a team that cannot be read, so that its matches still open. */
 export const unreadableRoster = (id: string): Roster =>
@@ -85,3 +89,5 @@ export const unreadableRoster = (id: string): Roster =>
         { id, name: 'Unreadable team', shortName: '?', color: '#808080' },
         0,
     )
+
+export { shortNameFor } from './short-names'

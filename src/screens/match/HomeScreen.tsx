@@ -4,10 +4,13 @@ import { FlatList } from 'react-native'
 import { MatchRow } from '@handball/components/molecules/match/MatchRow'
 import { NoMatchesYet } from '@handball/components/organisms/match/NoMatchesYet'
 import { PillButton } from '@handball/components/atoms/PillButton'
-import { ReactElement } from 'react'
 import { RouteProps } from '@handball/types/routes'
+import { TeamFilter } from '@handball/components/organisms/match/TeamFilter'
+import { playsIn } from '@handball/rules/teams/teams'
 import { selectListings } from '@handball/store/selectors'
+import { selectTeamsWithMatches } from '@handball/store/teams/team-selectors'
 import { useStoreValue } from '@handball/hooks/use-store'
+import { ReactElement, useState } from 'react'
 import {
     ScreenFrame,
     listContentStyle,
@@ -16,6 +19,11 @@ import {
 export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
     const listings = useStoreValue(selectListings)
     const damage = useStoreValue(state => state.data.damage)
+    const teams = useStoreValue(selectTeamsWithMatches)
+    const [chosenId, setChosenId] = useState<string>()
+    // With two teams, every match is theirs.
+    const choices = teams.length > 2 ? teams : []
+    const teamId = choices.find(({ id }) => id === chosenId)?.id
     return (
         <ScreenFrame
             first
@@ -43,11 +51,26 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
                     icon="plus"
                     label="New match"
                     testID="home-new-match"
-                    onPress={() => navigation.navigate('MatchSetup')}
+                    onPress={() => {
+                        // The new match must show, whoever plays it.
+                        setChosenId(undefined)
+                        navigation.navigate('MatchSetup')
+                    }}
                 />
             }>
+            {choices.length > 0 && (
+                <TeamFilter
+                    teams={choices}
+                    teamId={teamId}
+                    onChange={setChosenId}
+                />
+            )}
             <FlatList
-                data={listings}
+                data={
+                    teamId
+                        ? listings.filter(listing => playsIn(teamId, listing))
+                        : listings
+                }
                 renderItem={({ item }) => <MatchRow listing={item} />}
                 initialNumToRender={8}
                 windowSize={5}

@@ -1,57 +1,76 @@
+import { AppIconButton } from '@handball/components/atoms/AppIconButton'
 import { AppText } from '@handball/components/atoms/AppText'
-import { Column } from '@handball/components/atoms/Stacks'
-import { FormTextField } from '@handball/components/atoms/FormTextField'
+import { FormProvider } from 'react-hook-form'
+import { MatchDetailFields } from '@handball/components/organisms/match/MatchDetailFields'
 import { PillButton } from '@handball/components/atoms/PillButton'
-import { ReactElement } from 'react'
-import { RouteProps } from '@handball/types/routes'
 import { SIDES } from '@handball/types/match/match'
+import { SPACE } from '@handball/theme/tokens'
 import { ScreenFrame } from '@handball/components/molecules/ScreenFrame'
 import { SidePlanFields } from '@handball/components/organisms/match/SidePlanFields'
-import { matchForm } from '@handball/forms/match/match-form'
+import { StoreState } from '@handball/store/types'
+import { StyleSheet } from 'react-native'
+import { offerPlan } from '@handball/store/match/offer-plan'
+import { selectLastLineUp } from '@handball/store/teams/team-selectors'
+import { selectRecentRosters } from '@handball/store/selectors'
 import { setUpMatch } from '@handball/store/match/set-up-match'
-import { useForm } from 'react-hook-form'
-import { useOneAtATime } from '@handball/hooks/use-one-at-a-time'
-import { usePreventRemove } from '@react-navigation/native'
-import { useStoreDispatch } from '@handball/hooks/use-store'
+import { useAppForm } from '@handball/hooks/use-app-form'
+import { useAskBeforeLeaving } from '@handball/hooks/use-ask-before-leaving'
+import { useConfirmDate } from '@handball/hooks/match/use-confirm-date'
+import { useNavigator } from '@handball/hooks/use-navigator'
+import { useStore } from 'react-redux'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { DISCARD_QUESTION, useAsk } from '@handball/hooks/use-ask'
-import { dateText, isoDateOf } from '@handball/utils/date-text'
+import { Column, WrapRow } from '@handball/components/atoms/Stacks'
+import { ReactElement, useEffect, useState } from 'react'
+import { TypedMatchPlan, matchForm } from '@handball/forms/match/match-form'
+import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
+const TITLE = 'New match'
 
-const USUAL_HALF_MINUTES = '30'
+const styles = StyleSheet.create({
+    sides: { alignItems: 'flex-start', columnGap: SPACE.xl, rowGap: SPACE.lg },
+})
 
-export function MatchSetupScreen({
-    navigation,
-}: RouteProps<'MatchSetup'>): ReactElement {
-    const ask = useAsk()
+function SetupForm({ offered }: { offered: TypedMatchPlan }): ReactElement {
     const dispatch = useStoreDispatch()
-    const form = useForm({
-        resolver: zodResolver(matchForm),
-        defaultValues: {
-            home: { name: '', numbers: '' },
-            away: { name: '', numbers: '' },
-            date: dateText(isoDateOf(Date.now())),
-            halfLengthSec: USUAL_HALF_MINUTES,
-            competition: '',
-        },
+    const navigator = useNavigator()
+    const confirmDate = useConfirmDate()
+    const store = useStore<StoreState>()
+    const rosters = useStoreValue(selectRecentRosters)
+    const form = useAppForm({
+        resolver: zodResolver(
+            matchForm(rosters, teamId =>
+                selectLastLineUp(store.getState(), teamId),
+            ),
+        ),
+        defaultValues: offered,
     })
-    const { control, handleSubmit, formState } = form
+    const { handleSubmit, getValues, reset, formState } = form
+    useAskBeforeLeaving(formState.isDirty)
 
-    usePreventRemove(formState.isDirty, async ({ data: { action } }) => {
-        if (action.type === 'REPLACE' || (await ask(DISCARD_QUESTION))) {
-            navigation.dispatch(action)
+    const start = handleSubmit(async plan => {
+        const matchId =
+            (await confirmDate(plan.date)) && (await dispatch(setUpMatch(plan)))
+        if (matchId) {
+            navigator.replace('Tagging', { matchId })
         }
     })
-    const start = useOneAtATime(
-        handleSubmit(async plan => {
-            const matchId = await dispatch(setUpMatch(plan))
-            if (matchId) {
-                navigation.replace('Tagging', { matchId })
-            }
-        }),
-    )
+    const swapSides = (): void => {
+        const { home, away, ...details } = getValues()
+        reset(
+            { ...details, home: away, away: home },
+            { keepDefaultValues: true },
+        )
+    }
     return (
         <ScreenFrame
-            title="New match"
+            title={TITLE}
+            tools={
+                <AppIconButton
+                    icon="swap-horizontal"
+                    label="Swap home and away"
+                    testID="setup-swap"
+                    onPress={swapSides}
+                />
+            }
             footer={
                 <PillButton
                     filled
@@ -60,32 +79,30 @@ export function MatchSetupScreen({
                     onPress={start}
                 />
             }>
-            {SIDES.map(side => (
-                <SidePlanFields key={side} side={side} form={form} />
-            ))}
+            <WrapRow style={styles.sides}>
+                {SIDES.map(side => (
+                    <SidePlanFields key={side} side={side} form={form} />
+                ))}
+            </WrapRow>
             <Column>
                 <AppText variant="heading">Match</AppText>
-                <FormTextField
-                    control={control}
-                    name="date"
-                    label="Date"
-                    testID="setup-date"
-                />
-                <FormTextField
-                    control={control}
-                    name="halfLengthSec"
-                    label="Half length in minutes"
-                    testID="setup-half-length"
-                    keyboardType="number-pad"
-                />
-                <FormTextField
-                    control={control}
-                    name="competition"
-                    label="Competition (optional)"
-                    testID="setup-competition"
-                    autoCapitalize="words"
-                />
+                <FormProvider {...form}>
+                    <MatchDetailFields testID="setup" />
+                </FormProvider>
             </Column>
         </ScreenFrame>
+    )
+}
+
+export function MatchSetupScreen(): ReactElement {
+    const dispatch = useStoreDispatch()
+    const [offered, setOffered] = useState<TypedMatchPlan>()
+    useEffect(() => {
+        void dispatch(offerPlan()).then(setOffered)
+    }, [dispatch])
+    return offered ? (
+        <SetupForm offered={offered} />
+    ) : (
+        <ScreenFrame title={TITLE} />
     )
 }

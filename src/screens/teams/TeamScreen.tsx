@@ -9,13 +9,11 @@ import { ScreenFrame } from '@handball/components/molecules/ScreenFrame'
 import { TabStrip } from '@handball/components/molecules/TabStrip'
 import { TeamDialog } from '@handball/components/organisms/teams/TeamDialog'
 import { TeamSeason } from '@handball/components/organisms/reports/TeamSeason'
+import { editTeam } from '@handball/store/teams/edit-team'
+import { removeTeam } from '@handball/store/teams/remove-team'
+import { selectHasMatches } from '@handball/store/teams/team-selectors'
 import { useAsk } from '@handball/hooks/use-ask'
 import { ReactElement, useState } from 'react'
-import {
-    editTeam,
-    removeTeam,
-    selectHasMatches,
-} from '@handball/store/teams/keep-teams'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
 const TABS = { roster: 'Roster', season: 'Season' }

@@ -4,11 +4,9 @@ import { FlatList } from 'react-native'
 import { ListRow } from '@handball/components/molecules/ListRow'
 import { Overlay } from '@handball/components/atoms/DialogPanel'
 import { PillButton } from '@handball/components/atoms/PillButton'
-import { Roster } from '@handball/types/teams/team'
 import { RouteProps } from '@handball/types/routes'
 import { TeamDialog } from '@handball/components/organisms/teams/TeamDialog'
-import { activePlayers } from '@handball/rules/teams/roster'
-import { countText } from '@handball/utils/text'
+import { rosterText } from '@handball/wording/teams/roster-wording'
 import { selectOwnRosters } from '@handball/store/selectors'
 import { useStoreValue } from '@handball/hooks/use-store'
 import { ReactElement, useState } from 'react'
@@ -16,15 +14,6 @@ import {
     ScreenFrame,
     listContentStyle,
 } from '@handball/components/molecules/ScreenFrame'
-
-const detailOf = (roster: Roster): string =>
-    [
-        roster.team.shortName,
-        countText(activePlayers(roster).length, 'player'),
-        roster.team.isArchived && 'archived',
-    ]
-        .filter(Boolean)
-        .join(' · ')
 
 export function TeamsScreen({
     navigation,
@@ -53,13 +42,15 @@ export function TeamsScreen({
                     ...rosters.filter(roster => roster.team.isArchived),
                 ]}
                 keyExtractor={roster => roster.team.id}
+                initialNumToRender={10}
+                windowSize={3}
                 contentContainerStyle={listContentStyle}
                 renderItem={({ item }) => (
                     <ListRow
                         testID="team-row"
                         lead={<ColorDot color={item.team.color} />}
                         title={item.team.name}
-                        detail={detailOf(item)}
+                        detail={rosterText(item)}
                         onPress={() => open(item.team.id)}
                     />
                 )}

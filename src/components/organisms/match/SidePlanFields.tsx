@@ -1,102 +1,126 @@
 import { AppText } from '@handball/components/atoms/AppText'
+import { Column } from '@handball/components/atoms/Stacks'
 import { FormTextField } from '@handball/components/atoms/FormTextField'
-import { OptionChip } from '@handball/components/atoms/OptionChip'
+import { LineUpPicker } from '@handball/components/organisms/teams/LineUpPicker'
+import { RosterField } from '@handball/components/molecules/teams/RosterField'
 import { Side } from '@handball/types/match/match'
-import { activePlayers } from '@handball/rules/teams/roster'
+import { StyleSheet } from 'react-native'
+import { TeamOffers } from '@handball/components/organisms/teams/TeamOffers'
 import { otherSide } from '@handball/rules/match/sides'
-import { rosterNamed } from '@handball/rules/teams/teams'
+import { parseRoster } from '@handball/forms/teams/parse-roster'
+import { rosterChosen } from '@handball/rules/teams/teams'
 import { selectRecentRosters } from '@handball/store/selectors'
+import { understoodText } from '@handball/wording/teams/roster-wording'
+import { useLastLineUp } from '@handball/hooks/teams/use-last-line-up'
 import { useStoreValue } from '@handball/hooks/use-store'
-import { Column, WrapRow } from '@handball/components/atoms/Stacks'
 import { MatchPlan, TypedMatchPlan } from '@handball/forms/match/match-form'
 import { ReactElement, useEffect } from 'react'
+import { Roster, Team } from '@handball/types/teams/team'
 import { UseFormReturn, useWatch } from 'react-hook-form'
-import { sameText, tidyText } from '@handball/utils/text'
+import {
+    enteredPlayers,
+    lineUpClash,
+    plannedPlayers,
+    proposedPlayers,
+} from '@handball/rules/teams/planned-line-up'
 
 const TITLES = { home: 'Home team', away: 'Away team' }
-const MOST_OFFERED = 6
+
+const styles = StyleSheet.create({
+    side: { flexGrow: 1, flexShrink: 1, flexBasis: 300, minWidth: 0 },
+})
+
+function nameHint(name: string, roster?: Roster): string | undefined {
+    if (roster?.team.isArchived) {
+        return 'This team is archived. Starting the match restores it.'
+    }
+    return !roster && name.trim()
+        ? 'A new team of this name will be added.'
+        : undefined
+}
 
 interface Props {
     side: Side
     form: UseFormReturn<TypedMatchPlan, unknown, MatchPlan>
 }
 
-/** Picks a known team, or names a new one. Typing narrows the offered teams. */
+/** Picks a known team or names a new one, and picks who plays for it. */
 export function SidePlanFields({
     side,
     form: { control, getFieldState, setValue, trigger },
 }: Props): ReactElement {
     const rosters = useStoreValue(selectRecentRosters)
-    const [name, rival] = useWatch({
-        control,
-        name: [`${side}.name`, `${otherSide(side)}.name`],
-    })
-    // Two equal names can be put right in either field.
+    const [own, rival] = useWatch({ control, name: [side, otherSide(side)] })
+    const roster = rosterChosen(rosters, own)
+    const lastLineUp = useLastLineUp(roster?.team.id)
+    // Two equal names, or two equal numbers, can be put right outside the field that says so.
     useEffect(() => {
-        if (getFieldState(`${side}.name`).invalid) {
-            void trigger(`${side}.name`)
+        for (const field of [`${side}.name`, `${side}.numbers`] as const) {
+            if (getFieldState(field).invalid) {
+                void trigger(field)
+            }
         }
-    }, [getFieldState, rival, side, trigger])
-    const known = rosterNamed(rosters, name)
-    const sought = known ? '' : tidyText(name).toLowerCase()
-    const offered = rosters
-        .map(roster => roster.team)
-        .filter(team => !team.isArchived && !sameText(team.name, rival))
-        .filter(team => team.name.toLowerCase().includes(sought))
-        .slice(0, MOST_OFFERED)
-    const numbers = known
-        ? activePlayers(known).map(player => player.number)
-        : []
+    }, [getFieldState, own, rival, side, trigger])
+
+    const list = parseRoster(own.numbers)
+    const entries = list.value?.entries ?? []
+    const proposed = proposedPlayers(entries, { roster, lastLineUp })
+    const understand = (): string =>
+        list.problem ??
+        lineUpClash(
+            plannedPlayers(
+                { entries, changes: own.changes },
+                { roster, lastLineUp },
+            ),
+        ) ??
+        understoodText(
+            enteredPlayers(entries, roster),
+            roster?.players ?? [],
+            list.value?.unused ?? [],
+        )
+    const pick = ({ id, name }: Team): void => {
+        setValue(`${side}.teamId`, id)
+        setValue(`${side}.name`, name, { shouldDirty: true })
+    }
     return (
-        <Column>
+        <Column style={styles.side}>
             <AppText variant="heading">{TITLES[side]}</AppText>
             <FormTextField
+                selectTextOnFocus
                 control={control}
                 name={`${side}.name`}
                 label={`${TITLES[side]}’s name`}
                 testID={`setup-${side}-name`}
-                hint={
-                    sought
-                        ? 'A new team of this name will be added.'
-                        : undefined
-                }
+                hint={nameHint(own.name, roster)}
                 autoCapitalize="words"
             />
-            {offered.length > 0 && (
-                <WrapRow role="radiogroup" aria-label={TITLES[side]}>
-                    {offered.map(team => (
-                        <OptionChip
-                            key={team.id}
-                            text={team.name}
-                            dot={team.color}
-                            chosen={team === known?.team}
-                            testID={`setup-${side}-team`}
-                            onPress={() =>
-                                setValue(`${side}.name`, team.name, {
-                                    shouldValidate: true,
-                                    shouldDirty: true,
-                                })
-                            }
-                        />
-                    ))}
-                </WrapRow>
-            )}
-            <FormTextField
+            <TeamOffers
+                rosters={rosters}
+                typed={own.name}
+                chosen={roster}
+                rival={rosterChosen(rosters, rival)}
+                label={TITLES[side]}
+                testID={`setup-${side}-team`}
+                onPick={pick}
+            />
+            <RosterField
                 control={control}
                 name={`${side}.numbers`}
-                label={
-                    numbers.length > 0
-                        ? 'More shirt numbers'
-                        : 'Shirt numbers (optional)'
-                }
                 testID={`setup-${side}-numbers`}
-                hint={
-                    numbers.length > 0
-                        ? `On the roster: ${numbers.join(' ')}`
-                        : 'As 1 4 7 12. You can add more during play.'
-                }
-                keyboardType="decimal-pad"
+                understand={understand}
             />
+            {proposed.length > 0 && (
+                <LineUpPicker
+                    proposed={proposed}
+                    changes={own.changes}
+                    testID={`setup-${side}`}
+                    onChange={changes =>
+                        setValue(`${side}.changes`, changes, {
+                            shouldDirty: true,
+                        })
+                    }
+                />
+            )}
         </Column>
     )
 }

@@ -3,9 +3,9 @@ import { ClockDialog } from './ClockDialog'
 import { CorrectionForm } from '@handball/components/organisms/match/CorrectionForm'
 import { KeeperDialog } from './KeeperDialog'
 import { LevelDialog } from './LevelDialog'
+import { LineUpDialog } from '@handball/components/organisms/teams/LineUpDialog'
 import { MatchMenu } from './MatchMenu'
 import { ReactElement } from 'react'
-import { RosterDialog } from './RosterDialog'
 import {
     OpensDialog,
     TaggingDialog,
@@ -35,6 +35,6 @@ export function TaggingDialogs({
         case 'correction':
             return <CorrectionForm action={dialog.action} onClose={onClose} />
         case 'roster':
-            return <RosterDialog side={dialog.side} onClose={onClose} />
+            return <LineUpDialog hurried side={dialog.side} onClose={onClose} />
     }
 }

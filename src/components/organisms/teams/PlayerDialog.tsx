@@ -1,94 +1,96 @@
 import { FormDialog } from '@handball/components/molecules/FormDialog'
-import { FormTextField } from '@handball/components/atoms/FormTextField'
-import { ReactElement } from 'react'
-import { SingleChoice } from '@handball/components/molecules/SingleChoice'
-import { hasOwnName } from '@handball/rules/teams/roster'
-import { playerForm } from '@handball/forms/teams/team-forms'
+import { LineUpPlayer } from '@handball/types/match/line-up'
+import { PlayerFields } from './PlayerFields'
+import { PlayerPool } from '@handball/rules/teams/player-entries'
+import { nameInMatches } from '@handball/store/teams/name-in-matches'
+import { playerForm } from '@handball/forms/teams/player-forms'
+import { playerText } from '@handball/wording/match/match-wording'
+import { selectHasMatches } from '@handball/store/teams/team-selectors'
+import { useAppForm } from '@handball/hooks/use-app-form'
 import { useAsk } from '@handball/hooks/use-ask'
-import { useStoreDispatch } from '@handball/hooks/use-store'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { POSITIONS, Player, Roster } from '@handball/types/teams/team'
-import {
-    POSITION_NAMES,
-    playerText,
-} from '@handball/wording/match/match-wording'
-import { retirePlayer, savePlayer } from '@handball/store/teams/keep-teams'
-import { useController, useForm } from 'react-hook-form'
-
-const POSITION_CHOICES = POSITIONS.map(value => ({
-    value,
-    text: value,
-    label: POSITION_NAMES[value],
-}))
+import { ReactElement, ReactNode } from 'react'
+import { hasOwnName, isRenamed } from '@handball/rules/teams/roster'
+import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
 interface Props {
-    roster: Roster
-    /** With none, a player is added. */
-    player?: Player
+    teamId: string
+    /** The match in whose line-up the player is edited. */
+    matchId?: string
+    pool: PlayerPool
+    player: LineUpPlayer
+    /** Shown below the fields. */
+    children?: ReactNode
+    /** Both resolve to whether the change was stored. */
+    onSave: (player: LineUpPlayer) => Promise<boolean>
+    onDelete: () => Promise<boolean>
     onClose: () => void
 }
 
-export function PlayerDialog({ roster, player, onClose }: Props): ReactElement {
+/** Edits a player, or brings back one who has left. */
+export function PlayerDialog({
+    teamId,
+    matchId,
+    pool,
+    player,
+    children,
+    onSave,
+    onDelete,
+    onClose,
+}: Props): ReactElement {
     const ask = useAsk()
     const dispatch = useStoreDispatch()
-    const teamId = roster.team.id
-    const { control, handleSubmit, formState } = useForm({
-        resolver: zodResolver(playerForm(roster, player?.id)),
+    const hasOtherMatches = useStoreValue(state =>
+        selectHasMatches(state, teamId, matchId),
+    )
+    const { control, handleSubmit, formState } = useAppForm({
+        resolver: zodResolver(playerForm(pool, player)),
         defaultValues: {
-            number: String(player?.number ?? ''),
-            name: player && hasOwnName(player) ? player.name : '',
-            position: player?.position ?? 'CB',
+            number: String(player.number),
+            name: hasOwnName(player) ? player.name : '',
+            position: player.position,
         },
     })
-    const position = useController({ control, name: 'position' }).field
-    const save = handleSubmit(async details => {
-        if (await dispatch(savePlayer(teamId, details, player?.id))) {
+    const save = handleSubmit(async edited => {
+        const inAllMatches =
+            hasOtherMatches &&
+            hasOwnName(player) &&
+            isRenamed(player, edited) &&
+            (await ask({
+                title: `Change the name in ${matchId ? 'other' : 'past'} matches too?`,
+                message: `They can show ${edited.name} too, or keep the name that they were played with.`,
+                yes: 'Change them',
+                no: 'Leave them',
+            }))
+        if (await onSave(edited)) {
             onClose()
+            if (inAllMatches) {
+                void dispatch(nameInMatches(teamId, [edited]))
+            }
         }
     })
-    const remove = async (leaving: Player): Promise<void> => {
+    const remove = async (): Promise<void> => {
         const sure = await ask({
-            title: `Delete ${playerText(leaving)}?`,
-            message:
-                'The number becomes free. Actions already logged keep this name and number.',
+            title: `Delete ${playerText(player)}?`,
+            message: `The player leaves ${matchId ? 'this line-up and ' : ''}the roster. Actions already logged keep this name and number.`,
             yes: 'Delete',
             danger: true,
         })
-        if (sure && (await dispatch(retirePlayer(teamId, leaving.id)))) {
+        if (sure && (await onDelete())) {
             onClose()
         }
     }
     return (
         <FormDialog
-            title={player ? 'Edit player' : 'New player'}
+            title={player.active ? 'Edit player' : 'Former player'}
             testID="player-form"
             changed={formState.isDirty}
+            saveLabel={player.active ? undefined : 'Bring back'}
             onSave={save}
-            onDelete={player && (() => remove(player))}
+            onDelete={player.active ? remove : undefined}
             onClose={onClose}>
-            <FormTextField
-                control={control}
-                name="number"
-                label="Shirt number"
-                testID="player-form-number"
-                keyboardType="number-pad"
-                autoFocus={!player}
-            />
-            <FormTextField
-                control={control}
-                name="name"
-                label="Name (optional)"
-                testID="player-form-name"
-                autoCapitalize="words"
-                onSubmitEditing={() => save()}
-            />
-            <SingleChoice
-                title="Position"
-                testID="player-form-position"
-                choices={POSITION_CHOICES}
-                value={position.value}
-                onChange={position.onChange}
-            />
+            <PlayerFields control={control} onSubmit={save} />
+            {children}
         </FormDialog>
     )
 }

@@ -1,111 +1,60 @@
+import { AddPlayers } from './AddPlayers'
 import { AppText } from '@handball/components/atoms/AppText'
-import { FormTextField } from '@handball/components/atoms/FormTextField'
-import { ListRow } from '@handball/components/molecules/ListRow'
+import { Column } from '@handball/components/atoms/Stacks'
+import { LineUpPlayer } from '@handball/types/match/line-up'
 import { Overlay } from '@handball/components/atoms/DialogPanel'
-import { PillButton } from '@handball/components/atoms/PillButton'
 import { PlayerDialog } from './PlayerDialog'
-import { StyleSheet } from 'react-native'
-import { addShirtNumbers } from '@handball/store/teams/keep-teams'
-import { numbersForm } from '@handball/forms/teams/team-forms'
-import { useForm } from 'react-hook-form'
+import { PlayerRow } from '@handball/components/molecules/teams/PlayerRow'
+import { Roster } from '@handball/types/teams/team'
+import { retirePlayer } from '@handball/store/teams/retire-player'
+import { rosterPool } from '@handball/rules/teams/player-entries'
+import { saveRosterPlayers } from '@handball/store/teams/save-roster-players'
+import { useAskBeforeLeaving } from '@handball/hooks/use-ask-before-leaving'
 import { useStoreDispatch } from '@handball/hooks/use-store'
-import { zodResolver } from '@hookform/resolvers/zod'
-import { Column, WrapRow } from '@handball/components/atoms/Stacks'
-import {
-    POSITION_NAMES,
-    playerText,
-} from '@handball/wording/match/match-wording'
-import { Player, Roster } from '@handball/types/teams/team'
-import { ReactElement, useEffect, useState } from 'react'
-import { activePlayers, hasOwnName } from '@handball/rules/teams/roster'
+import { ReactElement, useState } from 'react'
 
-const styles = StyleSheet.create({
-    entry: { flexWrap: 'nowrap', alignItems: 'flex-start' },
-    numbers: { flex: 1 },
-    add: { marginTop: 6 },
-    number: { minWidth: 32, textAlign: 'center' },
-})
-
-interface Props {
-    roster: Roster
-    autoFocus?: boolean
-    /** Told whether numbers are typed but not added yet. */
-    onTyping?: (typed: boolean) => void
-    onNumbersAdded?: () => void
-}
-
-/** A team's players, on the team's screen and during play alike. */
-export function RosterEditor({
-    roster,
-    autoFocus,
-    onTyping,
-    onNumbersAdded,
-}: Props): ReactElement {
+export function RosterEditor({ roster }: { roster: Roster }): ReactElement {
     const dispatch = useStoreDispatch()
-    const [editing, setEditing] = useState<{ player?: Player }>()
-    const { control, handleSubmit, reset, formState } = useForm({
-        resolver: zodResolver(numbersForm),
-        defaultValues: { numbers: '' },
-    })
-    const { isDirty } = formState
-    useEffect(() => onTyping?.(isDirty), [onTyping, isDirty])
-    const add = handleSubmit(async ({ numbers }) => {
-        if (await dispatch(addShirtNumbers(roster.team.id, numbers))) {
-            reset()
-            onNumbersAdded?.()
-        }
-    })
+    const [editing, setEditing] = useState<LineUpPlayer>()
+    const [typed, setTyped] = useState(false)
+    useAskBeforeLeaving(typed)
+    const teamId = roster.team.id
+    const pool = rosterPool(roster)
+    const save = (players: LineUpPlayer[]): Promise<boolean> =>
+        dispatch(saveRosterPlayers(teamId, players))
     return (
         <Column>
-            <WrapRow style={styles.entry}>
-                <FormTextField
-                    control={control}
-                    name="numbers"
-                    label="Shirt numbers"
-                    testID="roster-numbers"
-                    hint="As 1 4 7 12. Numbers 1, 12 and 16 become keepers."
-                    keyboardType="decimal-pad"
-                    autoFocus={autoFocus}
-                    onSubmitEditing={() => add()}
-                    style={styles.numbers}
-                />
-                <PillButton
-                    filled
-                    label="Add"
-                    testID="roster-add-numbers"
-                    onPress={add}
-                    style={styles.add}
-                />
-            </WrapRow>
-            {activePlayers(roster).map(player => (
-                <ListRow
+            <AddPlayers pool={pool} onAdd={save} onTyping={setTyped} />
+            {pool.wearers.map(player => (
+                <PlayerRow
                     key={player.id}
-                    testID={`roster-player-${player.number}`}
-                    lead={
-                        <AppText variant="lead" style={styles.number}>
-                            {player.number}
-                        </AppText>
-                    }
-                    title={
-                        hasOwnName(player) ? player.name : playerText(player)
-                    }
-                    detail={POSITION_NAMES[player.position]}
-                    label={`Edit ${playerText(player)}, ${POSITION_NAMES[player.position]}`}
-                    icon="pencil"
-                    onPress={() => setEditing({ player })}
+                    player={player}
+                    onPress={() => setEditing(player)}
                 />
             ))}
-            <PillButton
-                icon="account-plus"
-                label="Add a named player"
-                testID="roster-add-player"
-                onPress={() => setEditing({})}
-            />
+            {pool.others.length > 0 && (
+                <AppText variant="caption">Former players</AppText>
+            )}
+            {pool.others.map(player => (
+                <PlayerRow
+                    key={player.id}
+                    player={player}
+                    verb="Bring back"
+                    icon="plus"
+                    testID="roster-former"
+                    onPress={() => setEditing(player)}
+                />
+            ))}
             {editing && (
                 <Overlay>
                     <PlayerDialog
-                        roster={roster}
-                        player={editing.player}
+                        teamId={teamId}
+                        pool={pool}
+                        player={editing}
+                        onSave={player => save([player])}
+                        onDelete={() =>
+                            dispatch(retirePlayer(teamId, editing.id))
+                        }
                         onClose={() => setEditing(undefined)}
                     />
                 </Overlay>

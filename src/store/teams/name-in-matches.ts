@@ -1,0 +1,61 @@
+import { LineUpPlayer } from '@handball/types/match/line-up'
+import { MatchLog } from '@handball/types/match/match-log'
+import { Operation } from '@handball/store/types'
+import { commit } from '@handball/store/commit'
+import { dataChanged } from '@handball/store/data-state'
+import { dateText } from '@handball/utils/date-text'
+import { openMatch } from '@handball/store/match/open-match'
+import { playsIn } from '@handball/rules/teams/teams'
+import { selectListings } from '@handball/store/selectors'
+import { withPlayerNames } from '@handball/rules/match/line-ups'
+
+const nameInMatch =
+    (
+        matchId: string,
+        teamId: string,
+        players: LineUpPlayer[],
+    ): Operation<Promise<boolean>> =>
+    async (dispatch, getState) => {
+        const openLog = (): MatchLog | undefined =>
+            getState().data.matchLogs[matchId]
+        const wasOpen = openLog() !== undefined
+        await dispatch(openMatch(matchId))
+        const matchLog = openLog()
+        const match =
+            matchLog && withPlayerNames(matchLog.match, teamId, players)
+        const storing =
+            !match ||
+            dispatch(
+                commit(
+                    { matchLogs: { [matchId]: { ...matchLog, match } } },
+                    `the new name in the matches up to ${dateText(match.date)}`,
+                ),
+            )
+        const written = openLog()
+        const stored = await storing
+        if (
+            !wasOpen &&
+            openLog() === written &&
+            getState().live.matchId !== matchId
+        ) {
+            dispatch(dataChanged({ matchLogs: { [matchId]: null } }))
+        }
+        return stored
+    }
+
+/**
+ * Gives these players their names in all of a team's matches. It takes one
+ * match at a time, so that a tap never waits behind more, and memory holds no more.
+ */
+export const nameInMatches =
+    (teamId: string, players: LineUpPlayer[]): Operation<Promise<void>> =>
+    async (dispatch, getState) => {
+        const listings = players.length > 0 ? selectListings(getState()) : []
+        for (const { id } of listings.filter(listing =>
+            playsIn(teamId, listing),
+        )) {
+            if (!(await dispatch(nameInMatch(id, teamId, players)))) {
+                return
+            }
+        }
+    }
