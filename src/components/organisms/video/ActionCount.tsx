@@ -1,6 +1,5 @@
 import { AppIconButton } from '@handball/components/atoms/AppIconButton'
 import { AppText } from '@handball/components/atoms/AppText'
-import { MIN_TARGET } from '@handball/theme/tokens'
 import { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { WrapRow } from '@handball/components/atoms/Stacks'
@@ -11,8 +10,7 @@ import { useMatchId } from '@handball/hooks/match/use-match'
 import { useStoreDispatch } from '@handball/hooks/use-store'
 
 const styles = StyleSheet.create({
-    // As high with the button as without, so that a tick moves no row.
-    line: { flexWrap: 'nowrap', minHeight: MIN_TARGET },
+    line: { flex: 1, flexWrap: 'nowrap', gap: 0 },
     text: { flex: 1 },
 })
 
@@ -29,9 +27,7 @@ function hintFor({ total, shown, ticked }: Props): string {
     if (shown === 0) {
         return 'Widen the filter.'
     }
-    return ticked > 0
-        ? `${ticked} ticked in all.`
-        : 'Tap one to jump, or tick highlights.'
+    return ticked > 0 ? `${ticked} ticked.` : 'Tap to jump, tick to keep.'
 }
 
 /** How many actions are listed and ticked. */
@@ -52,7 +48,11 @@ export function ActionCount(counts: Props): ReactElement {
     }
     return (
         <WrapRow style={styles.line}>
-            <AppText variant="caption" testID="cue-count" style={styles.text}>
+            <AppText
+                variant="caption"
+                numberOfLines={3}
+                testID="cue-count"
+                style={styles.text}>
                 {countText(counts.shown, 'action')}. {hintFor(counts)}
             </AppText>
             {counts.ticked > 0 && (

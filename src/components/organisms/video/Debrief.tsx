@@ -1,9 +1,10 @@
 import { ActionCount } from './ActionCount'
-import { Column } from '@handball/components/atoms/Stacks'
 import { FilterBar } from './FilterBar'
 import { HighlightBar } from './HighlightBar'
 import { Playback } from '@handball/hooks/video/use-playback'
 import { PlayingBar } from './PlayingBar'
+import { SPACE } from '@handball/theme/tokens'
+import { StyleSheet } from 'react-native'
 import { SyncedAction } from '@handball/rules/video/video-sync'
 import { SyncedActionList } from './SyncedActionList'
 import { SyncedActionTools } from './SyncedActionTools'
@@ -12,9 +13,12 @@ import { infoShown } from '@handball/store/notice-state'
 import { useHighlights } from '@handball/hooks/video/use-highlights'
 import { useMatchLog } from '@handball/hooks/match/use-match'
 import { useStoreDispatch } from '@handball/hooks/use-store'
+import { Column, WrapRow } from '@handball/components/atoms/Stacks'
 import { NO_FILTER, filteredActions } from '@handball/rules/video/video-filter'
 import { ReactElement, ReactNode, useCallback, useMemo, useState } from 'react'
 import { leadInTo, playProblem } from '@handball/rules/video/highlights'
+
+const styles = StyleSheet.create({ header: { paddingVertical: SPACE.xs } })
 
 interface Props {
     syncedActions: SyncedAction[]
@@ -80,17 +84,17 @@ export function Debrief({
                 follows={place !== undefined}
                 onJump={jump}
                 header={
-                    <>
-                        <Column>
-                            {prompt}
+                    <Column style={styles.header}>
+                        {prompt}
+                        <WrapRow>
                             <FilterBar filter={filter} onChange={setFilter} />
-                        </Column>
-                        <ActionCount
-                            total={syncedActions.length}
-                            shown={shown.length}
-                            ticked={ticked.length}
-                        />
-                    </>
+                            <ActionCount
+                                total={syncedActions.length}
+                                shown={shown.length}
+                                ticked={ticked.length}
+                            />
+                        </WrapRow>
+                    </Column>
                 }
             />
             {place ? (

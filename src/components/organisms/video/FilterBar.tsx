@@ -1,12 +1,15 @@
 import { ACTION_TRAITS } from '@handball/types/match/action-types'
 import { Overlay } from '@handball/components/atoms/DialogPanel'
 import { PillButton } from '@handball/components/atoms/PillButton'
+import { StyleSheet } from 'react-native'
 import { VideoFilter } from '@handball/rules/video/video-filter'
 import { numberText } from '@handball/wording/match/match-wording'
 import { playerOf } from '@handball/rules/teams/roster'
 import { useLineUps } from '@handball/hooks/match/use-match'
 import { FilterDialog, filterOriginText } from './FilterDialog'
 import { ReactElement, memo, useState } from 'react'
+
+const styles = StyleSheet.create({ button: { maxWidth: '55%' } })
 
 interface Props {
     filter: VideoFilter
@@ -33,6 +36,7 @@ export const FilterBar = memo(({ filter, onChange }: Props): ReactElement => {
                 icon="filter-variant"
                 label={chosen.join(' · ') || 'Filter'}
                 testID="filter-open"
+                style={styles.button}
                 onPress={() => setOpen(true)}
             />
             {open && (

@@ -16,16 +16,16 @@ import {
 } from '@handball/rules/video/video-filter'
 import { MatchAction, ZONES } from '@handball/types/match/action'
 import { ReactElement, ReactNode, useMemo, useState } from 'react'
+import { baseTypeOf, playersNamedIn } from '@handball/rules/match/actions'
 import {
-    ZONE_NAMES,
     numberText,
     playerText,
+    zoneText,
 } from '@handball/wording/match/match-wording'
-import { baseTypeOf, playersNamedIn } from '@handball/rules/match/actions'
 import { useLineUps, useMatchLog } from '@handball/hooks/match/use-match'
 
 export const filterOriginText = (origin: FilterOrigin): string =>
-    origin === 'shootOut' ? 'Shoot-out' : ZONE_NAMES[origin]
+    origin === 'shootOut' ? 'Shoot-out' : zoneText(origin)
 
 interface ChecklistProps<Value> {
     title: string

@@ -117,7 +117,7 @@ export function SyncDialog({
                         name={fieldOf(number)}
                         label={
                             stage === 'shootOut'
-                                ? 'Shoot-out, 1st throw'
+                                ? 'Shoot-out throw 1'
                                 : `${shortName} kick-off`
                         }
                         testID={`sync-kick-off-${number}`}

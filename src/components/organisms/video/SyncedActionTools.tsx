@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native'
 import { SyncedAction } from '@handball/rules/video/video-sync'
 import { VideoLink } from '@handball/types/video/video-link'
 import { WrapRow } from '@handball/components/atoms/Stacks'
+import { clockText } from '@handball/utils/clock-text'
 import { copyText } from '@handball/services/device/clipboard'
 import { infoShown } from '@handball/store/notice-state'
 import { linkAt } from '@handball/wording/video/action-links'
@@ -80,9 +81,8 @@ export function SyncedActionTools({
     return (
         <WrapRow style={styles.bar}>
             <AppText variant="caption" numberOfLines={3} style={styles.hint}>
-                {syncPoint
-                    ? 'Corrected'
-                    : 'Time is off? Pause on the action, then:'}
+                {!syncPoint &&
+                    `${clockText(action.clockSec)} is off? Pause on it, then:`}
             </AppText>
             {syncPoint && (
                 <AppIconButton
