@@ -143,7 +143,6 @@ function reachedMs(
         clockMs < wanted && wanted <= endClockMs
     const played = stretches.slice(stretches.findIndex(one => one === runs[0]))
     const stretch =
-        runs.filter(reaches).at(-1) ??
         played.filter(reaches).at(-1) ??
         played.find(({ clockMs }) => clockMs >= wanted) ??
         lastRunning

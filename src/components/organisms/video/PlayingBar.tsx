@@ -6,6 +6,7 @@ import { ReactElement } from 'react'
 import { SPACE } from '@handball/theme/tokens'
 import { WrapRow } from '@handball/components/atoms/Stacks'
 import { timedActionText } from '@handball/wording/video/action-links'
+import { withNamesIsolated } from '@handball/utils/text-direction'
 import {
     Highlights,
     HighlightsPlace,
@@ -42,7 +43,8 @@ export function PlayingBar({
                 aria-live="polite"
                 testID="highlight-name"
                 style={styles.name}>
-                {action && timedActionText(match, lineUps, action)}
+                {action &&
+                    withNamesIsolated(timedActionText(match, lineUps, action))}
             </AppText>
             <WrapRow>
                 <AppIconButton
