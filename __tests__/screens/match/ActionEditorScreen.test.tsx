@@ -43,7 +43,7 @@ test('a goal given to another player moves in the player table', async () => {
     await press('editor-row')
     await choose('player-4', 'save')
     expect(rows()).toEqual(['05:00 Goal · NOR #4 1–0 · L9', SUSPENSION])
-    await press('nav-back')
+    await press('nav-back', 'tab-players')
     expect(screen.getByTestId('stat-home-4-goals')).toHaveTextContent('1')
     expect(screen.getByTestId('stat-home-7-goals')).toHaveTextContent('0')
 })
@@ -60,7 +60,9 @@ test('an edit of type and time is one entry, which Undo names and Redo restores'
     )
     await press('undo')
     expect(rows()).toEqual([GOAL, SUSPENSION])
-    expect(screen.getByTestId('undo')).toBeDisabled()
+    expect(screen.getByTestId('undo')).toHaveAccessibleName(
+        'Undo Suspension SUD #9',
+    )
     await press('redo')
     expect(rows()).toEqual(edited)
 })

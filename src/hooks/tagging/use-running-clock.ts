@@ -1,9 +1,12 @@
 import { AppState } from 'react-native'
-import { selectLastTimeout } from '@handball/store/tagging/live-selectors'
 import { selectMatchLog } from '@handball/store/selectors'
 import { taggingLeft } from '@handball/store/tagging/live-state'
 import { useLayoutEffect } from 'react'
 import { meetTimeLeap, tickClock } from '@handball/store/tagging/tick-clock'
+import {
+    selectLastTimeout,
+    selectTaggedVideo,
+} from '@handball/store/tagging/live-selectors'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
 /** How far the device's time is ahead of a timer that nobody can set. */
@@ -16,6 +19,10 @@ export function useRunningClock(matchId: string): void {
         state => selectMatchLog(state, matchId).match.clockLog,
     )
     const timeout = useStoreValue(state => selectLastTimeout(state, matchId))
+
+    const followsVideo = useStoreValue(
+        state => selectTaggedVideo(state, matchId) !== undefined,
+    )
 
     useLayoutEffect(() => {
         let timer: ReturnType<typeof setTimeout> | undefined
@@ -41,7 +48,7 @@ export function useRunningClock(matchId: string): void {
             clearTimeout(timer)
             listener.remove()
         }
-    }, [dispatch, matchId, clockLog, timeout])
+    }, [dispatch, matchId, clockLog, timeout, followsVideo])
 
     useLayoutEffect(
         () => () => {

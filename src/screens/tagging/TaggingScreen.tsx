@@ -1,3 +1,4 @@
+import { BoardWithVideo } from '@handball/components/organisms/video/BoardWithVideo'
 import { Overlay } from '@handball/components/atoms/DialogPanel'
 import { RouteProps } from '@handball/types/routes'
 import { TagQuestion } from '@handball/components/organisms/tagging/TagQuestion'
@@ -5,8 +6,10 @@ import { TaggingBoard } from '@handball/components/organisms/tagging/TaggingBoar
 import { TaggingDialog } from '@handball/types/tagging/tagging-dialog'
 import { TaggingDialogs } from '@handball/components/organisms/tagging/TaggingDialogs'
 import { WhileInFront } from '@handball/components/organisms/tagging/WhileInFront'
+import { selectTaggedVideo } from '@handball/store/tagging/live-selectors'
 import { useIsFocused } from '@react-navigation/native'
 import { useRunningClock } from '@handball/hooks/tagging/use-running-clock'
+import { useStoreValue } from '@handball/hooks/use-store'
 import { useTaggingTimers } from '@handball/hooks/tagging/use-tagging-timers'
 import { ReactElement, useState } from 'react'
 
@@ -15,9 +18,16 @@ export function TaggingScreen({ route }: RouteProps<'Tagging'>): ReactElement {
     const inFront = useIsFocused()
     useRunningClock(route.params.matchId)
     useTaggingTimers()
+    const video = useStoreValue(state =>
+        selectTaggedVideo(state, route.params.matchId),
+    )
     return (
         <>
-            <TaggingBoard onOpen={setDialog} />
+            {video ? (
+                <BoardWithVideo link={video} onOpen={setDialog} />
+            ) : (
+                <TaggingBoard onOpen={setDialog} />
+            )}
             {inFront && <WhileInFront />}
             <TagQuestion />
             {dialog && (

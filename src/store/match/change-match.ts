@@ -82,6 +82,7 @@ export const changeMatch =
                 showClock(
                     tagging ? matchAt(getState(), matchId, now) : next.match,
                     now,
+                    changed.match.clockLog !== match.clockLog,
                 ),
             )
         }

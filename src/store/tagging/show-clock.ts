@@ -8,7 +8,7 @@ const BUZZER_WAIT_MS = 1000
 
 /** Brings the tagging screen's clock up to date, and says what ran out meanwhile. */
 export const showClock =
-    (match: Match, now: number): Operation =>
+    (match: Match, now: number, isSetByHand = false): Operation =>
     (dispatch, getState) => {
         const shown = getState().live.clock
         const clock = readClock(match, now)
@@ -20,6 +20,7 @@ export const showClock =
         const waitMs =
             BUZZER_WAIT_MS - (now - (match.clockLog?.at(-1)?.at ?? 0))
         if (
+            !isSetByHand &&
             shown.phase === 'running' &&
             ['break', 'fulltime'].includes(clock.phase) &&
             waitMs > 0

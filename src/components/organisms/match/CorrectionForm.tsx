@@ -32,11 +32,17 @@ const BLANK: Draft = { side: 'home', type: 'goal', period: 1, clockSec: 0 }
 interface Props {
     /** With none, a missed action is inserted. */
     action?: MatchAction
+    /** During play, the score stays in view above this. */
+    clearAbove?: number
     onClose: () => void
 }
 
 /** Corrects an action, during play and in the Action Editor alike. */
-export function CorrectionForm({ action, onClose }: Props): ReactElement {
+export function CorrectionForm({
+    action,
+    clearAbove,
+    onClose,
+}: Props): ReactElement {
     const ask = useAsk()
     const dispatch = useStoreDispatch()
     const matchLog = useMatchLog()
@@ -102,6 +108,7 @@ export function CorrectionForm({ action, onClose }: Props): ReactElement {
                     : 'Add a missed action'
             }
             testID="correction"
+            clearAbove={clearAbove}
             changed={formState.isDirty || edited !== undefined}
             onSave={save}
             onDelete={action && (() => remove(action.id))}

@@ -5,13 +5,15 @@ import { OpensDialog } from '@handball/types/tagging/tagging-dialog'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { ReactElement } from 'react'
 import { countText } from '@handball/utils/text'
-import { useAsk } from '@handball/hooks/use-ask'
+import { endVideoTagging } from '@handball/store/video/tag-from-video'
+import { selectIsPro } from '@handball/store/selectors'
+import { selectTaggedVideo } from '@handball/store/tagging/live-selectors'
 import { useDeleteMatch } from '@handball/hooks/match/use-delete-match'
 import { useEndings } from './use-endings'
 import { useMatchLog } from '@handball/hooks/match/use-match'
 import { useNavigator } from '@handball/hooks/use-navigator'
-import { useStoreDispatch } from '@handball/hooks/use-store'
 import { Period, periodAfter, periodOf } from '@handball/rules/match/periods'
+import { Question, useAsk } from '@handball/hooks/use-ask'
 import {
     actionsLostGoingBack,
     extraHalfSecOf,
@@ -20,6 +22,14 @@ import {
     beginNextPeriod,
     returnToPreviousPeriod,
 } from '@handball/store/tagging/run-clock'
+import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
+
+const WITHOUT_VIDEO: Question = {
+    title: 'Go on without the video?',
+    message:
+        'The clock runs by itself again, from the furthest time reached. Its starts and stops in the video are forgotten; the actions keep their moments.',
+    yes: 'Go on',
+}
 
 const inSentence = ({ name, stage }: Period, match: Match): string =>
     `${stage === 'regular' && match.periodCount === 1 ? '' : 'the '}${name.toLowerCase()}`
@@ -36,6 +46,10 @@ export function MatchMenu({
     const matchId = match.id
     const deleteMatch = useDeleteMatch(matchId)
     const endings = useEndings(extraHalfSecOf(match))
+    const isPro = useStoreValue(selectIsPro)
+    const followsVideo = useStoreValue(
+        state => selectTaggedVideo(state, matchId) !== undefined,
+    )
     const next = periodAfter(match, match.period)
     const previous = match.period > 1 && periodOf(match, match.period - 1)
 
@@ -100,6 +114,24 @@ export function MatchMenu({
                         act: goBack,
                     },
                     ...endings,
+                    followsVideo
+                        ? {
+                              testID: 'match-video-end',
+                              title: 'Go on without the video',
+                              icon: 'video-off-outline',
+                              act: async () =>
+                                  (await ask(WITHOUT_VIDEO)) &&
+                                  dispatch(endVideoTagging(matchId)),
+                          }
+                        : {
+                              testID: 'match-video',
+                              title: isPro
+                                  ? 'Tag from a video'
+                                  : 'Tag from a video (Pro)',
+                              icon: 'video-outline',
+                              act: () =>
+                                  navigator.navigate('Video', { matchId }),
+                          },
                     {
                         testID: 'match-delete',
                         title: 'Delete the match',

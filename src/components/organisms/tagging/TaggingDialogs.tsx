@@ -33,7 +33,13 @@ export function TaggingDialogs({
         case 'keeper':
             return <KeeperDialog side={dialog.side} onClose={onClose} />
         case 'correction':
-            return <CorrectionForm action={dialog.action} onClose={onClose} />
+            return (
+                <CorrectionForm
+                    action={dialog.action}
+                    clearAbove={dialog.clearAbove}
+                    onClose={onClose}
+                />
+            )
         case 'roster':
             return <LineUpDialog hurried side={dialog.side} onClose={onClose} />
     }

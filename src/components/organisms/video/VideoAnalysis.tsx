@@ -6,6 +6,7 @@ import { PictureSize } from '@handball/services/video/video-source'
 import { PlayerPane } from './PlayerPane'
 import { ScreenFrame } from '@handball/components/molecules/ScreenFrame'
 import { SyncDialog } from './SyncDialog'
+import { TagFromVideoButton } from './TagFromVideoButton'
 import { VideoLink } from '@handball/types/video/video-link'
 import { stoppedSec } from '@handball/rules/video/real-time'
 import { useMatchLog } from '@handball/hooks/match/use-match'
@@ -87,6 +88,7 @@ export function VideoAnalysis({ link }: { link: VideoLink }): ReactElement {
                     />
                 </View>
                 <View style={styles.fill}>
+                    <TagFromVideoButton />
                     {hasStoppages && link.runsThroughStoppages === undefined ? (
                         // No times are shown meanwhile: they could be minutes off.
                         <ScrollView contentContainerStyle={styles.question}>
