@@ -9,6 +9,7 @@ export type Routes = {
     MatchSetup: undefined
     MatchDetails: OfMatch
     Tagging: OfMatch
+    Glance: OfMatch
     Summary: OfMatch
     ActionEditor: OfMatch
     PdfOptions: OfMatch
