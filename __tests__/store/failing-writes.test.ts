@@ -131,7 +131,7 @@ describe.each(STEPS)('write $at, $subject', ({ at, subject }) => {
         expect(await reopened(app.storage.values)).toEqual(before)
         expect(app.getState().notice).toEqual({
             tone: 'error',
-            text: `Not saved: ${subject} (the disk is full)`,
+            text: `Not saved: ${subject} (disk I/O error)`,
         })
 
         app.tap('away', undefined, 'turnover')

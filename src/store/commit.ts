@@ -2,7 +2,9 @@ import { MatchListing } from '@handball/types/match/match'
 import { Operation } from './types'
 import { Write } from './write-queue'
 import { causeText } from '@handball/utils/text'
+import { changeProblem } from '@handball/services/storage/readable-text'
 import { errorShown } from './notice-state'
+import { isStorageFull } from '@handball/services/storage/key-value-storage'
 import { listingOf } from '@handball/rules/match/match-list'
 import { stamped } from '@handball/rules/backup/change-times'
 import { vibrate } from '@handball/services/device/haptics'
@@ -42,7 +44,10 @@ const presentValues = <Value>(
     patch &&
     Object.fromEntries(Object.keys(patch).map(id => [id, values[id] ?? null]))
 
-/** Shows a change at once and stores it. Resolves to whether it was stored. */
+/**
+ * Shows a change at once and stores it. Resolves to whether it was stored. One
+ * that could not be read back is never shown, so no later change builds on it.
+ */
 export const commit =
     (
         wanted: Omit<Change, 'wipe' | 'listings'>,
@@ -51,6 +56,14 @@ export const commit =
     (dispatch, getState, { writes, now }) => {
         const { data } = getState()
         const edit = stamped(wanted, data, now())
+        const problem = changeProblem(edit, data.matchLogs)
+        if (problem) {
+            // As with a failed write, after the caller has announced its change.
+            return Promise.resolve().then(() => {
+                dispatch(rollBack([{ change: edit, subject }], problem))
+                return false
+            })
+        }
         const listings = changedListings(data.listings, edit.matchLogs)
         const change = listings ? { ...edit, listings } : edit
         const rollback: Change = {
@@ -95,6 +108,11 @@ export const commitInBulk =
         return stored
     }
 
+const whyNotSaved = (error: unknown): string =>
+    isStorageFull(error)
+        ? '(storage is full). Free some space on this device, or export a backup and delete old matches.'
+        : `(${causeText(error) || 'the storage refused it'})`
+
 /** Returns memory to what is stored, and says what was lost. */
 export const rollBack =
     (lost: Write[], error: unknown): Operation =>
@@ -109,7 +127,7 @@ export const rollBack =
         const more = lost.length - named.length
         dispatch(
             errorShown(
-                `Not saved: ${named.join(', ')}${more > 0 ? ` and ${more} more` : ''} (${causeText(error) || 'the storage refused it'})`,
+                `Not saved: ${named.join(', ')}${more > 0 ? ` and ${more} more` : ''} ${whyNotSaved(error)}`,
             ),
         )
         vibrate('warning')

@@ -19,6 +19,9 @@ export type HandballStore = Store<StoreState> & { dispatch: StoreDispatch }
 const notifyOncePerTap: Middleware = () => next => action =>
     next({ ...(action as UnknownAction), meta: { [SHOULD_AUTOBATCH]: true } })
 
+/** The development checks would warn of their own time on any busy machine. */
+const UNTIMED = { warnAfter: Infinity }
+
 export function createHandballStore(
     repository: Repository,
     now: () => number = () => Date.now(),
@@ -33,12 +36,11 @@ export function createHandballStore(
             live: liveReducer,
             notice: noticeReducer,
         },
-        // The development checks walk all state on every tap.
         middleware: defaults =>
             defaults({
                 thunk: { extraArgument },
-                immutableCheck: false,
-                serializableCheck: false,
+                immutableCheck: UNTIMED,
+                serializableCheck: UNTIMED,
             }).concat(notifyOncePerTap),
         enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
         devTools: false,

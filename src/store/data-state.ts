@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from '@handball/types/settings/settings'
 import { MatchLog } from '@handball/types/match/match-log'
 import { ById, Change, StartupData } from '@handball/types/stored-data'
-import { UnknownAction, createAction } from '@reduxjs/toolkit'
+import { PayloadAction, createSlice, freeze } from '@reduxjs/toolkit'
 
 export interface DataState extends StartupData {
     /** The matches that have been opened. */
@@ -19,53 +19,49 @@ const EMPTY: DataState = {
     unreadable: {},
 }
 
-export const startupDataLoaded = createAction<StartupData>('data/libraryLoaded')
-export const dataChanged = createAction<Omit<Change, 'wipe'>>('data/changed')
-export const matchUnreadable = createAction<{ matchId: string; cause: string }>(
-    'data/matchUnreadable',
-)
+/** Immer does not walk what is frozen, so a release freezes only the surface. */
+const frozen = <Value>(value: Value): Value => freeze(value, __DEV__)
 
-function patched<Value>(
+function patch<Value>(
     values: ById<Value>,
-    patch?: ById<Value | null>,
-): ById<Value> {
-    if (!patch) {
-        return values
-    }
-    const result = { ...values }
-    for (const [id, value] of Object.entries(patch)) {
+    changes: ById<Value | null> = {},
+): void {
+    for (const [id, value] of Object.entries(changes)) {
         if (value) {
-            result[id] = value
+            values[id] = frozen(value)
         } else {
-            delete result[id]
+            delete values[id]
         }
     }
-    return result
 }
 
-// Not a slice: Immer would walk and freeze a whole match on every tap.
-export function dataReducer(
-    state: DataState = EMPTY,
-    action: UnknownAction,
-): DataState {
-    if (dataChanged.match(action)) {
-        const { rosters, matchLogs, listings, settings } = action.payload
-        return {
-            ...state,
-            rosters: patched(state.rosters, rosters),
-            matchLogs: patched(state.matchLogs, matchLogs),
-            listings: listings ?? state.listings,
-            settings: settings ?? state.settings,
-        }
-    }
-    if (matchUnreadable.match(action)) {
-        const { matchId, cause } = action.payload
-        return {
-            ...state,
-            unreadable: { ...state.unreadable, [matchId]: cause },
-        }
-    }
-    return startupDataLoaded.match(action)
-        ? { ...EMPTY, ...action.payload }
-        : state
-}
+const dataSlice = createSlice({
+    name: 'data',
+    initialState: EMPTY,
+    reducers: {
+        startupDataLoaded: (_, { payload }: PayloadAction<StartupData>) => ({
+            ...EMPTY,
+            ...payload,
+        }),
+        dataChanged(data, { payload }: PayloadAction<Omit<Change, 'wipe'>>) {
+            patch(data.rosters, payload.rosters)
+            patch(data.matchLogs, payload.matchLogs)
+            if (payload.listings) {
+                data.listings = frozen(payload.listings)
+            }
+            if (payload.settings) {
+                data.settings = payload.settings
+            }
+        },
+        matchUnreadable(
+            data,
+            { payload }: PayloadAction<{ matchId: string; cause: string }>,
+        ) {
+            data.unreadable[payload.matchId] = payload.cause
+        },
+    },
+})
+
+export const { startupDataLoaded, dataChanged, matchUnreadable } =
+    dataSlice.actions
+export const dataReducer = dataSlice.reducer

@@ -22,7 +22,7 @@ export interface Tools {
     now: () => number
 }
 
-/** Something that the user does. Each has a file in `operations/`. */
+/** Something that the user does. Each has a file under its subject. */
 export type Operation<Result = void> = ThunkAction<
     Result,
     StoreState,

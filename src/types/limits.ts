@@ -1,8 +1,6 @@
-/**
- * Android cannot read a stored value of more than about 2 MB. The counts keep
- * the index and each match well below that.
- */
 export const LIMITS = {
+    /** Of one value. Android reads it through a window of 2 MiB. */
+    storedBytes: 2_000_000,
     matches: 2000,
     actionsPerMatch: 3000,
     undoEntries: 200,

@@ -2,6 +2,7 @@ import { MatchListing } from '@handball/types/match/match'
 import { MatchLog } from '@handball/types/match/match-log'
 import { Roster } from '@handball/types/teams/team'
 import { Settings } from '@handball/types/settings/settings'
+import { Version1Change } from '@handball/types/backup/version-1'
 
 export type ById<Value> = Record<string, Value>
 
@@ -20,9 +21,11 @@ export interface Change {
     wipe?: boolean
     rosters?: ById<Roster | null>
     matchLogs?: ById<MatchLog | null>
-    /** The whole index, when any card of it changes. */
+    /** The whole index, when any listing in it changes. */
     listings?: ById<MatchListing>
     settings?: Settings
+    /** What version 1 was still writing when its page closed. */
+    fromVersion1?: Version1Change
 }
 
 export type ReportProgress = (done: number, total: number) => void

@@ -1,18 +1,14 @@
 import 'fake-indexeddb/auto'
 import { DEFAULT_SETTINGS } from '@handball/types/settings/settings'
-import { KeyValueStorage } from '@handball/services/storage/repository'
+import { KeyValueStorage } from '@handball/services/storage/key-value-storage'
+import { THROW_OFF } from '../../../fixtures/factories'
+import { createBrowserStorage } from '@handball/services/storage/browser-storage.web'
 import { createRepository } from '@handball/services/storage/create-repository'
 import { memoryStorage } from '../../../fixtures/memory-storage'
 import { pastMatches } from '../../../fixtures/played-match'
 import { randomUUID } from 'node:crypto'
 import { storedMatches } from '../../../fixtures/stored-matches'
 import { undoneOrRedone } from '@handball/rules/match/undo'
-import { THROW_OFF, rosterWith } from '../../../fixtures/factories'
-
-// By its full name, since Jest would otherwise pick the phones' twin.
-const {
-    createAsyncStorage,
-} = require('../../../node_modules/@react-native-async-storage/async-storage/src/createAsyncStorage.ts')
 
 const stagedMatches = pastMatches(2, 12)
 const [first, second] = stagedMatches.map(staged => staged.matchLog)
@@ -20,6 +16,14 @@ const [firstId, secondId] = [first.match.id, second.match.id]
 const roster = stagedMatches[0].rosters.home
 const teamKey = `roster:${roster.team.id}`
 const LIGHT = { ...DEFAULT_SETTINGS, theme: 'light' }
+const PRO = {
+    ...DEFAULT_SETTINGS,
+    entitlement: {
+        isPro: true,
+        productId: 'pro',
+        verifiedAt: new Date(THROW_OFF).toISOString(),
+    },
+}
 
 const DAMAGE = [
     ['cut off', text => text.slice(0, -9), /damaged/],
@@ -34,7 +38,7 @@ const DAMAGE = [
 
 describe.each([
     ['the in-memory twin', () => memoryStorage()],
-    ['async-storage on IndexedDB', () => createAsyncStorage(randomUUID())],
+    ['IndexedDB', () => createBrowserStorage(randomUUID())],
 ])('Repository on %s', (_, newStorage) => {
     let storage: KeyValueStorage
     const textAt = async key => (await storage.getMany([key]))[key]
@@ -102,23 +106,10 @@ describe.each([
         expect((await restart()).startupData.settings).toEqual(LIGHT)
     })
 
-    it("keeps each query within the 999 keys of older Androids' SQLite", async () => {
-        const many = Array.from({ length: 520 }, () => rosterWith([]))
-        const queries = [
-            jest.spyOn(storage, 'getMany'),
-            jest.spyOn(storage, 'removeMany'),
-        ]
-        await createRepository(storage).save({
-            rosters: Object.fromEntries(many.map(one => [one.team.id, one])),
-        })
-        const { repository, startupData } = await restart()
-        expect(Object.keys(startupData.rosters)).toHaveLength(524)
-        await repository.save({ wipe: true, listings: {} })
-        expect(await storage.getAllKeys()).toHaveLength(3)
-        const sizes = queries.flatMap(spy =>
-            spy.mock.calls.map(([keys]) => keys.length),
-        )
-        expect(Math.max(...sizes)).toBeLessThanOrEqual(999)
+    it('lists no match that was removed while the index could not be written', async () => {
+        await storage.removeMany([`match:${firstId}`])
+        const { listings, damage } = (await restart()).startupData
+        expect([Object.keys(listings), damage]).toEqual([[secondId], []])
     })
 
     describe.each(DAMAGE)('with a value that is %s', (__, spoil, cause) => {
@@ -167,6 +158,24 @@ describe.each([
                 ]).toEqual(texts)
             },
         )
+
+        it('saves settings again when neither copy can be read, and keeps those', async () => {
+            const texts = [
+                await spoilt('settings'),
+                await spoilt('spare:settings'),
+            ]
+            const { repository, startupData } = await restart()
+            expect(startupData.damage).toEqual([expect.stringMatching(cause)])
+            await repository.save({ settings: PRO })
+            expect((await restart()).startupData).toMatchObject({
+                settings: PRO,
+                damage: [],
+            })
+            expect([
+                await textAt('set-aside:settings'),
+                await textAt('set-aside:spare:settings'),
+            ]).toEqual(texts)
+        })
 
         it('reports a team with no good copy, and leaves it alone', async () => {
             await spoilt(`spare:${teamKey}`)

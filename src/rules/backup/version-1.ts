@@ -22,7 +22,7 @@ import {
 } from '@handball/types/match/match'
 import { KeeperChange, LineUpPlayer } from '@handball/types/match/line-up'
 import { MatchLog, MatchPlay, UndoEntry } from '@handball/types/match/match-log'
-import { Roster, playerSchema } from '@handball/types/teams/team'
+import { Player, Roster, playerSchema } from '@handball/types/teams/team'
 import {
     Version1MatchLog,
     Version1Player,
@@ -30,6 +30,7 @@ import {
 } from '@handball/types/backup/version-1'
 import {
     activePlayers,
+    byNumber,
     hasOwnName,
     playerOf,
 } from '@handball/rules/teams/roster'
@@ -71,20 +72,24 @@ function asPlayed(
     return lineUpPlayerOf({ ...player, number: then.number, name })
 }
 
+const UNREADABLE_NAME = 'Unreadable player'
+
+export const isUnreadablePlayer = ({ name }: LineUpPlayer): boolean =>
+    name === UNREADABLE_NAME
+
 const unreadablePlayer = (id: string): LineUpPlayer => ({
     id,
     number: 0,
-    name: 'Unreadable player',
+    name: UNREADABLE_NAME,
     position: 'CB',
     active: false,
 })
 
-/** Those whom the match's tables listed, and anybody else who is named in `everyVersion` of its actions. */
+/** Those whom the match's tables listed, and anybody else whom undo or redo can bring back. */
 function lineUpOf(
-    { match, actions }: MatchPlay,
+    { match, actions, undo, redo }: MatchLog,
     side: Side,
     roster: Version1Player[],
-    everyVersion: MatchAction[],
 ): LineUpPlayer[] {
     const players = roster.map(player => asPlayed(player, match))
     const playing =
@@ -101,7 +106,8 @@ function lineUpOf(
             { ...player, active: worn.size < worn.add(player.number).size },
         ]),
     )
-    for (const action of everyVersion) {
+    const versions = [...undo, ...redo].flatMap(entry => entry.versions ?? [])
+    for (const action of [...actions, ...versions]) {
         for (const { playerId, side: own } of playerReferences(match, action)) {
             if (playerId && own === side && !lineUp.has(playerId)) {
                 const player =
@@ -112,6 +118,37 @@ function lineUpOf(
         }
     }
     return [...lineUp.values()]
+}
+
+/** Completes a line-up that was made while its team could not be read. */
+export function withPlayersFound(
+    matchLog: MatchLog,
+    side: Side,
+    roster: Player[],
+): MatchLog {
+    const { match } = matchLog
+    const found = roster.filter(player => !isUnreadablePlayer(player))
+    const own = match.lineUps[side]
+    if (
+        !own.some(
+            one =>
+                isUnreadablePlayer(one) && playerOf({ players: found }, one.id),
+        )
+    ) {
+        return matchLog
+    }
+    const players = new Map(
+        [
+            ...own,
+            ...lineUpOf(matchLog, side, found),
+            ...own.filter(player => !isUnreadablePlayer(player)),
+        ].map(player => [player.id, player]),
+    )
+    const lineUp = [...players.values()].sort(byNumber)
+    return {
+        ...matchLog,
+        match: { ...match, lineUps: { ...match.lineUps, [side]: lineUp } },
+    }
 }
 
 const justBefore = (action: MatchAction): LoggedAt => ({
@@ -219,22 +256,14 @@ export function upgradedMatchLog(
 ): MatchLog {
     const { lineUps, keeperChanges } = old.match
     const history = upgradedHistory(old)
-    const { actions } = history
     const match = matchSchema.parse({
         ...old.match,
         lineUps: bySide(() => []),
         keeperChanges: [],
     })
-    const play = { match, actions }
-    const everyVersion = [
-        ...actions,
-        ...[...history.undo, ...history.redo].flatMap(
-            entry => entry.versions ?? [],
-        ),
-    ]
+    const play = { match, ...history }
     match.lineUps =
-        lineUps ??
-        bySide(side => lineUpOf(play, side, rosters[side], everyVersion))
+        lineUps ?? bySide(side => lineUpOf(play, side, rosters[side]))
     match.keeperChanges =
         keeperChanges ??
         [

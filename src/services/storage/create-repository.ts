@@ -1,103 +1,62 @@
-import { letScreenDraw } from '@handball/utils/let-screen-draw'
-import { Change, ReportProgress } from '@handball/types/stored-data'
+import { Change } from '@handball/types/stored-data'
+import { Reader } from './reader'
+import { Repository } from './repository'
+import { entriesFor } from './entries-for'
+import { readMatch } from './read-match'
+import { readStartupData } from './read-startup-data'
+import { KeyValueStorage, isStorageFull } from './key-value-storage'
 import {
-    INDEX_KEY,
     MATCH_PREFIX,
     REMOVED,
-    SETTINGS_KEY,
-    SPARE_PREFIX,
-    TEAM_PREFIX,
-    VERSION_1_TEAM_PREFIX,
-    encodeMatchLog,
-    encodeValue,
+    ROSTER_PREFIX,
+    VERSION_1_ROSTER_PREFIX,
+    idsUnder,
 } from './stored-format'
-import { KeyValueStorage, Repository, inBatches } from './repository'
-import { Reader, readMatch, readStartupData } from './read-stored'
 
-const MATCHES_PER_SLICE = 25
+/** What it writes besides, the index and settings that are reset, can be done without. */
+function isDeletion({ wipe, rosters, matchLogs }: Change): boolean {
+    const values = Object.values({ ...rosters, ...matchLogs })
+    return (wipe || values.length > 0) && !values.some(Boolean)
+}
 
 export function createRepository(storage: KeyValueStorage): Repository {
     const unreadableKeys = new Set<string>()
-    const reader: Reader = { storage, unreadableKeys }
-
-    async function entriesFor(
-        change: Change,
-        onProgress?: ReportProgress,
-    ): Promise<Record<string, string>> {
-        const entries: Record<string, string> = {}
-        const put = (copies: string[], text: string): void => {
-            // Only the user's own deletion may replace an unreadable value.
-            const writable = copies.filter(
-                key =>
-                    change.wipe || text === REMOVED || !unreadableKeys.has(key),
-            )
-            if (writable.length === 0) {
-                throw new Error('it would overwrite data that cannot be read')
-            }
-            writable.forEach(key => (entries[key] = text))
-        }
-        const twice = (key: string): string[] => [key, SPARE_PREFIX + key]
-
-        if (change.wipe) {
-            const keys = await storage.getAllKeys()
-            keys.filter(key => !key.endsWith(SETTINGS_KEY)).forEach(key =>
-                put([key], REMOVED),
-            )
-        }
-        for (const [id, roster] of Object.entries(change.rosters ?? {})) {
-            put(twice(TEAM_PREFIX + id), roster ? encodeValue(roster) : REMOVED)
-            if (!roster) {
-                put(twice(VERSION_1_TEAM_PREFIX + id), REMOVED)
-            }
-        }
-        if (change.settings) {
-            put(twice(SETTINGS_KEY), encodeValue(change.settings))
-        }
-        if (change.listings) {
-            put([INDEX_KEY], encodeValue(Object.values(change.listings)))
-        }
-        const matchLogs = Object.entries(change.matchLogs ?? {})
-        for (const [position, [id, matchLog]] of matchLogs.entries()) {
-            put(
-                [MATCH_PREFIX + id],
-                matchLog ? encodeMatchLog(matchLog) : REMOVED,
-            )
-            if ((position + 1) % MATCHES_PER_SLICE === 0) {
-                onProgress?.(position + 1, matchLogs.length)
-                await letScreenDraw()
-            }
-        }
-        return entries
+    const reader: Reader = {
+        storage,
+        unreadableKeys,
+        version1Players: new Map(),
     }
 
     const save: Repository['save'] = async (change, onProgress) => {
-        const entries = await entriesFor(change, onProgress)
-        await storage.setMany(entries)
+        const entries = await entriesFor(reader, change, onProgress)
         const keys = Object.keys(entries)
-        keys.forEach(key => unreadableKeys.delete(key))
-        const removed = keys.filter(key => entries[key] === REMOVED)
-        for (const batch of inBatches(removed)) {
-            // The change is stored by now; a marker that stays reads as absent.
-            await storage.removeMany(batch).catch(() => undefined)
+        // Sorted, so that matches go before their teams.
+        const removed = keys.filter(key => entries[key] === REMOVED).sort()
+        try {
+            await storage.setMany(entries)
+            if (removed.length > 0) {
+                // The change is stored by now; a marker that stays reads as absent.
+                await storage.removeMany(removed).catch(() => undefined)
+            }
+        } catch (error) {
+            if (!isStorageFull(error) || !isDeletion(change)) {
+                throw error
+            }
+            // A full storage takes no marker, but it lets keys go.
+            await storage.removeMany(removed)
+            removed.forEach(key => delete entries[key])
+            await storage.setMany(entries).catch(() => undefined)
         }
+        keys.forEach(key => unreadableKeys.delete(key))
     }
-
-    const unreadableUnder = (prefix: string): string[] => [
-        ...new Set(
-            [...unreadableKeys]
-                .map(key => key.replace(SPARE_PREFIX, ''))
-                .filter(key => key.startsWith(prefix))
-                .map(key => key.slice(prefix.length)),
-        ),
-    ]
 
     return {
         save,
         unreadableIds: () => ({
-            teams: [TEAM_PREFIX, VERSION_1_TEAM_PREFIX].flatMap(
-                unreadableUnder,
+            teams: [ROSTER_PREFIX, VERSION_1_ROSTER_PREFIX].flatMap(prefix =>
+                idsUnder(prefix, unreadableKeys),
             ),
-            matches: unreadableUnder(MATCH_PREFIX),
+            matches: idsUnder(MATCH_PREFIX, unreadableKeys),
         }),
         async loadStartupData() {
             const { startupData, indexRebuilt } = await readStartupData(reader)

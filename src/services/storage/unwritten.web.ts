@@ -1,11 +1,13 @@
+import { Change } from '@handball/types/stored-data'
 import { Unwritten } from './unwritten-contract'
 import { idSchema } from '@handball/types/fields'
 import { matchListingSchema } from '@handball/types/match/match'
 import { matchLogSchema } from '@handball/types/match/match-log'
 import { rosterSchema } from '@handball/types/teams/team'
 import { settingsSchema } from '@handball/types/settings/settings'
+import { version1ChangeSchema } from '@handball/types/backup/version-1'
 import { z } from 'zod'
-import { decodeValue, encodeValue } from './stored-format'
+import { Formats, decodeValue, encodeValue } from './stored-format'
 
 const KEY = 'handball-stats:unwritten'
 
@@ -17,6 +19,11 @@ const changeSchema = z
         settings: settingsSchema,
     })
     .partial()
+
+const FORMATS: Formats<Change> = {
+    1: version1ChangeSchema.transform(fromVersion1 => ({ fromVersion1 })),
+    2: changeSchema,
+}
 
 /** A closing page aborts its IndexedDB writes, but localStorage writes at once. */
 export const unwritten: Unwritten = {
@@ -30,7 +37,7 @@ export const unwritten: Unwritten = {
     },
     read() {
         const text = localStorage.getItem(KEY)
-        return text === null ? undefined : decodeValue(text, changeSchema).value
+        return text === null ? undefined : decodeValue(text, FORMATS).value
     },
     forget: () => localStorage.removeItem(KEY),
 }

@@ -6,6 +6,10 @@ import { z } from 'zod'
 import { idSchema, instantSchema, optional } from '@handball/types/fields'
 import { matchListingSchema, matchSchema } from '@handball/types/match/match'
 import { playerSchema, teamSchema } from '@handball/types/teams/team'
+import {
+    videoLinkSchema,
+    videoSecSchema,
+} from '@handball/types/video/video-link'
 
 /** Its short name could be empty. */
 export const version1TeamSchema = teamSchema.extend({
@@ -55,8 +59,30 @@ const undoEntrySchema = z.object({
     goal: optional(z.object({ before: inGoalSchema })),
 })
 
+const markSchema = optional(videoSecSchema).catch(undefined)
+
+/** A mark could lie past the limit. It is dropped, and the user is asked for it again. */
+const version1VideoLinkSchema = z
+    .looseObject({
+        offsetSec: markSchema,
+        period2OffsetSec: markSchema,
+        syncPoints: optional(z.array(z.looseObject({ videoSec: markSchema }))),
+    })
+    .transform((link): unknown => ({
+        ...link,
+        ...(link.offsetSec === undefined && {
+            offsetSec: 0,
+            awaitsKickOff: true,
+        }),
+        syncPoints: link.syncPoints?.filter(
+            point => point.videoSec !== undefined,
+        ),
+    }))
+    .pipe(videoLinkSchema)
+
 export const version1MatchLogSchema = matchLogSchema.extend({
     match: version1MatchSchema,
+    videoLink: optional(version1VideoLinkSchema),
     undo: z.array(undoEntrySchema),
     redo: z.array(undoEntrySchema),
 })
@@ -68,3 +94,16 @@ export const version1ListingSchema = matchListingSchema
         ...listing,
         isFinished: listing.finalScore !== undefined,
     }))
+
+const valuesSchema = z.record(idSchema, z.looseObject({}).nullable())
+
+/** A change, under version 1's names. Its values are checked when they are read. */
+export const version1ChangeSchema = z
+    .object({
+        squads: valuesSchema,
+        records: valuesSchema,
+        cards: valuesSchema,
+        settings: z.looseObject({}),
+    })
+    .partial()
+export type Version1Change = z.infer<typeof version1ChangeSchema>
