@@ -1,10 +1,12 @@
 import { Driver } from './driver'
 import { PDF_PAGE } from '@handball/services/reports/pdf-style'
 import { PDF_SECTIONS } from '@handball/types/match/match-log'
+import { SIDES } from '@handball/types/match/match'
 import { playedMatch } from '../fixtures/played-match'
 import {
     FINISHED,
     addAction,
+    changePlayer,
     lineUpsOf,
     stagedMatch,
 } from '../fixtures/factories'
@@ -113,7 +115,9 @@ const brokenWords = (paper: Page) =>
             const room = text
                 .parentElement!.closest('td, th, h3, p, body')!
                 .getBoundingClientRect()
-            for (const word of text.textContent!.matchAll(/\d+ %|[^\s-]+/g)) {
+            for (const word of text.textContent!.matchAll(
+                /\d+ %|[^\s-]{2,}/g,
+            )) {
                 const range = document.createRange()
                 range.setStart(text, word.index)
                 range.setEnd(text, word.index + word[0].length)
@@ -132,34 +136,122 @@ const brokenWords = (paper: Page) =>
         return broken
     })
 
+/** All that page one can hold: every break, cards, time-outs and more keepers than it names. */
+function longestMatch(competition: string) {
+    const plan = {
+        periodCount: 3 as const,
+        halfLengthSec: 1200,
+        extraHalfLengthsSec: [300, 300],
+        hasShootOut: true,
+    }
+    const end = { period: 8, clockSec: 4800 }
+    const staged = playedMatch(150, {
+        match: { ...FINISHED, ...plan, ...end, competition },
+    })
+    for (const side of SIDES) {
+        addAction(staged, side, undefined, { type: 'timeout' })
+        addAction(staged, side, 4, { type: 'yellowCard' })
+        addAction(staged, side, 5, { type: 'redCard', clockSec: 4700 })
+        for (const number of [12, 2, 3]) {
+            addAction(staged, side, number, { type: 'save' })
+        }
+        addAction(staged, side, 7, {
+            type: side === 'home' ? 'shootOutGoal' : 'shootOutMiss',
+            ...end,
+        })
+    }
+    return staged
+}
+
+test('extra time, a shoot-out, cards, time-outs and the shot map are printed', async ({
+    app,
+}) => {
+    await app.startWith([longestMatch('Cup')])
+    await app.tap(
+        'match-row',
+        'export-pdf',
+        'pdf-section-map',
+        'pdf-section-log',
+    )
+    const preview = previewOf(app)
+    await expect(preview.locator('.log')).toHaveCount(164)
+    await expect(preview.locator('.log').nth(162)).toHaveText(
+        '1–0Shoot-out goal · NOR #7',
+    )
+    await expect(preview.locator('.rest h3')).toContainText([
+        'Third period',
+        'First half of extra time',
+        'Second half of second extra time',
+        'Shoot-out',
+    ])
+    await expect(preview.locator('.score')).toContainText(
+        /1–0 on 7-metre throws.*After 2nd period.*Full time/,
+    )
+    const totals = (name: string) =>
+        preview.locator(`.front > table tr:has(th:text-is("${name}")) td`)
+    await expect(totals('Yellow cards')).toHaveText(['1', '1'])
+    await expect(totals('Time-outs')).toHaveText(['1', '1'])
+    const [goals, shots] = [
+        await totals('Goals').first().textContent(),
+        await totals('Shots').first().textContent(),
+    ]
+    await expect(preview.locator('.rest .half').first()).toContainText(
+        `Goals/shots ${goals}/${shots} `,
+    )
+    await expect(preview.locator('svg').first()).toContainText(
+        /\d\s*Breakthrough/,
+    )
+})
+
+test('a right-to-left name leaves the figures around it in their order', async ({
+    app,
+}) => {
+    const staged = stagedMatch(FINISHED)
+    staged.rosters.home.team.shortName = 'مصر'
+    changePlayer(staged, 'home', 7, { name: 'محمد سند' })
+    addAction(staged, 'home', 7, { type: 'sevenMeterGoal' })
+    await app.startWith([staged], { pdfSections: ['log'] })
+    await app.tap('match-row', 'export-pdf')
+    const paper = await printed(app, 'wide')
+    const lefts = await paper.locator('.log').evaluate(({ lastChild: text }) =>
+        Array.from(text!.textContent!.matchAll(/[!-~]/g), ({ index }) => {
+            const range = document.createRange()
+            range.setStart(text!, index)
+            range.setEnd(text!, index + 1)
+            return range.getBoundingClientRect().left
+        }),
+    )
+    expect(lefts).toHaveLength('Goal#77m'.length)
+    expect(lefts).toEqual([...lefts].sort((one, other) => one - other))
+})
+
 const NAMES = {
     ordinary: 'Anna Berg',
     long: 'Handballspielgemeinschaft Großwallstadt',
     capital: 'HANDBALLSPIELGEMEINSCHAFT GROSSWALLSTADT',
     'one-word': 'W'.repeat(40),
+    'many-line': 'WWWWWWW WWWWWWW WWWWWWW WWWWWWW WWWWWWWW',
+    'two-line': 'Alexandra Maria Hohenberger',
 }
 
 for (const [sort, name] of Object.entries(NAMES)) {
     test(`with ${sort} names, page one is one page and no word is split, in any font`, async ({
         app,
     }) => {
-        const staged = playedMatch(150, {
-            match: { ...FINISHED, competition: name },
-        })
+        const staged = longestMatch(name)
         for (const { team, players } of Object.values(lineUpsOf(staged))) {
             for (const named of [team, ...players]) {
                 named.name = name
             }
         }
-        await app.startWith([staged])
+        await app.startWith([staged], { pdfSections: [...PDF_SECTIONS] })
         await app.tap('match-row', 'export-pdf')
         for (const font of FONT_WIDTHS) {
-            expect(await pageCount(await printed(app, font))).toBe(1)
-        }
-        await app.tap(...PDF_SECTIONS.map(one => `pdf-section-${one}`))
-        await previewOf(app).locator('.log').first().waitFor()
-        for (const font of FONT_WIDTHS) {
-            expect(await brokenWords(await printed(app, font))).toEqual([])
+            const paper = await printed(app, font)
+            expect(await brokenWords(paper)).toEqual([])
+            await paper.locator('.rest').evaluate(rest => rest.remove())
+            expect(await pageCount(paper)).toBe(1)
+            await paper.close()
         }
     })
 }

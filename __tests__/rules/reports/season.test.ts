@@ -84,7 +84,7 @@ it('follows a player to a new number, apart from whoever wore it before, and sum
     const grid = seasonPlayersGrid(seasonOf([spring, autumn], rosters.home))
     expect(shown(grid, 'matches', 'goals', 'shots', 'efficiency')).toEqual([
         ['#9 Ada', '2', '1', '4', '25 %'],
-        ['#9 Eva (former)', '1', '0', '1', '0 %'],
+        ['Former #9 Eva', '1', '0', '1', '0 %'],
     ])
     expect(
         grid.rows

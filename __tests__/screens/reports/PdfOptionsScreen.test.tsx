@@ -9,7 +9,7 @@ import { FAKE_PNG, fakeViewShot } from 'react-native-view-shot'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { press, renderApp } from '../../../fixtures/render-app'
 
-const FRONT = ['Top scorers', 'Team totals']
+const FRONT = ['Top scorers', 'In goal', 'Team totals']
 
 const headings = html =>
     [...html.matchAll(/<h2>(.*?)<\/h2>/g)].map(found => found[1])

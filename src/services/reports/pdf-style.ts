@@ -25,21 +25,23 @@ small, .note { color: ${mutedText}; font-size: 8.5pt; white-space: pre-line }
 .rest { page-break-before: always }
 .dot { display: inline-block; margin-right: 5pt; border: 4pt solid; border-radius: 50% }
 table { --figures: 60%; width: 100%; margin-bottom: 4pt; border-collapse: collapse }
-th, td { padding: 2pt; border-bottom: 0.5pt solid ${line}; font-weight: 400; text-align: center; white-space: nowrap }
-th:first-child { text-align: left; white-space: normal; word-break: break-word }
+th, td { padding: 1.5pt 2.5pt; border-bottom: 0.5pt solid ${line}; font-weight: 400; text-align: center; white-space: nowrap }
+th:first-child { padding-left: 0; text-align: left; white-space: normal; word-break: break-word }
 thead th { border-bottom: 1pt solid ${accent}; color: ${accent}; font-weight: 700 }
 thead th + th { width: calc(var(--figures) / var(--columns)) }
 .total > * { border-top: 1pt solid ${accent}; font-weight: 700 }
-.front th, .front td { padding: 2.5pt 2pt }
-.score { table-layout: fixed; margin: 14pt 0 0; border: 1.5pt solid ${accent} }
-.score td { padding: 12pt 8pt; border: 0; font-size: 14pt; font-weight: 700; white-space: normal }
+.front h2 { padding-top: 10pt }
+.score { margin-top: 10pt; padding: 4pt 0 8pt; border: 1.5pt solid ${accent}; text-align: center }
+.score table { margin: 0; table-layout: fixed }
+.score td { padding: 0 6pt; border: 0; font-size: 14pt; font-weight: 700; white-space: normal }
 .score td:nth-child(2) { width: 24% }
-.score b { display: block; color: ${accent}; font-size: 32pt; white-space: nowrap }
-.score small { font-size: 11pt; font-weight: 400 }
+.score b { color: ${accent}; font-size: 32pt; white-space: nowrap }
+.score h3 { padding-top: 0; font-size: 12pt }
+.score small { font-size: 11pt }
 .half { display: inline-block; width: 48%; vertical-align: top }
 .half table { --figures: 48%; font-size: 9pt; line-height: 1.15 }
 .half + .half { margin-left: 3.9% }
-img { display: block; width: 100% }
+img, svg { display: block; width: 100% }
 .log { padding: 1.5pt 0 1.5pt 84pt; border-bottom: 0.5pt solid ${line}; font-size: 9pt; text-indent: -84pt; page-break-inside: avoid }
 .log span { display: inline-block; width: 42pt; text-indent: 0 }
 .goal { font-weight: 700 }

@@ -4,7 +4,13 @@ import { optional } from '@handball/types/fields'
 import { videoLinkSchema } from '@handball/types/video/video-link'
 import { z } from 'zod'
 
-export const PDF_SECTIONS = ['players', 'keepers', 'chart', 'log'] as const
+export const PDF_SECTIONS = [
+    'players',
+    'keepers',
+    'map',
+    'chart',
+    'log',
+] as const
 export type PdfSection = (typeof PDF_SECTIONS)[number]
 
 /** Undo and redo both apply it, which turns it into its own reverse. */

@@ -18,6 +18,7 @@ export const NO_FIGURE = '–'
 export const SECTION_NAMES: Record<PdfSection, string> = {
     players: 'Players',
     keepers: 'Goalkeepers',
+    map: 'Shot map',
     chart: 'Score flow',
     log: 'Action log',
 }

@@ -31,7 +31,7 @@ function withLeavers(grid: FigureGrid, { box }: Season): FigureGrid {
             players.find(({ number }) => number === player.number) === player
         return {
             ...row,
-            name: `${row.name} (former)`,
+            name: `Former ${row.name}`,
             cells: keepsNumber
                 ? row.cells
                 : row.cells.map(cell => ({ ...cell, testID: undefined })),

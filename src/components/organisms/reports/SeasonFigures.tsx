@@ -1,6 +1,7 @@
 import { AppText } from '@handball/components/atoms/AppText'
 import { CsvSeparatorChoice } from './CsvSeparatorChoice'
-import { FigureTable } from '@handball/components/molecules/reports/FigureTable'
+import { Panes } from '@handball/components/molecules/reports/Panes'
+import { PlayersTable } from './PlayersTable'
 import { ReactElement } from 'react'
 import { Season } from '@handball/rules/reports/season'
 import { ShotMap } from '@handball/components/molecules/reports/ShotMap'
@@ -25,17 +26,16 @@ const useStyles = themedStyles(colors => ({
         borderRadius: RADIUS.md,
     },
     result: { alignItems: 'center', flexGrow: 1 },
-    maps: { alignItems: 'flex-start', gap: SPACE.lg },
-    map: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
 }))
 
 export function SeasonFigures({ season }: { season: Season }): ReactElement {
     const styles = useStyles()
+    const { results, box, goalkeeping } = season
     return (
         <>
             <WrapRow style={styles.results}>
                 {RESULT_FIGURES.map(({ key, head, name, cell }) => {
-                    const { text } = cell(season.results)
+                    const { text } = cell(results)
                     return (
                         <View
                             key={key}
@@ -53,28 +53,36 @@ export function SeasonFigures({ season }: { season: Season }): ReactElement {
             </WrapRow>
             <Column>
                 <AppText variant="heading">Players</AppText>
-                <FigureTable grid={seasonPlayersGrid(season)} />
+                <PlayersTable
+                    grid={seasonPlayersGrid(season)}
+                    box={box}
+                    goalkeeping={goalkeeping}
+                />
             </Column>
             <Column>
                 <AppText variant="heading">Goalkeepers</AppText>
-                <FigureTable grid={seasonKeepersGrid(season)} />
+                <PlayersTable
+                    grid={seasonKeepersGrid(season)}
+                    box={box}
+                    goalkeeping={goalkeeping}
+                />
             </Column>
-            <WrapRow style={styles.maps}>
-                <Column style={styles.map}>
+            <Panes paneWidth={320}>
+                <Column>
                     <AppText variant="heading">Shots</AppText>
                     <ShotMap
-                        figures={shotMapOf(season.box.total)}
+                        figures={shotMapOf(box.total)}
                         testID="season-map"
                     />
                 </Column>
-                <Column style={styles.map}>
+                <Column>
                     <AppText variant="heading">Shots faced</AppText>
                     <ShotMap
-                        figures={saveMapOf(season.goalkeeping.total)}
+                        figures={saveMapOf(goalkeeping.total)}
                         testID="season-faced-map"
                     />
                 </Column>
-            </WrapRow>
+            </Panes>
             <CsvSeparatorChoice />
         </>
     )

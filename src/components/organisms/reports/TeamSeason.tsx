@@ -28,6 +28,8 @@ import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
 const styles = StyleSheet.create({
     scope: { flexGrow: 1, flexShrink: 1 },
+    buttons: { flexShrink: 1 },
+    note: { flex: 1 },
     sections: { gap: SPACE.lg },
 })
 
@@ -78,7 +80,7 @@ export function TeamSeason({ roster, hidden }: Props): ReactNode {
                                 filter,
                             )}
                         </AppText>
-                        <WrapRow>
+                        <WrapRow style={styles.buttons}>
                             {chosen.length < open.length && (
                                 <PillButton
                                     label="All"
@@ -105,18 +107,24 @@ export function TeamSeason({ roster, hidden }: Props): ReactNode {
                 {Object.entries(leftOut).map(
                     ([quality, count]) =>
                         count > 0 && (
-                            <AppText key={quality} testID={`season-${quality}`}>
-                                {leftOutText(count, quality)}
-                            </AppText>
+                            <WrapRow key={quality}>
+                                <AppText
+                                    testID={`season-${quality}`}
+                                    style={styles.note}>
+                                    {leftOutText(count, quality)}
+                                </AppText>
+                                {quality === 'older' && (
+                                    <PillButton
+                                        icon="lock"
+                                        label="Get Pro"
+                                        testID="season-unlock"
+                                        onPress={() =>
+                                            navigator.navigate('Paywall')
+                                        }
+                                    />
+                                )}
+                            </WrapRow>
                         ),
-                )}
-                {leftOut.older > 0 && (
-                    <PillButton
-                        icon="lock"
-                        label="Full history (Pro)"
-                        testID="season-unlock"
-                        onPress={() => navigator.navigate('Paywall')}
-                    />
                 )}
             </Column>
             {!season ? (
