@@ -152,7 +152,7 @@ function longestMatch(competition: string) {
         addAction(staged, side, undefined, { type: 'timeout' })
         addAction(staged, side, 4, { type: 'yellowCard' })
         addAction(staged, side, 5, { type: 'redCard', clockSec: 4700 })
-        for (const number of [12, 2, 3]) {
+        for (const number of [12, 2, 3, 8, 9, 10]) {
             addAction(staged, side, number, { type: 'save' })
         }
         addAction(staged, side, 7, {
@@ -174,8 +174,8 @@ test('extra time, a shoot-out, cards, time-outs and the shot map are printed', a
         'pdf-section-log',
     )
     const preview = previewOf(app)
-    await expect(preview.locator('.log')).toHaveCount(164)
-    await expect(preview.locator('.log').nth(162)).toHaveText(
+    await expect(preview.locator('.log')).toHaveCount(170)
+    await expect(preview.locator('.log').nth(168)).toHaveText(
         '1–0Shoot-out goal · NOR #7',
     )
     await expect(preview.locator('.rest h3')).toContainText([

@@ -17,7 +17,7 @@ export const noteMarkup = (text: string): Markup =>
 const row = ({ name, cells }: FigureRow, className = ''): Markup =>
     markup`<tr class="${className}"><th>${fitted(withNamesIsolated(name), NAME_ROOM.row)}</th>${cells.map(
         ({ text, detail }) =>
-            markup`<td>${text}${detail && markup` <small>(${detail})</small>`}</td>`,
+            markup`<td>${text}${detail && markup`<small> (${detail})</small>`}</td>`,
     )}</tr>`
 
 export const tableMarkup = ({

@@ -1,6 +1,6 @@
 import { AppText } from '@handball/components/atoms/AppText'
+import { DateField } from '@handball/components/molecules/DateField'
 import { FormDialog } from '@handball/components/molecules/FormDialog'
-import { FormTextField } from '@handball/components/atoms/FormTextField'
 import { MatchListing } from '@handball/types/match/match'
 import { OptionChip } from '@handball/components/atoms/OptionChip'
 import { PillButton } from '@handball/components/atoms/PillButton'
@@ -86,18 +86,16 @@ export function SeasonFilterDialog({
                     }
                 />
             )}
-            <FormTextField
+            <DateField
                 control={control}
                 name="from"
                 label="First day"
-                placeholder="1 Sep 2026"
                 testID="filter-from"
             />
-            <FormTextField
+            <DateField
                 control={control}
                 name="to"
                 label="Last day"
-                placeholder="31 May 2027"
                 testID="filter-to"
             />
             {offered.length === 0 ? (
