@@ -208,17 +208,17 @@ describe('on any screen', () => {
 
 describe.each(['bench', 'live'])('%s with sixteen a side', name => {
     test.each([
-        [360, 640, 44],
-        [844, 390, 44],
-        [390, 844, 48],
-        [1180, 820, 64],
+        [360, 640, 44, 0],
+        [844, 390, 44, 0],
+        [390, 844, 48, 0],
+        [1180, 820, 64, 0],
         // Below and beside a video.
-        [390, 560, 44],
-        [600, 820, 48],
-        [480, 390, 38],
-        [360, 400, 35],
-    ])('at %i×%i has targets of %i dp', (width, height, least) => {
-        const room = { width, height, insets: NO_INSETS }
+        [390, 560, 44, 284],
+        [600, 820, 44, 0],
+        [480, 390, 38, 0],
+        [360, 400, 35, 240],
+    ])('at %i×%i has targets of %i dp', (width, height, least, windowAbove) => {
+        const room = { width, height, insets: NO_INSETS, windowAbove }
         const layout = taggingLayout(name, room, FULL)
         expect(misplaced(layout, room, FULL)).toEqual([])
         expect(

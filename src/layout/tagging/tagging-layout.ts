@@ -18,6 +18,8 @@ export interface Room {
     width: number
     height: number
     insets: { top: number; right: number; bottom: number; left: number }
+    /** How much of the window lies above it, as a video does. */
+    windowAbove?: number
 }
 
 interface ScoreboardLayout {
@@ -80,11 +82,11 @@ function headerIn(
 function upright(
     name: LayoutName,
     safe: Rect,
-    room: Room,
+    { height, windowAbove = 0 }: Room,
     places: BySide<number>,
 ): TaggingLayout {
     const least = stackedHeight(safe.width)
-    const third = Math.ceil(room.height / 3) - safe.top
+    const third = Math.ceil((windowAbove + height) / 3) - windowAbove - safe.top
     const tight = TIGHT_TARGET / MIN_TARGET
     const above = Math.max(
         Math.min(third, safe.height - least * tight),

@@ -1,4 +1,5 @@
 import { CourtFloor } from '@handball/components/molecules/tagging/CourtFloor'
+import { HIDDEN_STYLE } from '@handball/theme/hidden-style'
 import { ReactElement } from 'react'
 import { View } from 'react-native'
 import { ZONES } from '@handball/types/match/action'
@@ -13,7 +14,7 @@ import {
 
 const useStyles = themedStyles(colors => ({
     court: { position: 'absolute', backgroundColor: colors.background },
-    hidden: { display: 'none' },
+    hidden: HIDDEN_STYLE,
 }))
 
 /**
@@ -28,6 +29,7 @@ export function OriginCourt(): ReactElement {
     return (
         <View
             testID="origin-court"
+            aria-hidden={!asked}
             style={[styles.court, court, !asked && styles.hidden]}>
             <CourtFloor />
             {ZONES.map(zone => (

@@ -49,6 +49,7 @@ export const TaggingBoard = memo(({ onOpen, rect }: Props): ReactElement => {
     const [window, windowInsets] = [useWindowDimensions(), useSafeAreaInsets()]
     const { width, height } = rect ?? window
     const insets = rect ? NO_INSETS : windowInsets
+    const windowAbove = rect?.top ?? 0
     const places = useTilePlaces()
     const natural: LayoutName = width > height ? 'live' : 'bench'
     // The toggle holds for the orientation in which it was used.
@@ -59,8 +60,9 @@ export const TaggingBoard = memo(({ onOpen, rect }: Props): ReactElement => {
     const name = chosen[natural]
     const other = name === 'bench' ? 'live' : 'bench'
     const layout = useMemo(
-        () => taggingLayout(name, { width, height, insets }, places),
-        [name, width, height, insets, places],
+        () =>
+            taggingLayout(name, { width, height, insets, windowAbove }, places),
+        [name, width, height, insets, windowAbove, places],
     )
     return (
         <TaggingLayoutContext value={layout}>
@@ -88,9 +90,7 @@ export const TaggingBoard = memo(({ onOpen, rect }: Props): ReactElement => {
                     <RecentActions
                         rect={layout.recent}
                         clearAbove={
-                            (rect?.top ?? 0) +
-                            layout.clock.top +
-                            layout.clock.height
+                            windowAbove + layout.clock.top + layout.clock.height
                         }
                         onOpen={onOpen}
                     />
