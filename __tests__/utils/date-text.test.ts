@@ -1,4 +1,4 @@
-import { dateText, parseDateText } from '@handball/utils/date-text'
+import { dateText, isFarFrom, parseDateText } from '@handball/utils/date-text'
 
 test.each([
     '24 Mar 2027',
@@ -40,3 +40,12 @@ test.each(['', 'soon', '29 Feb 2027', '31.04.2027', '24 Mar'])(
         expect(parseDateText(typed).problem).toMatch('not a date')
     },
 )
+
+test.each([
+    ['2026-08-20', false],
+    ['2027-05-30', false],
+    ['2026-01-12', true],
+    ['2072-01-06', true],
+])('whether %s is far from January 2027: %s', (date, isFar) => {
+    expect(isFarFrom(date, Date.parse('2027-01-07'))).toBe(isFar)
+})

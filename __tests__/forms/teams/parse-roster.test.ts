@@ -73,6 +73,8 @@ test.each([',', '\t', '|'])('a league’s file reads the same with %j', mark => 
 
 test.each([
     ['', []],
+    ['4 Jo Frey - left back, comes late', ['4|Jo Frey|LB']],
+    ['goals;shirt\n5;4', ['4']],
     ['1, 4, 7 and 9', ['1', '4', '7', '9']],
     ['Tove 1, Jo 4', ['1|Tove', '4|Jo']],
     ['1 4 7 12, 23', ['1', '4', '7', '12', '23']],

@@ -1,5 +1,12 @@
-import { screen } from '@testing-library/react-native'
-import { FINISHED, stagedMatch } from '../../../fixtures/factories'
+import { Side } from '@handball/types/match/match'
+import { isoDateOf } from '@handball/utils/date-text'
+import {
+    FINISHED,
+    rosterWith,
+    stagedMatch,
+    twoRosters,
+} from '../../../fixtures/factories'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { press, renderApp, typeInto } from '../../../fixtures/render-app'
 import { selectListings, selectOwnRosters } from '@handball/store/selectors'
 
@@ -41,14 +48,13 @@ test('a known team, chosen or typed, is used again and gains the new numbers', a
         {
             'away-name': ' tv sudheim',
             'away-numbers': '7 23',
-            date: '16.1.2027',
         },
-        [stagedMatch(FINISHED)],
+        [stagedMatch({ ...FINISHED, date: '2020-01-04' })],
     )
     await press('setup-home-team', 'setup-start')
     const [fresh, past] = listings()
     expect(fresh).toMatchObject({
-        date: '2027-01-16',
+        date: isoDateOf(Date.now()),
         homeTeamId: past!.homeTeamId,
         awayTeamId: past!.awayTeamId,
     })
@@ -111,4 +117,114 @@ test('going back asks before typed text is lost', async () => {
     expectTyped(NAMES)
     await press('nav-back', 'confirm-yes')
     expect(screen.queryByTestId('setup-start')).toBeNull()
+})
+
+const tiles = (side: Side) =>
+    screen
+        .getAllByTestId(new RegExp(`^player-${side}-\\d+$`))
+        .map(tile => Number(tile.props.testID.split('-')[2]))
+
+test('it offers the last match’s own team, periods and competition', async () => {
+    const rosters = twoRosters()
+    const { store } = await openSetup({ 'home-name': 'SG Westtal' }, [
+        stagedMatch(
+            { ...FINISHED, date: '2026-12-01' },
+            { home: rosters.away, away: rosterWith([]) },
+        ),
+        stagedMatch(
+            {
+                ...FINISHED,
+                clockSec: 1500,
+                halfLengthSec: 750,
+                periodCount: 3,
+                competition: 'Minis',
+            },
+            rosters,
+        ),
+    ])
+    expectTyped({
+        'away-name': 'TV Sudheim',
+        'half-length': '12:30',
+        competition: 'Minis',
+    })
+    expect(screen.getByTestId('setup-periods-3')).toBeChecked()
+    await press('setup-swap', 'setup-periods-1', 'setup-start')
+    const { live, data } = store.getState()
+    expect(data.matchLogs[live.matchId!]?.match).toMatchObject({
+        homeTeamId: rosters.away.team.id,
+        periodCount: 1,
+        halfLengthSec: 750,
+    })
+})
+
+test('players are tapped out, made keeper and given another shirt', async () => {
+    await openSetup({ 'away-name': 'Sud' }, [stagedMatch(FINISHED)])
+    await press(
+        'setup-home-player-1',
+        'setup-home-mark-keeper',
+        'setup-home-player-9',
+    )
+    await press('setup-home-mark-number', 'setup-home-player-7')
+    await typeInto('shirt-form-number', '2')
+    await press('shirt-form-save', 'setup-start')
+    expect(screen.getByTestId('setup-home-numbers-error')).toHaveTextContent(
+        /Number 2 is there twice/,
+    )
+    await press('setup-home-player-2')
+    await typeInto('shirt-form-number', '21')
+    await press('shirt-form-save')
+    expect(screen.queryByTestId('setup-home-numbers-error')).toBeNull()
+    expect(screen.getByTestId('setup-home-count')).toHaveTextContent(
+        'Playing: 6 of 7, 1 keeper',
+    )
+    await press('setup-start')
+    expect(tiles('home')).toEqual([2, 3, 4, 5, 9, 21])
+    expect(screen.getByTestId('keeper-home')).toHaveAccessibleName(/#9/)
+})
+
+test('a pasted list shows what was understood, and what was not used', async () => {
+    await openSetup({ 'home-numbers': 'Saturday\n7 Ada Berg LA\nBo Ek 16' }, [
+        stagedMatch(FINISHED),
+    ])
+    expect(
+        screen.getByText(
+            'New: #16 Bo Ek (GK) Known: #7 Ada Berg (LW) Not used: “Saturday”',
+        ),
+    ).toBeOnTheScreen()
+})
+
+test('of two teams of one name, the one that is picked plays', async () => {
+    const namesake = rosterWith([33, 44], { name: 'HC Nordstadt' })
+    await openSetup({ 'away-name': 'Ost' }, [
+        stagedMatch(FINISHED),
+        stagedMatch(
+            { ...FINISHED, date: '2026-12-01' },
+            { home: namesake, away: rosterWith([]) },
+        ),
+    ])
+    await act(async () =>
+        fireEvent.press(screen.getByLabelText(/HC Nordstadt.*2 players/)),
+    )
+    expect(screen.getByTestId('setup-home-player-33')).toBeChecked()
+    await press('setup-start')
+    expect(tiles('home')).toEqual([33, 44])
+})
+
+test('an archived team is restored, and that is said first', async () => {
+    const staged = stagedMatch(FINISHED)
+    staged.rosters.away.team.isArchived = true
+    const { rosters } = await openSetup({ 'away-name': 'TV Sudheim' }, [staged])
+    expect(
+        screen.getByText(/archived. Starting the match restores it/),
+    ).toBeOnTheScreen()
+    await press('setup-start')
+    expect(rosters().map(({ team }) => team.isArchived)).toEqual([false, false])
+})
+
+test('a date far from today asks first', async () => {
+    const { listings } = await openSetup({ ...NAMES, date: '6 Jan 2072' })
+    await press('setup-start', 'confirm-no')
+    expect(listings()).toEqual([])
+    await press('setup-start', 'confirm-yes')
+    expect(listings()).toMatchObject([{ date: '2072-01-06' }])
 })

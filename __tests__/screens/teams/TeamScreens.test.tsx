@@ -1,3 +1,5 @@
+import { bySide } from '@handball/rules/match/sides'
+import { createRepository } from '@handball/services/storage/create-repository'
 import { screen } from '@testing-library/react-native'
 import { selectOwnRosters } from '@handball/store/selectors'
 import { storeOn } from '../../../fixtures/test-store'
@@ -5,6 +7,7 @@ import {
     FINISHED,
     addAction,
     changePlayer,
+    rosterWith,
     stagedMatch,
 } from '../../../fixtures/factories'
 import { press, renderApp, typeInto } from '../../../fixtures/render-app'
@@ -31,8 +34,9 @@ async function openTeamWithMatch() {
     const staged = stagedMatch(FINISHED)
     changePlayer(staged, 'home', 7, { name: 'Ada Berg' })
     addAction(staged, 'home', 7, { type: 'goal' })
-    await renderApp([staged])
+    const app = await renderApp([staged])
     await press('home-teams', 'team-row')
+    return { ...app, matchId: staged.matchLog.match.id }
 }
 
 test('a team is added, edited and listed', async () => {
@@ -84,7 +88,7 @@ test('a number that is worn is refused, and the typed name stays', async () => {
         /already wears 7/,
     )
     await typeInto('player-form-number', '8')
-    await press('player-form-save')
+    await press('player-form-save', 'player-form-cancel')
     expect(screen.getByTestId('roster-player-8')).toHaveAccessibleName(
         'Edit #8 Eva Lind, Pivot',
     )
@@ -138,3 +142,80 @@ test.each([
         )
     },
 )
+
+test('the form stays open for the next player, and number 1 is a keeper', async () => {
+    await openNewTeam()
+    await press('roster-add-player')
+    for (const [number, name] of [
+        ['1', 'Tove'],
+        ['4', 'Jo'],
+    ] as const) {
+        await typeInto('player-form-number', number)
+        await typeInto('player-form-name', name)
+        await press('player-form-save')
+        expect(screen.getByTestId('player-form-name')).toHaveDisplayValue('')
+    }
+    await press('player-form-cancel')
+    expect(screen.getByLabelText('Edit #1 Tove, Goalkeeper')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Edit #4 Jo, Centre back')).toBeOnTheScreen()
+})
+
+test('a list with a clash adds nobody, stays typed, and is not lost by going back', async () => {
+    await openNewTeam()
+    await typeInto('roster-numbers', '5 7')
+    await press('roster-add-numbers', 'nav-back', 'confirm-no')
+    expect(screen.getByTestId('roster-numbers-error')).toHaveTextContent(
+        /already wears 7/,
+    )
+    expect(screen.getByTestId('roster-numbers')).toHaveDisplayValue('5 7')
+    expect(screen.queryByTestId('roster-player-5')).toBeNull()
+})
+
+test('a player who has left is brought back, with a free number', async () => {
+    await openTeamWithMatch()
+    await press('roster-player-7', 'player-form-delete', 'confirm-yes')
+    await typeInto('roster-numbers', '7')
+    await press('roster-add-numbers', 'roster-former-7', 'player-form-save')
+    expect(screen.getByTestId('player-form-number-error')).toBeOnTheScreen()
+    await typeInto('player-form-number', '21')
+    await press('player-form-save')
+    expect(screen.getByTestId('roster-player-21')).toHaveAccessibleName(
+        /Ada Berg/,
+    )
+    expect(screen.queryByText('Former players')).toBeNull()
+})
+
+test.each([
+    [7, ['confirm-yes'], 'Ada Borg'],
+    [7, ['confirm-no'], 'Ada Berg'],
+    [9, [], 'Ada Borg'],
+])(
+    'renaming %i with the answers %j leaves %s in a past match',
+    async (number, answers, name) => {
+        const { storage, matchId } = await openTeamWithMatch()
+        await press(`roster-player-${number}`)
+        await typeInto('player-form-name', 'Ada Borg')
+        await typeInto('player-form-number', '21')
+        await press('player-form-save', ...answers)
+        expect(screen.getByTestId('roster-player-21')).toHaveAccessibleName(
+            /Ada Borg/,
+        )
+        const { match } = await createRepository(storage).loadMatch(matchId)
+        expect(match.lineUps.home).toContainEqual(
+            expect.objectContaining({ number, name }),
+        )
+    },
+)
+
+test('of 500 teams, only those in view are drawn', async () => {
+    await renderApp(
+        Array.from({ length: 250 }, () =>
+            stagedMatch(
+                FINISHED,
+                bySide(() => rosterWith([])),
+            ),
+        ),
+    )
+    await press('home-teams')
+    expect(screen.getAllByTestId('team-row').length).toBeLessThan(30)
+})

@@ -1,9 +1,11 @@
 import { LineUp } from '@handball/types/match/line-up'
 import { LineUps } from '@handball/types/match/match'
+import { Operation } from '@handball/store/types'
 import { activePlayers } from '@handball/rules/teams/roster'
 import { matchForm } from '@handball/forms/match/match-form'
 import { playerText } from '@handball/wording/match/match-wording'
 import { problemsOf } from '../../../fixtures/form-problems'
+import { saveRosterPlayers } from '@handball/store/teams/save-roster-players'
 import { storeOn } from '../../../fixtures/test-store'
 import { storedMatches } from '../../../fixtures/stored-matches'
 import { FINISHED, StagedMatch, stagedMatch } from '../../../fixtures/factories'
@@ -17,6 +19,10 @@ async function club(staged: StagedMatch[] = []) {
         state: () => store.getState(),
         roster: (name: string) =>
             rosterNamed(selectOwnRosters(store.getState()), name)!,
+        later(operation: Operation<Promise<boolean>>) {
+            time.now += 1000
+            return store.dispatch(operation)
+        },
         /** After a restart, so that no earlier match is in memory. */
         async setUp(...typed: Parameters<typeof setUpTyped>) {
             time.now += 1000
@@ -73,8 +79,13 @@ test('who is out and who keeps goal is remembered; a borrowed shirt is not', asy
     expect(shown(await app.setUp({ name: 'Nord' }, SUD))).toEqual([
         '#1 CB',
         '#7 CB',
-        '#9 LW',
+        '#9 GK',
     ])
+    const { team, players } = app.roster('Nord')
+    await app.later(
+        saveRosterPlayers(team.id, [{ ...players[3]!, position: 'PV' }]),
+    )
+    expect(shown(await app.setUp({ name: 'Nord' }, SUD))).toContain('#9 PV')
 })
 
 test('a pasted name on a worn number is refused until its wearer is taken out', async () => {

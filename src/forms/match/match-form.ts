@@ -3,6 +3,7 @@ import { MatchPlay } from '@handball/types/match/match-log'
 import { Parsed } from '@handball/utils/parsed'
 import { USUAL_PERIOD_COUNT } from '@handball/rules/match/periods'
 import { countdownText } from '@handball/utils/clock-text'
+import { lineUpPlayerSchema } from '@handball/types/match/line-up'
 import { parseRoster } from '@handball/forms/teams/parse-roster'
 import { parseTeamName } from '@handball/forms/teams/team-form'
 import { sameText } from '@handball/utils/text'
@@ -18,10 +19,10 @@ import {
 import { HomeTeam, MatchDetails } from '@handball/rules/match/match-details'
 import {
     LineUpPlan,
+    PastLineUp,
     lineUpClash,
     plannedPlayers,
 } from '@handball/rules/teams/planned-line-up'
-import { LineUpPlayer, lineUpPlayerSchema } from '@handball/types/match/line-up'
 import { Roster, Team } from '@handball/types/teams/team'
 import { TeamChoice, rosterChosen } from '@handball/rules/teams/teams'
 import { dateText, parseDateText } from '@handball/utils/date-text'
@@ -102,8 +103,7 @@ export const typedSideOf = (team?: Team): TypedSidePlan => ({
 /** `rosters` are the user's teams, those who played last first. */
 export function matchForm(
     rosters: Roster[],
-    lastLineUpOf: (teamId: string) => LineUpPlayer[] | undefined = () =>
-        undefined,
+    lastLineUpOf: (teamId: string) => PastLineUp | undefined = () => undefined,
 ): Form<TypedMatchPlan, MatchPlan> {
     const sidePlan = z
         .object({

@@ -56,22 +56,33 @@ function bareNumbers(line: string): Entries {
     return value ? { value: value.map(number => ({ number })) } : { problem }
 }
 
-/** Takes out a position that ends the line, or stands beside a number. */
+/** Takes out a position that ends the line, is set off, or stands beside a number. */
 function withoutPosition(words: string[]): [string[], Position?] {
     for (let end = words.length; end > 0; end--) {
         for (const start of [end - 2, end - 1].filter(at => at >= 0)) {
             const text = words.slice(start, end).join(' ')
+            const isSetOff =
+                text.startsWith('(') || words[start - 1]?.endsWith(',')
             const isPlaced =
                 end === words.length ||
                 isNumber(words[end]) ||
-                text.startsWith('(') ||
+                isSetOff ||
                 // Not "7 LA ROSA Maria".
                 (isNumber(words[start - 1]) &&
                     !/^LA [A-Z]{2}/.test(`${text} ${words[end]}`))
             const position = isPlaced && positionBesideName(text)
             if (position) {
+                const [before, after] = [
+                    words.slice(0, start),
+                    words.slice(end),
+                ]
+                // What follows a name and its position is a remark.
+                const followsName = !before.every(isNumber)
                 return [
-                    [...words.slice(0, start), ...words.slice(end)],
+                    [
+                        ...before,
+                        ...(followsName ? after.filter(isNumber) : after),
+                    ],
                     position,
                 ]
             }
@@ -98,6 +109,7 @@ function readLine(line: string): Entries {
             .replace(/(?:\bn[or]\.?|#) ?(?=\d)|\(c\)/gi, ' ')
             .replace(/^ ?(\d+)[.):–—-](?=\D)/, '$1 ')
             .replace(/\(/g, ' (')
+            .replace(/ [–—-] /g, ', ')
             .split(' ')
             .filter(word => LETTER.test(word) || hasDigit(word)),
     )

@@ -40,7 +40,8 @@ function columnsOf(row: string[]): RosterColumns | undefined {
     const [number] = placesOf(HEADS.shirt, HEADS.number)
     const [position = -1] = placesOf(HEADS.position)
     const names = placesOf(HEADS.firstName, HEADS.name)
-    return number !== undefined && names.length > 0
+    return number !== undefined &&
+        (names.length > 0 || (heads.length > 1 && !/\d/.test(heads.join())))
         ? { number, names, position }
         : undefined
 }

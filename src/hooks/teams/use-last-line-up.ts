@@ -1,11 +1,11 @@
-import { LineUpPlayer } from '@handball/types/match/line-up'
+import { PastLineUp } from '@handball/rules/teams/planned-line-up'
 import { openLastMatch } from '@handball/store/teams/open-last-match'
 import { selectLastLineUp } from '@handball/store/teams/team-selectors'
 import { useEffect } from 'react'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
 /** Who played the team's last match, once that is read. */
-export function useLastLineUp(teamId?: string): LineUpPlayer[] | undefined {
+export function useLastLineUp(teamId?: string): PastLineUp | undefined {
     const dispatch = useStoreDispatch()
     const lineUp = useStoreValue(state =>
         teamId === undefined ? undefined : selectLastLineUp(state, teamId),

@@ -1,6 +1,7 @@
 import { ById } from '@handball/types/stored-data'
 import { LineUpPlayer } from '@handball/types/match/line-up'
 import { Roster } from '@handball/types/teams/team'
+import { compareText } from '@handball/utils/text'
 import { wholeLineUp } from '@handball/rules/match/line-ups'
 import { withJoined } from './roster-follows'
 import { PlayerEntry, clashText, playersMeant } from './player-entries'
@@ -25,9 +26,15 @@ export interface LineUpPlan {
     changes: ById<DayChange>
 }
 
+export interface PastLineUp {
+    players: LineUpPlayer[]
+    /** Of its match. */
+    createdAt?: string
+}
+
 export interface TeamHistory {
     roster?: Roster
-    lastLineUp?: LineUpPlayer[]
+    lastLineUp?: PastLineUp
 }
 
 /** It only serves the plan. */
@@ -43,6 +50,22 @@ export const enteredPlayers = (
         newcomerId,
     )
 
+/** The last match says who is a keeper, unless the roster has said otherwise since. */
+const withLastKeepers = (roster: Roster, last: PastLineUp): Roster => ({
+    ...roster,
+    players: roster.players.map(player => {
+        const { position, changeTimes } = playerOf(last, player.id) ?? player
+        const isOutdated =
+            compareText(
+                player.changeTimes?.position,
+                changeTimes?.position ?? last.createdAt,
+            ) > 0
+        return !isOutdated && [position, player.position].includes('GK')
+            ? { ...player, position }
+            : player
+    }),
+})
+
 /**
  * Everybody who could play, by number and before any tap; those who do are
  * active. They are the last line-up and the entries, or the entries alone if
@@ -50,14 +73,13 @@ export const enteredPlayers = (
  */
 export function proposedPlayers(
     entries: PlayerEntry[],
-    { roster, lastLineUp = [] }: TeamHistory,
+    { roster, lastLineUp: last = { players: [] } }: TeamHistory,
 ): LineUpPlayer[] {
-    const present = roster ? wholeLineUp(roster) : []
-    const playedLast = present.filter(
-        ({ id }) => playerOf({ players: lastLineUp }, id)?.active,
-    )
+    const remembered = roster && withLastKeepers(roster, last)
+    const present = remembered ? wholeLineUp(remembered) : []
+    const playedLast = present.filter(({ id }) => playerOf(last, id)?.active)
     const usual = playedLast.length > 0 ? playedLast : present
-    const entered = enteredPlayers(entries, roster)
+    const entered = enteredPlayers(entries, remembered)
     const isWholeLineUp =
         entered.length >= Math.min(PLAYERS_ON_COURT, usual.length)
     return withChangedPlayers(
@@ -102,28 +124,29 @@ export function lineUpClash(players: LineUpPlayer[]): string | undefined {
     return clash && `${clash} Take one out, or change a number.`
 }
 
-/**
- * The plan's line-up, and the roster with its new players and names. A keeper's
- * mark stays on the roster too, unless it would wipe out a chosen position.
- */
+/** The plan's line-up, and the roster with what was typed. Taps hold for the match alone. */
 export function fieldedTeam(
-    { entries, changes }: LineUpPlan,
+    plan: LineUpPlan,
     history: TeamHistory & { roster: Roster },
     newId: () => string,
 ): { roster: Roster; lineUp: LineUpPlayer[] } {
     let { roster } = history
-    const lineUp: LineUpPlayer[] = []
-    for (const proposed of proposedPlayers(entries, history)) {
-        const known = playerOf(roster, proposed.id)
-        const id = known?.id ?? newId()
-        const today = { ...withDayChange(proposed, changes[proposed.id]), id }
-        const { position } = ['GK', 'CB'].includes(proposed.position)
-            ? today
-            : proposed
-        roster = withJoined(roster, { ...proposed, id, position })
-        if (today.active) {
-            lineUp.push(today)
+    const players = plannedPlayers(plan, history)
+    const ids = new Map<string, string>()
+    for (const entered of enteredPlayers(plan.entries, roster)) {
+        if (playerOf(roster, entered.id)) {
+            roster = withJoined(roster, entered)
+        } else {
+            // A newcomer has no other position than today's.
+            const { position } = playerOf({ players }, entered.id) ?? entered
+            const id = newId()
+            ids.set(entered.id, id)
+            roster = withJoined(roster, { ...entered, id, position })
         }
     }
-    return { roster, lineUp: lineUp.sort(byNumber) }
+    const lineUp = activePlayers({ players }).map(player => ({
+        ...player,
+        id: ids.get(player.id) ?? player.id,
+    }))
+    return { roster, lineUp }
 }

@@ -9,6 +9,22 @@ import { playsIn } from '@handball/rules/teams/teams'
 import { selectListings } from '@handball/store/selectors'
 import { withPlayerNames } from '@handball/rules/match/line-ups'
 
+/** An import or a deletion of all data closes every match: no older copy may be written behind it. */
+const openBetweenWrites =
+    (matchId: string): Operation<Promise<void>> =>
+    async (dispatch, getState, { writes }) => {
+        await dispatch(openMatch(matchId))
+        await writes.settled()
+        const { listings, matchLogs, unreadable } = getState().data
+        if (
+            listings[matchId] &&
+            !matchLogs[matchId] &&
+            !(matchId in unreadable)
+        ) {
+            await dispatch(openBetweenWrites(matchId))
+        }
+    }
+
 const nameInMatch =
     (
         matchId: string,
@@ -19,7 +35,7 @@ const nameInMatch =
         const openLog = (): MatchLog | undefined =>
             getState().data.matchLogs[matchId]
         const wasOpen = openLog() !== undefined
-        await dispatch(openMatch(matchId))
+        await dispatch(openBetweenWrites(matchId))
         const matchLog = openLog()
         const match =
             matchLog && withPlayerNames(matchLog.match, teamId, players)

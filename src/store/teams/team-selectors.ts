@@ -1,4 +1,4 @@
-import { LineUpPlayer } from '@handball/types/match/line-up'
+import { PastLineUp } from '@handball/rules/teams/planned-line-up'
 import { StoreState } from '@handball/store/types'
 import { Team } from '@handball/types/teams/team'
 import { compareText } from '@handball/utils/text'
@@ -45,13 +45,18 @@ export const selectLastMatch = (
 ): Match | undefined =>
     state.data.matchLogs[selectLastListing(state, teamId)?.id ?? '']?.match
 
-export function selectLastLineUp(
+export const selectLastLineUp: (
     state: StoreState,
     teamId: string,
-): LineUpPlayer[] | undefined {
-    const match = selectLastMatch(state, teamId)
-    return match?.lineUps[sideOf(match, teamId)]
-}
+) => PastLineUp | undefined = createSelector(
+    selectLastMatch,
+    (_: StoreState, teamId: string) => teamId,
+    (match, teamId) =>
+        match && {
+            players: match.lineUps[sideOf(match, teamId)],
+            createdAt: match.createdAt,
+        },
+)
 
 /** The user's own team, on the side that it had in the last match. */
 export function selectRememberedTeam(state: StoreState): Partial<BySide<Team>> {
