@@ -228,3 +228,17 @@ test('a date far from today asks first', async () => {
     await press('setup-start', 'confirm-yes')
     expect(listings()).toMatchObject([{ date: '2072-01-06' }])
 })
+
+test('the calendar starts at the typed date, and types the day that is picked', async () => {
+    await openSetup({ date: '9.1.2027' })
+    await press('setup-date-pick')
+    const calendar = screen.getByTestId('calendar')
+    expect(calendar).toHaveProp('date', new Date(2027, 0, 9).getTime())
+    await act(async () =>
+        fireEvent(calendar, 'change', {
+            nativeEvent: { timestamp: new Date(2027, 0, 16).getTime() },
+        }),
+    )
+    await press('calendar-done')
+    expectTyped({ date: '16 Jan 2027' })
+})

@@ -1,6 +1,6 @@
 import { bySide } from '@handball/rules/match/sides'
 import { createRepository } from '@handball/services/storage/create-repository'
-import { screen } from '@testing-library/react-native'
+import { letScreenDraw } from '@handball/utils/let-screen-draw'
 import { selectOwnRosters } from '@handball/store/selectors'
 import { storeOn } from '../../../fixtures/test-store'
 import {
@@ -10,6 +10,7 @@ import {
     rosterWith,
     stagedMatch,
 } from '../../../fixtures/factories'
+import { act, screen } from '@testing-library/react-native'
 import { press, renderApp, typeInto } from '../../../fixtures/render-app'
 
 const storedRosters = async app =>
@@ -200,6 +201,7 @@ test.each([
         expect(screen.getByTestId('roster-player-21')).toHaveAccessibleName(
             /Ada Borg/,
         )
+        await act(letScreenDraw)
         const { match } = await createRepository(storage).loadMatch(matchId)
         expect(match.lineUps.home).toContainEqual(
             expect.objectContaining({ number, name }),

@@ -5,7 +5,7 @@ import { MatchAction } from '@handball/types/match/action'
 import { compareText } from '@handball/utils/text'
 import { playerReferences } from './checks'
 import { readClock } from '@handball/rules/match/clock'
-import { shortNameFor } from '@handball/rules/teams/teams'
+import { shortNameFor } from '@handball/rules/teams/short-names'
 import {
     BEFORE_THROW_OFF,
     InGoal,

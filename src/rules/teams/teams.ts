@@ -89,5 +89,3 @@ export const unreadableRoster = (id: string): Roster =>
         { id, name: 'Unreadable team', shortName: '?', color: '#808080' },
         0,
     )
-
-export { shortNameFor } from './short-names'

@@ -4,6 +4,7 @@ import { Operation } from '@handball/store/types'
 import { commit } from '@handball/store/commit'
 import { dataChanged } from '@handball/store/data-state'
 import { dateText } from '@handball/utils/date-text'
+import { letScreenDraw } from '@handball/utils/let-screen-draw'
 import { openMatch } from '@handball/store/match/open-match'
 import { playsIn } from '@handball/rules/teams/teams'
 import { selectListings } from '@handball/store/selectors'
@@ -14,6 +15,7 @@ const openBetweenWrites =
     (matchId: string): Operation<Promise<void>> =>
     async (dispatch, getState, { writes }) => {
         await dispatch(openMatch(matchId))
+        await letScreenDraw()
         await writes.settled()
         const { listings, matchLogs, unreadable } = getState().data
         if (
