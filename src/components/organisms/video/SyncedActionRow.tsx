@@ -1,4 +1,4 @@
-import { AppIconButton } from '@handball/components/atoms/AppIconButton'
+import { AppIcon } from '@handball/components/atoms/AppIcon'
 import { AppText } from '@handball/components/atoms/AppText'
 import { SyncedAction } from '@handball/rules/video/video-sync'
 import { Tappable } from '@handball/components/atoms/Tappable'
@@ -6,7 +6,7 @@ import { clockText } from '@handball/utils/clock-text'
 import { themedStyles } from '@handball/hooks/use-app-theme'
 import { videoTimeText } from '@handball/utils/video/video-time-text'
 import { withNamesIsolated } from '@handball/utils/text-direction'
-import { FONT_SIZE, RADIUS, SPACE } from '@handball/theme/tokens'
+import { FONT_SIZE, MIN_TARGET, RADIUS, SPACE } from '@handball/theme/tokens'
 import { ReactElement, memo } from 'react'
 import { Text, View } from 'react-native'
 
@@ -27,6 +27,7 @@ const useStyles = themedStyles(colors => ({
         borderRadius: RADIUS.md,
     },
     current: { borderColor: colors.accent },
+    box: { width: MIN_TARGET, alignItems: 'center', justifyContent: 'center' },
     texts: { flex: 1, paddingRight: SPACE.sm, justifyContent: 'center' },
     text: { fontSize: FONT_SIZE.body - 1, lineHeight: LINE_HEIGHT },
 }))
@@ -66,14 +67,22 @@ export const SyncedActionRow = memo(
                     current && styles.current,
                     { height: height - SPACE.xs },
                 ]}>
-                <AppIconButton
+                <Tappable
                     role="checkbox"
                     aria-checked={ticked}
-                    icon={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'}
                     label={`Highlight ${text}, ${times}`}
                     testID="cue-select"
                     onPress={() => onTick(action.id)}
-                />
+                    style={styles.box}>
+                    <AppIcon
+                        name={
+                            ticked
+                                ? 'checkbox-marked'
+                                : 'checkbox-blank-outline'
+                        }
+                        color={styles.current.borderColor}
+                    />
+                </Tappable>
                 <Tappable
                     label={`Jump to ${text}, ${times}`}
                     testID="cue"
