@@ -39,6 +39,8 @@ export const matchActionSchema = z.object({
     videoSec: optional(videoSecSchema),
     /** Of the last correction, undo or redo. */
     changedAt: optional(instantSchema),
+    /** When undo or redo last brought it back. */
+    restoredAt: optional(instantSchema),
     /** An undone action stays too, so that a merge does not bring it back. */
     deleted: z.boolean(),
 })
