@@ -1,7 +1,9 @@
-import { backupOf } from '../../../fixtures/backups'
+import { Platform } from 'react-native'
 import { fakePicker } from '@react-native-documents/picker'
+import { fakeShareSheet } from 'react-native-share'
 import { pastMatches } from '../../../fixtures/played-match'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { backupOf, foundIn } from '../../../fixtures/backups'
 import { press, renderApp } from '../../../fixtures/render-app'
 
 const file = {
@@ -22,6 +24,34 @@ it('says what the file holds and what Replace deletes; Cancel changes nothing', 
     await press('import-cancel')
     await noticeShows('Nothing was imported.')
     expect(storage.writeCount).toBe(0)
+})
+
+describe('the last backup', () => {
+    const NONE = 'No backup is recorded.'
+    const MADE = 'Last backup: 9 Jan 2027, 18:00'
+
+    it.each([
+        ['ios', 'reset', [], /^The other app has taken/, MADE],
+        ['ios', 'willCancel', [], 'No backup was made.', NONE],
+        ['android', 'reset', [], /^The other app has taken/, MADE],
+        ['android', 'willCancel', ['confirm-no'], 'No backup was made.', NONE],
+        [
+            'android',
+            'willGoToSilentApp',
+            ['confirm-yes'],
+            /^The backup holds/,
+            MADE,
+        ],
+    ])('on %s, after %s %j', async (os, sharing, answer, notice, last) => {
+        jest.replaceProperty(Platform, 'OS', os)
+        const { storage } = await renderApp(pastMatches(1, 1))
+        fakeShareSheet[sharing]()
+        await press('home-settings', 'backup-export', ...answer)
+        await noticeShows(notice)
+        expect(screen.getByTestId('backup-last')).toHaveTextContent(last)
+        const { settings } = await foundIn(storage.values)
+        expect('lastBackupAt' in settings).toBe(last === MADE)
+    })
 })
 
 it('refuses a file over the size limit', async () => {

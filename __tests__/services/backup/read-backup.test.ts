@@ -58,10 +58,19 @@ const awayPlayer = idOf(staged, 'away', 2)
 const FAULTS = [
     ['', 'The file is empty'],
     [clean.slice(0, -40), 'cut off'],
-    ['match,period,clock', 'it is not JSON'],
+    ['match,period,clock', 'is not a backup of this app'],
+    [
+        Buffer.from('ffd8ffe000104a464946', 'hex').toString(),
+        'is not a backup of this app',
+    ],
+    [
+        Buffer.from('89504e470d0a1a0a0000', 'hex').toString(),
+        'is not a backup of this app',
+    ],
     ['{"name":"other app"}', 'no schemaVersion'],
-    ['null', 'no schemaVersion'],
-    ['[]', 'no schemaVersion'],
+    ['null', 'is not a backup of this app'],
+    ['[]', 'is not a backup of this app'],
+    [Buffer.from(`\ufeff${clean}`, 'utf16le').swap16().toString(), 'not UTF-8'],
     [Buffer.from(clean, 'utf16le').toString(), 'not UTF-8'],
     [
         Buffer.from(clean.replace('Nord', 'Nörd'), 'latin1').toString(),
@@ -70,24 +79,70 @@ const FAULTS = [
     ['{"schemaVersion":3}', 'newer version of this app (schemaVersion 3)'],
     [edited(file => (file.schemaVersion = 0)), 'schemaVersion is 0'],
     [edited(file => delete file.actions), 'actions is missing'],
-    [edited(file => (file.teams = {})), 'teams is {} (expected a list)'],
+    [edited(file => (file.teams = {})), 'teams is {}. It must be a list.'],
     [
         edited(file => (file.players[1] = null)),
         'In player 2, the entry is null',
     ],
-    [withFields('actions', 1, { type: 'gaol' }), 'In action 2, type is "gaol"'],
+    [
+        withFields('actions', 1, { type: 'gaol' }),
+        'In action 2, type is "gaol", but must be one of goal, miss, save',
+    ],
     [
         withFields('actions', 0, { deleted: undefined }),
         'In action 1, deleted is missing',
     ],
-    [withFields('players', 2, { number: 100 }), 'In player 3, number is 100'],
+    [
+        withFields('players', 2, { number: 100 }),
+        'In player 3, number is 100, but must be at most 99.',
+    ],
+    [
+        withFields('players', 2, { number: '7' }),
+        'number is "7", but must be a number without quotes.',
+    ],
+    [
+        withFields('players', 2, { number: 7.5 }),
+        'number is 7.5, but must be a whole number.',
+    ],
+    [
+        withFields('players', 2, { name: '' }),
+        'name is "", but must be at least 1 character long.',
+    ],
+    [
+        withFields('players', 2, { active: 'yes' }),
+        'active is "yes", but must be true or false.',
+    ],
+    [
+        withFields('players', 2, { id: 'p3' }),
+        'id is "p3", but must be an id such as',
+    ],
+    [
+        withFields('teams', 0, { color: 'red' }),
+        'color is "red", but must be a colour such as #1565c0.',
+    ],
+    [
+        withFields('matches', 0, { periodCount: 4 }),
+        'periodCount is 4, but must be one of 1, 2, 3.',
+    ],
+    [
+        withFields('matches', 0, { extraHalfLengthsSec: [1, 1, 1] }),
+        'but must be a list of at most 2.',
+    ],
+    [
+        withFields('matches', 0, { changeTimes: { date: 'today' } }),
+        'changeTimes.date is "today", but must be a time with its zone',
+    ],
+    [
+        withLineUp(home => delete home[1].name),
+        'lineUps.home.2.name is missing.',
+    ],
     [
         withFields('teams', 1, { name: 'x'.repeat(999) }),
         `In team 2, name is "${'x'.repeat(39)}…`,
     ],
     [
         withFields('matches', 0, { date: '2027-02-30' }),
-        'In match 1, date is "2027-02-30"',
+        'In match 1, date is "2027-02-30", but must be a real date',
     ],
     [
         withFields('teams', 1, { id: staged.rosters.home.team.id }),
@@ -291,9 +346,14 @@ it.each([
     '2027-01-09T19:00:00.000+0100',
     '2027-01-09 18:00:00.000Z',
     '2027-01-09T18:00:00Z',
-])('reads the time %s as the app spells it', async finishedAt => {
-    const { value } = await readBackup(withFields('matches', 0, { finishedAt }))
-    expect(value.matchLogs[0].match.finishedAt).toBe('2027-01-09T18:00:00.000Z')
+])('reads the time %s as the app spells it', async time => {
+    const text = edited(({ matches: [match] }) => {
+        match.finishedAt = time
+        match.lineUps.away[0].changeTimes = { name: time }
+    })
+    const [{ match }] = (await readBackup(text)).value.matchLogs
+    expect(match.finishedAt).toBe('2027-01-09T18:00:00.000Z')
+    expect(match.lineUps.away[0].changeTimes.name).toBe(match.finishedAt)
 })
 
 it('refuses a time that names no zone', async () => {

@@ -1,3 +1,4 @@
+import { THROW_OFF } from '../../../fixtures/factories'
 import { exportBackup } from '@handball/store/backup/export-backup'
 import { fakeShareSheet } from 'react-native-share'
 import { pastMatches } from '../../../fixtures/played-match'
@@ -96,10 +97,28 @@ it('names a match that cannot be read, and backs up the rest', async () => {
     expect(noticeOf(unlisted.store)).toContain('cannot be read: 1 match.')
 })
 
-it('leaves out a match for which an import would refuse the file', async () => {
+it('holds a match with very many starts and stops', async () => {
+    const [staged] = pastMatches(1, 4)
+    staged.matchLog.match.clockLog = Array.from({ length: 6000 }, (_, at) => ({
+        at: THROW_OFF + at * 100,
+        period: 2,
+        clockMs: 1_800_000 + at * 50,
+        running: at % 2 === 0,
+    }))
+    const { store } = await storeWith([staged])
+    const { matchLogs } = await restored(await exportedText(store))
+    expect(matchLogs[0].match).toEqual(staged.matchLog.match)
+})
+
+it('leaves out a damaged match for which an import would refuse the file', async () => {
     const [odd, whole] = pastMatches(2, 4)
-    odd.matchLog.actions[0].clockSec = 9999
-    const { store } = await storeWith([odd, whole])
+    const values = await storedMatches([odd, whole])
+    const key = `match:${odd.matchLog.match.id}`
+    values.set(
+        key,
+        values.get(key).replace(/"clockSec":\d+/, '"clockSec":9999'),
+    )
+    const { store } = await storeOn(values)
     expect((await restored(await exportedText(store))).matchLogs).toHaveLength(
         1,
     )

@@ -5,6 +5,7 @@ import { Match } from '@handball/types/match/match'
 import { MatchAction } from '@handball/types/match/action'
 import { MatchLog } from '@handball/types/match/match-log'
 import { Roster } from '@handball/types/teams/team'
+import { isSame } from '@handball/utils/is-same'
 import { ById, Change } from '@handball/types/stored-data'
 import { bySide, sideOf, teamIdOf } from '@handball/rules/match/sides'
 import { hasOwnName, playerOf } from '@handball/rules/teams/roster'
@@ -31,9 +32,6 @@ export const MATCH_PARTS: Parts<Match> = {
     lineUps: null,
     keeperChanges: null,
 }
-
-export const isSame = (one: unknown, other: unknown): boolean =>
-    one === other || JSON.stringify(one) === JSON.stringify(other)
 
 /** The fields in which two versions differ, each with the name of its time. */
 export function differences<Value extends Stamped>(
@@ -130,7 +128,10 @@ function stampedAction(
     ) {
         return action
     }
-    return { ...action, changedAt: timeAfter(stored.changedAt, now) }
+    const changedAt = timeAfter(stored.changedAt, now)
+    const restoredAt =
+        stored.deleted && !action.deleted ? changedAt : stored.restoredAt
+    return { ...action, changedAt, restoredAt }
 }
 
 export const lineUpOfTeam = (match: Match, teamId: string): LineUpPlayer[] =>

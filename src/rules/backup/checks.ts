@@ -1,3 +1,4 @@
+import { BACKUP_LIMITS } from '@handball/types/backup/backup'
 import { ById } from '@handball/types/stored-data'
 import { LIMITS } from '@handball/types/limits'
 import { MatchAction } from '@handball/types/match/action'
@@ -224,3 +225,13 @@ export function matchLogProblem({ match, actions }: MatchPlay): Problem {
         })
     )
 }
+
+/** `2001 matches, and the limit is 2000` */
+export const countsProblem = (
+    counts: Record<'teams' | 'matches', number>,
+): Problem =>
+    firstProblem(['matches', 'teams'] as const, list =>
+        counts[list] > BACKUP_LIMITS[list]
+            ? `${counts[list]} ${list}, and the limit is ${BACKUP_LIMITS[list]}`
+            : undefined,
+    )

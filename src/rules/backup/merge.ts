@@ -1,98 +1,101 @@
 import { ById } from '@handball/types/stored-data'
 import { LIMITS } from '@handball/types/limits'
-import { MatchLog } from '@handball/types/match/match-log'
+import { MatchAction } from '@handball/types/match/action'
 import { Parsed } from '@handball/utils/parsed'
-import { Roster } from '@handball/types/teams/team'
-import { bySide } from '@handball/rules/match/sides'
 import { dateText } from '@handball/utils/date-text'
-import { wearerOf } from '@handball/rules/teams/roster'
-import { BACKUP_LIMITS, TeamsAndMatches } from '@handball/types/backup/backup'
-import { firstProblem, teamsOfPlayers } from './checks'
+import { isSame } from '@handball/utils/is-same'
+import { mergedMatchLog } from './merge-match'
+import { mergedRoster } from './merge-roster'
+import { teamIdOf } from '@handball/rules/match/sides'
+import { CheckedBackup, TeamsAndMatches } from '@handball/types/backup/backup'
+import { MatchListing, SIDES } from '@handball/types/match/match'
+import { MatchLog, MatchPlay } from '@handball/types/match/match-log'
+import { Player, Roster } from '@handball/types/teams/team'
+import {
+    Problem,
+    countsProblem,
+    firstProblem,
+    teamProblem,
+    teamsOfPlayers,
+} from './checks'
+import { scoreOf, shootOutScoreOf } from '@handball/rules/match/actions'
 
 export interface Device {
     rosters: ById<Roster>
-    /** At least those that the file holds too. */
+    listings: ById<MatchListing>
+    /** Those of which the file holds another version. */
     matchLogs: ById<MatchLog>
-    matchCount: number
     /** Teams and matches that are stored but cannot be read. They are left alone. */
     unreadableIds: Set<string>
 }
 
-export interface MergeTally {
-    teams: number
-    players: number
-    matches: number
-    actions: number
-    videoLinks: number
-    /** New players whose number somebody on the device wears. */
-    madeInactive: number
-    /** Teams and matches that were on the device already. */
-    inBoth: number
-    unreadable: number
-}
+export type Counts = Record<
+    'teams' | 'players' | 'matches' | 'actions' | 'videoLinks',
+    number
+>
 
-/** Only the teams and matches that have to be written. */
+/** Both with the sides that the match has after the merge. */
+export type MergedScore = Record<'before' | 'after', MatchPlay>
+
+/** What a merge would write, and what the user is told of it. */
 export interface Merge extends TeamsAndMatches {
-    tally: MergeTally
+    added: Counts
+    /** Those on the device that take something from the file. */
+    updated: Pick<Counts, 'teams' | 'matches'>
+    scoreChanges: MergedScore[]
+    /** Players who leave their roster because somebody else wears their number. */
+    displaced: Player[]
+    /** Teams and matches whose copy on the device cannot be read. */
+    skipped: number
 }
 
-function lackedBy<Entry extends { id: string }>(
-    own: Entry[],
-    offered: Entry[],
-): Entry[] {
-    const known = new Set(own.map(entry => entry.id))
-    return offered.filter(entry => !known.has(entry.id))
-}
+export const countingActions = ({ actions }: MatchPlay): MatchAction[] =>
+    actions.filter(action => !action.deleted)
+
+/** In all that a backup holds of them. */
+export const areSameCopies = (one: MatchLog, other: MatchLog): boolean =>
+    isSame(one.match, other.match) &&
+    isSame(one.videoLink, other.videoLink) &&
+    isSame(one.actions, other.actions)
 
 function addRoster(merge: Merge, offered: Roster, own?: Roster): void {
-    const base = own ?? { ...offered, players: [] }
-    const added = lackedBy(base.players, offered.players).map(player => {
-        const clashes = player.active && wearerOf(base, player.number)
-        merge.tally.madeInactive += clashes ? 1 : 0
-        return clashes ? { ...player, active: false } : player
-    })
-    merge.tally[own ? 'inBoth' : 'teams'] += 1
-    merge.tally.players += added.length
-    if (!own || added.length > 0) {
-        merge.rosters.push({ ...base, players: [...base.players, ...added] })
+    const { roster, displaced } = mergedRoster(own ?? offered, offered)
+    if (!isSame(roster, own)) {
+        merge.rosters.push(roster)
+        merge.displaced.push(...displaced)
+        merge[own ? 'updated' : 'added'].teams += 1
+        merge.added.players +=
+            roster.players.length - (own?.players.length ?? 0)
     }
 }
 
-function addMatchLog(merge: Merge, offered: MatchLog, own?: MatchLog): void {
-    const base = own ?? { ...offered, actions: [], videoLink: undefined }
-    const added = lackedBy(base.actions, offered.actions)
-    const linked = !base.videoLink && offered.videoLink !== undefined
-    merge.tally[own ? 'inBoth' : 'matches'] += 1
-    merge.tally.actions += added.filter(action => !action.deleted).length
-    merge.tally.videoLinks += linked ? 1 : 0
-    if (!own) {
-        merge.matchLogs.push(offered)
-    } else if (added.length > 0 || linked) {
-        merge.matchLogs.push({
-            ...own,
-            match: {
-                ...own.match,
-                lineUps: bySide(side => [
-                    ...own.match.lineUps[side],
-                    ...lackedBy(
-                        own.match.lineUps[side],
-                        offered.match.lineUps[side],
-                    ).map(player => ({ ...player, active: false })),
-                ]),
-            },
-            // At the end, since undo finds its actions by their places.
-            actions: [...own.actions, ...added],
-            redo: added.length > 0 ? [] : own.redo,
-            videoLink: own.videoLink ?? offered.videoLink,
-        })
+const resultOf = ({ match, actions }: MatchPlay): unknown => [
+    scoreOf(match, actions),
+    shootOutScoreOf({ ...match, hasShootOut: true }, actions),
+]
+
+function addMatchLog(merge: Merge, after: MatchLog, own?: MatchLog): void {
+    if (own && areSameCopies(own, after)) {
+        return
+    }
+    const known = new Set(own?.actions.map(({ id }) => id))
+    merge.matchLogs.push(after)
+    merge[own ? 'updated' : 'added'].matches += 1
+    merge.added.actions += countingActions(after).filter(
+        ({ id }) => !known.has(id),
+    ).length
+    merge.added.videoLinks += after.videoLink && !own?.videoLink ? 1 : 0
+    if (own) {
+        const match = { ...after.match, hasShootOut: own.match.hasShootOut }
+        const before = { match, actions: own.actions }
+        if (!isSame(resultOf(before), resultOf(after))) {
+            merge.scoreChanges.push({ before, after })
+        }
     }
 }
 
 /** The app never changes these, so the file was edited; the two cannot be joined. */
-function contradiction(
-    device: Device,
-    file: TeamsAndMatches,
-): string | undefined {
+function contradiction(device: Device, file: TeamsAndMatches): Problem {
     const teamOf = teamsOfPlayers(Object.values(device.rosters))
     return (
         firstProblem(
@@ -103,65 +106,66 @@ function contradiction(
                     : `${name} is in another team on this device than in the file.`,
         ) ??
         firstProblem(file.matchLogs, ({ match }) => {
-            const own = device.matchLogs[match.id]?.match ?? match
-            const fixed = ['homeTeamId', 'awayTeamId', 'halfLengthSec'] as const
-            const field = fixed.find(name => own[name] !== match[name])
-            return (
-                field &&
-                `The match of ${dateText(match.date)} has another ${field} on this device than in the file.`
-            )
+            const own = device.listings[match.id] ?? match
+            return SIDES.some(side => teamProblem(own, teamIdOf(match, side)))
+                ? `The match of ${dateText(match.date)} has other teams on this device than in the file.`
+                : undefined
         })
     )
 }
 
-function excess(device: Device, merge: Merge): string | undefined {
-    if (device.matchCount + merge.tally.matches > LIMITS.matches) {
-        return `Together they are more than ${LIMITS.matches} matches, which is the limit.`
-    }
-    const teamCount = Object.keys(device.rosters).length + merge.tally.teams
-    if (teamCount > BACKUP_LIMITS.teams) {
-        return `Together they are more than ${BACKUP_LIMITS.teams} teams, which is the limit.`
-    }
-    return firstProblem(merge.matchLogs, ({ match, actions }) =>
-        actions.length > LIMITS.actionsPerMatch
-            ? `The match of ${dateText(match.date)} would have more than ${LIMITS.actionsPerMatch} actions, which is the limit.`
-            : undefined,
-    )
+function excess(device: Device, merge: Merge): Problem {
+    const tooMany = countsProblem({
+        teams:
+            Object.values(device.rosters).filter(({ team }) => !team.isSample)
+                .length + merge.added.teams,
+        matches:
+            Object.values(device.listings).filter(({ isSample }) => !isSample)
+                .length + merge.added.matches,
+    })
+    return tooMany
+        ? `The file and this device together have ${tooMany}.`
+        : firstProblem(merge.matchLogs, ({ match, actions }) =>
+              actions.length > LIMITS.actionsPerMatch
+                  ? `The match of ${dateText(match.date)} would have more than ${LIMITS.actionsPerMatch} actions, which is the limit.`
+                  : undefined,
+          )
 }
 
-/** Adds what the device lacks, and changes nothing that it has. */
-export function mergedInto(
-    device: Device,
-    file: TeamsAndMatches,
-): Parsed<Merge> {
+/** Adds what the device lacks and, of what both hold, keeps the later change. */
+export function mergedInto(device: Device, file: CheckedBackup): Parsed<Merge> {
+    const contradicted = contradiction(device, file)
+    if (contradicted) {
+        return { problem: contradicted }
+    }
     const merge: Merge = {
         rosters: [],
         matchLogs: [],
-        tally: {
-            teams: 0,
-            players: 0,
-            matches: 0,
-            actions: 0,
-            videoLinks: 0,
-            madeInactive: 0,
-            inBoth: 0,
-            unreadable: 0,
-        },
+        added: { teams: 0, players: 0, matches: 0, actions: 0, videoLinks: 0 },
+        updated: { teams: 0, matches: 0 },
+        scoreChanges: [],
+        displaced: [],
+        skipped: 0,
     }
     for (const roster of file.rosters) {
         if (device.unreadableIds.has(roster.team.id)) {
-            merge.tally.unreadable += 1
+            merge.skipped += 1
         } else {
             addRoster(merge, roster, device.rosters[roster.team.id])
         }
     }
-    for (const matchLog of file.matchLogs) {
-        if (device.unreadableIds.has(matchLog.match.id)) {
-            merge.tally.unreadable += 1
-        } else {
-            addMatchLog(merge, matchLog, device.matchLogs[matchLog.match.id])
+    for (const offered of file.matchLogs) {
+        const { id } = offered.match
+        const own = device.matchLogs[id]
+        if (device.unreadableIds.has(id)) {
+            merge.skipped += 1
+        } else if (own) {
+            const isInferred = file.inferredIds.has(id)
+            addMatchLog(merge, mergedMatchLog(own, offered, isInferred), own)
+        } else if (!device.listings[id]) {
+            addMatchLog(merge, offered)
         }
     }
-    const problem = contradiction(device, file) ?? excess(device, merge)
+    const problem = excess(device, merge)
     return problem ? { problem } : { value: merge }
 }

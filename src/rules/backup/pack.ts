@@ -2,12 +2,14 @@ import { Roster } from '@handball/types/teams/team'
 import { SIDES } from '@handball/types/match/match'
 import { teamIdOf } from '@handball/rules/match/sides'
 import { unreadableRoster } from '@handball/rules/teams/teams'
+import { withOneWearerEach } from './merge-roster'
 import {
+    BACKUP_LIMITS,
     BACKUP_VERSION,
     Backup,
     TeamsAndMatches,
 } from '@handball/types/backup/backup'
-import { matchLogProblem, teamsOfPlayers } from './checks'
+import { countsProblem, matchLogProblem, teamsOfPlayers } from './checks'
 
 /**
  * Adds a stand-in for each team and player that a match needs and that could
@@ -17,7 +19,7 @@ function withStandIns({ rosters, matchLogs }: TeamsAndMatches): Roster[] {
     const whole = new Map(
         rosters.map(({ team, players }) => [
             team.id,
-            { team, players: [...players] },
+            { team, players: withOneWearerEach(players) },
         ]),
     )
     const teamOf = teamsOfPlayers(rosters)
@@ -66,3 +68,15 @@ export function backupText(
     // An import takes this character, unescaped, as a sign of a wrong encoding.
     return JSON.stringify(backup).replace(/\ufffd/g, '\\ufffd')
 }
+
+const MOST_BYTES_PER_CHARACTER = 3
+
+/** Whether an import would refuse this file for its size. */
+export const isBeyondImport = (
+    { rosters, matchLogs }: TeamsAndMatches,
+    text: string,
+): boolean =>
+    countsProblem({ teams: rosters.length, matches: matchLogs.length }) !==
+        undefined ||
+    (text.length * MOST_BYTES_PER_CHARACTER > BACKUP_LIMITS.fileBytes &&
+        new TextEncoder().encode(text).length > BACKUP_LIMITS.fileBytes)

@@ -4,10 +4,18 @@ const INSTANT_FIELDS = [
     'exportedAt',
     'createdAt',
     'changedAt',
+    'restoredAt',
     'finishedAt',
     'until',
 ]
-const LIST_FIELDS = ['formerly', 'syncPoints', 'keeperChanges']
+const NESTED_FIELDS = [
+    'formerly',
+    'syncPoints',
+    'keeperChanges',
+    'lineUps',
+    'home',
+    'away',
+]
 const PLAIN = /^.{10}T.{12}Z$/
 
 function plainInstant(text: string): string {
@@ -17,22 +25,32 @@ function plainInstant(text: string): string {
         : text
 }
 
+function respell(fields: Record<string, unknown>, names: string[]): void {
+    for (const name of names) {
+        const text = fields[name]
+        if (typeof text === 'string' && !PLAIN.test(text)) {
+            fields[name] = plainInstant(text)
+        }
+    }
+}
+
 /**
  * Rewrites an entry's times, in place, as the app spells them: in UTC, with
  * milliseconds. They are sorted and matched as text.
  */
 export function respellInstants(entry: unknown): void {
     const fields: Record<string, unknown> = Object(entry)
-    for (const name of INSTANT_FIELDS) {
-        const text = fields[name]
-        if (typeof text === 'string' && !PLAIN.test(text)) {
-            fields[name] = plainInstant(text)
-        }
+    respell(fields, INSTANT_FIELDS)
+    if (typeof fields.changeTimes === 'object') {
+        const times = Object(fields.changeTimes)
+        respell(times, Object.keys(times))
     }
-    for (const name of LIST_FIELDS) {
-        const list = fields[name]
-        if (Array.isArray(list)) {
-            list.forEach(respellInstants)
+    for (const name of NESTED_FIELDS) {
+        const nested = fields[name]
+        if (Array.isArray(nested)) {
+            nested.forEach(respellInstants)
+        } else if (nested) {
+            respellInstants(nested)
         }
     }
 }

@@ -1,11 +1,11 @@
-import { LIMITS } from '@handball/types/limits'
 import { Parsed } from '@handball/utils/parsed'
 import { ReportProgress } from '@handball/types/stored-data'
+import { countsProblem } from '@handball/rules/backup/checks'
+import { fieldProblemText } from '@handball/wording/backup/field-problem'
 import { letScreenDraw } from '@handball/utils/let-screen-draw'
 import { respellInstants } from './plain-instants'
 import { z } from 'zod'
 import {
-    BACKUP_LIMITS,
     BACKUP_VERSION,
     Backup,
     CheckedBackup,
@@ -18,12 +18,11 @@ import {
 } from '@handball/rules/backup/unpack'
 
 const ENTRIES_PER_SLICE = 2500
-const SHOWN_LETTERS = 40
 
 const versionSchema = z.object({ schemaVersion: z.int() })
 
 // The entries are checked one by one, to show progress and to stop at the first fault.
-const anyList = z.custom<unknown[]>(Array.isArray, 'expected a list')
+const anyList = z.custom<unknown[]>(Array.isArray, 'It must be a list.')
 const outlineSchema = backupSchema.extend({
     teams: anyList,
     players: anyList,
@@ -33,25 +32,18 @@ const outlineSchema = backupSchema.extend({
 })
 type Outline = z.infer<typeof outlineSchema>
 
-/** `type is "gaol" (Invalid option: ...)` */
-function issueText({ issues: [issue] }: z.ZodError, entry: unknown): string {
-    const path = issue?.path ?? []
-    const field = path.join('.') || 'the entry'
-    const found = path.reduce(
-        (value: unknown, key) => Object(value)[key],
-        entry,
-    )
-    if (found === undefined) {
-        return `${field} is missing`
-    }
-    const text = JSON.stringify(found)
-    const more = text.length > SHOWN_LETTERS ? '…' : ''
-    return `${field} is ${text.slice(0, SHOWN_LETTERS)}${more} (${issue?.message})`
-}
+/** An opening brace, after whatever another encoding leaves before it. */
+const START_OF_JSON = /^[\s\0\ufffd]*\{/
 
 function parseJson(text: string): Parsed<unknown> {
     if (text.trim() === '') {
         return { problem: 'The file is empty.' }
+    }
+    if (!START_OF_JSON.test(text)) {
+        return {
+            problem:
+                'The file is not a backup of this app. Look for one named “Handball backup” with a date.',
+        }
     }
     // What a decoder leaves of bytes that are not UTF-8: names would be garbled.
     if (text.includes('\ufffd') || text.includes('\0')) {
@@ -64,9 +56,7 @@ function parseJson(text: string): Parsed<unknown> {
         return { value: JSON.parse(text) }
     } catch {
         return {
-            problem: /^\s*\{/.test(text)
-                ? 'The file is cut off or damaged. Copy or export it again.'
-                : 'The file is not a backup of this app: it is not JSON.',
+            problem: 'The file is cut off or damaged. Copy or export it again.',
         }
     }
 }
@@ -88,20 +78,14 @@ function outlineOf(json: unknown): Parsed<Outline> {
     const { data, error } = outlineSchema.safeParse(json)
     if (error) {
         return {
-            problem: `The file is not a valid backup of this app: ${issueText(error, json)}.`,
+            problem: `The file is not a valid backup of this app: ${fieldProblemText(error.issues[0]!, json)}`,
         }
     }
-    for (const [list, limit] of [
-        ['matches', LIMITS.matches],
-        ['teams', BACKUP_LIMITS.teams],
-    ] as const) {
-        if (data[list].length > limit) {
-            return {
-                problem: `The file has ${data[list].length} ${list}, and the limit is ${limit}.`,
-            }
-        }
-    }
-    return { value: data }
+    const tooMany = countsProblem({
+        teams: data.teams.length,
+        matches: data.matches.length,
+    })
+    return tooMany ? { problem: `The file has ${tooMany}.` } : { value: data }
 }
 
 const LISTS: ListName[] = [
@@ -127,7 +111,7 @@ async function checkEntries(
             const { data, error } = schema.safeParse(entry)
             if (error) {
                 return {
-                    problem: `In ${placeText(list, position)}, ${issueText(error, entry)}.`,
+                    problem: `In ${placeText(list, position)}, ${fieldProblemText(error.issues[0]!, entry)}`,
                 }
             }
             entries[position] = data

@@ -1,69 +1,62 @@
-import { BACKUP_LIMITS } from '@handball/types/backup/backup'
 import { MatchListing } from '@handball/types/match/match'
 import { ReportProgress } from '@handball/types/stored-data'
+import { ShareOutcome } from '@handball/services/device/contracts'
+import { TeamsAndMatches } from '@handball/types/backup/backup'
 import { causeText } from '@handball/utils/text'
+import { changeSettings } from '@handball/store/settings/change-settings'
+import { isoDateOf } from '@handball/utils/date-text'
 import { readMatches } from '@handball/store/match/read-matches'
 import { shareTextFile } from '@handball/services/device/share'
 import { Operation, StoreState } from '@handball/store/types'
-import { backupText, packable } from '@handball/rules/backup/pack'
+import {
+    backupText,
+    isBeyondImport,
+    packable,
+} from '@handball/rules/backup/pack'
 import {
     contentsText,
     countsText,
+    matchNameText,
     sentences,
 } from '@handball/wording/backup/backup-wording'
-import { dateText, isoDateOf } from '@handball/utils/date-text'
 import { errorShown, infoShown } from '@handball/store/notice-state'
-import { selectOwnRosters, selectRoster } from '@handball/store/selectors'
+import {
+    selectListings,
+    selectOwnRosters,
+    selectRoster,
+} from '@handball/store/selectors'
 
 const MATCHES_NAMED = 3
 
+/** A file that was offered to the user, who may not have saved it. */
+export interface SharedBackup {
+    exportedAt: string
+    outcome: ShareOutcome
+    contents: string
+    /** Empty if the file holds everything. */
+    losses: string
+    isTooLarge: boolean
+}
+
 function namesText(state: StoreState, listings: MatchListing[]): string {
-    const nameOf = (teamId: string): string =>
-        selectRoster(state, teamId).team.name
     const names = listings
         .slice(0, MATCHES_NAMED)
-        .map(
-            listing =>
-                `${nameOf(listing.homeTeamId)} – ${nameOf(listing.awayTeamId)}, ${dateText(listing.date)}`,
+        .map(listing =>
+            matchNameText(listing, teamId => selectRoster(state, teamId)),
         )
     return names.length === 0
         ? ''
         : ` (${names.join('; ')}${listings.length > names.length ? '; …' : ''})`
 }
 
-/** Shares every team and match but the sample, locked matches included. */
-export const exportBackup =
-    (onProgress?: ReportProgress): Operation<Promise<void>> =>
-    async (dispatch, getState, { repository, writes, now }) => {
-        await writes.settled()
+const lossesText =
+    (packed: TeamsAndMatches): Operation<string> =>
+    (_, getState, { repository }) => {
         const state = getState()
-        const listings = Object.values(state.data.listings).filter(
-            listing => !listing.isSample,
-        )
-        const matchLogs = await dispatch(
-            readMatches(
-                listings.map(listing => listing.id),
-                onProgress,
-            ),
-        )
-        const packed = packable({
-            rosters: selectOwnRosters(state),
-            matchLogs: Object.values(matchLogs),
-        })
-        const text = backupText(packed, now())
-        try {
-            await shareTextFile({
-                name: `Handball backup ${isoDateOf(now())}.json`,
-                mimeType: 'application/json',
-                text,
-            })
-        } catch (error) {
-            dispatch(errorShown(`No backup was made: ${causeText(error)}`))
-            return
-        }
-
         const inFile = new Set(packed.matchLogs.map(({ match }) => match.id))
-        const leftOut = listings.filter(listing => !inFile.has(listing.id))
+        const leftOut = selectListings(state).filter(
+            listing => !listing.isSample && !inFile.has(listing.id),
+        )
         const unreadable = repository.unreadableIds()
         const unlisted = unreadable.matches.filter(
             id => !state.data.listings[id],
@@ -78,14 +71,79 @@ export const exportBackup =
             teams: lostTeams.size,
             matches: leftOut.length + unlisted.length,
         }
-        const warnings = sentences(
+        return sentences(
             lost.teams + lost.matches > 0 &&
                 `Left out, as it cannot be read: ${countsText(lost)}${namesText(state, leftOut)}.`,
             lost.teams > 0 &&
-                'Matches of such a team are in the file, without its names.',
-            text.length > BACKUP_LIMITS.fileBytes &&
-                'The file is too large to import again: delete some matches and make another.',
+                'Matches of such a team are in the file, without its name.',
         )
-        const held = `The backup holds ${contentsText(packed)}.`
-        dispatch(warnings ? errorShown(`${held} ${warnings}`) : infoShown(held))
+    }
+
+/** Shares every team and match but the sample, locked matches included. `concludeBackup` follows. */
+export const exportBackup =
+    (
+        onProgress?: ReportProgress,
+    ): Operation<Promise<SharedBackup | undefined>> =>
+    async (dispatch, getState, { writes, now }) => {
+        await writes.settled()
+        const matchIds = Object.values(getState().data.listings)
+            .filter(listing => !listing.isSample)
+            .map(listing => listing.id)
+        const matchLogs = await dispatch(readMatches(matchIds, onProgress))
+        const packed = packable({
+            rosters: selectOwnRosters(getState()),
+            matchLogs: Object.values(matchLogs),
+        })
+        const at = now()
+        const text = backupText(packed, at)
+        try {
+            const outcome = await shareTextFile({
+                name: `Handball backup ${isoDateOf(at)}.json`,
+                mimeType: 'application/json',
+                text,
+            })
+            return {
+                exportedAt: new Date(at).toISOString(),
+                outcome,
+                contents: contentsText(packed),
+                losses: dispatch(lossesText(packed)),
+                isTooLarge: isBeyondImport(packed, text),
+            }
+        } catch (error) {
+            dispatch(errorShown(`No backup was made: ${causeText(error)}`))
+            return undefined
+        }
+    }
+
+const OUTCOME_TEXTS: Record<Exclude<ShareOutcome, 'cancelled'>, string> = {
+    handedOn: 'The other app has taken the file.',
+    downloadStarted: 'The download has started.',
+    unconfirmed: '',
+}
+
+/** Says what is known of the file, and keeps its time. */
+export const concludeBackup =
+    (shared: SharedBackup): Operation<Promise<void>> =>
+    async dispatch => {
+        const { exportedAt, outcome, contents, losses, isTooLarge } = shared
+        if (outcome === 'cancelled') {
+            dispatch(infoShown('No backup was made.'))
+            return
+        }
+        const text = sentences(
+            OUTCOME_TEXTS[outcome],
+            `The backup holds ${contents}.`,
+            losses,
+            isTooLarge &&
+                'The file is too large to import again: delete some teams or matches and make another.',
+        )
+        dispatch(losses || isTooLarge ? errorShown(text) : infoShown(text))
+        if (!isTooLarge) {
+            await dispatch(
+                changeSettings(
+                    { lastBackupAt: exportedAt },
+                    'the date of the last backup',
+                ),
+            )
+        }
     }

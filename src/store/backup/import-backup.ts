@@ -1,10 +1,12 @@
+import { Merge } from '@handball/rules/backup/merge'
 import { Operation } from '@handball/store/types'
+import { Parsed } from '@handball/utils/parsed'
 import { causeText } from '@handball/utils/text'
 import { commitInBulk } from '@handball/store/commit'
-import { mergedInto } from '@handball/rules/backup/merge'
 import { pickTextFile } from '@handball/services/device/pick-text-file'
 import { readBackup } from '@handball/services/backup/read-backup'
-import { readMatches } from '@handball/store/match/read-matches'
+import { selectListings } from '@handball/store/selectors'
+import { settingsBackedBy } from './last-backup'
 import {
     BACKUP_LIMITS,
     CheckedBackup,
@@ -50,11 +52,12 @@ const changeFor = ({ rosters, matchLogs }: TeamsAndMatches): Change => ({
 
 export const replaceWithBackup =
     (
-        file: TeamsAndMatches,
+        file: CheckedBackup,
         onProgress?: ReportProgress,
     ): Operation<Promise<void>> =>
     async dispatch => {
-        const change = { wipe: true, ...changeFor(file) }
+        const settings = dispatch(settingsBackedBy(file))
+        const change = { wipe: true, ...changeFor(file), settings }
         if (await dispatch(commitInBulk(change, SUBJECT, onProgress))) {
             dispatch(
                 infoShown(`Replaced: this device holds ${contentsText(file)}.`),
@@ -62,46 +65,24 @@ export const replaceWithBackup =
         }
     }
 
+/** Applies what `planMerge` made of this file. */
 export const mergeBackup =
     (
-        file: TeamsAndMatches,
+        file: CheckedBackup,
+        { value: merge, problem }: Parsed<Merge>,
         onProgress?: ReportProgress,
     ): Operation<Promise<void>> =>
-    async (dispatch, getState, { repository, writes }) => {
-        await writes.settled()
-        const { rosters, listings } = getState().data
-        const inBoth = file.matchLogs
-            .map(({ match }) => match.id)
-            .filter(id => listings[id])
-        // Reading fills the first half of the progress, and writing the second.
-        const matchLogs = await dispatch(
-            readMatches(inBoth, (done, total) => onProgress?.(done, 2 * total)),
-        )
-        const { teams, matches } = repository.unreadableIds()
-        const { value: merge, problem } = mergedInto(
-            {
-                rosters,
-                matchLogs,
-                matchCount: Object.values(listings).filter(
-                    listing => !listing.isSample,
-                ).length,
-                unreadableIds: new Set([
-                    ...teams.filter(id => !rosters[id]),
-                    ...matches,
-                ]),
-            },
-            file,
-        )
+    async (dispatch, getState) => {
         if (problem !== undefined) {
             return dispatch(refuse(problem))
         }
-        const stored = await dispatch(
-            commitInBulk(changeFor(merge), SUBJECT, (done, total) =>
-                onProgress?.(total + done, 2 * total),
-            ),
-        )
-        if (stored) {
-            const shown = merge.tally.unreadable > 0 ? errorShown : infoShown
-            dispatch(shown(mergeText(merge.tally)))
+        const isRestore = selectListings(getState()).every(one => one.isSample)
+        const settings = isRestore
+            ? dispatch(settingsBackedBy(file))
+            : undefined
+        const change = { ...changeFor(merge), settings }
+        if (await dispatch(commitInBulk(change, SUBJECT, onProgress))) {
+            const shown = merge.skipped > 0 ? errorShown : infoShown
+            dispatch(shown(mergeText(merge)))
         }
     }

@@ -15,6 +15,7 @@ export const BACKUP_VERSION = 2
 
 export const BACKUP_LIMITS = {
     fileBytes: 150_000_000,
+    matches: LIMITS.matches,
     teams: 2 * LIMITS.matches,
 } as const
 

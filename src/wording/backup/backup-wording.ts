@@ -1,6 +1,23 @@
-import { MergeTally } from '@handball/rules/backup/merge'
+import { MatchPlay } from '@handball/types/match/match-log'
+import { Roster } from '@handball/types/teams/team'
 import { TeamsAndMatches } from '@handball/types/backup/backup'
 import { countText } from '@handball/utils/text'
+import { dateText } from '@handball/utils/date-text'
+import dayjs from 'dayjs'
+import {
+    Counts,
+    Merge,
+    MergedScore,
+    countingActions,
+} from '@handball/rules/backup/merge'
+import { Match, SIDES } from '@handball/types/match/match'
+import { Pairing, teamIdOf } from '@handball/rules/match/sides'
+import {
+    playerText,
+    scoreText,
+    shootOutText,
+} from '@handball/wording/match/match-wording'
+import { scoreOf, shootOutScoreOf } from '@handball/rules/match/actions'
 
 const matchCountText = (count: number): string =>
     countText(count, 'match', 'matches')
@@ -11,11 +28,6 @@ const listText = (parts: string[]): string =>
 
 export const sentences = (...parts: (string | false)[]): string =>
     parts.filter(Boolean).join(' ')
-
-type Counts = Pick<
-    MergeTally,
-    'teams' | 'players' | 'matches' | 'actions' | 'videoLinks'
->
 
 /** `2 teams and 1 match`, or `nothing`. */
 export function countsText(counts: Partial<Counts>): string {
@@ -39,25 +51,62 @@ export const contentsText = ({ rosters, matchLogs }: TeamsAndMatches): string =>
         players: total(rosters.map(roster => roster.players.length)),
         matches: matchLogs.length,
         actions: total(
-            matchLogs.map(
-                matchLog => matchLog.actions.filter(one => !one.deleted).length,
-            ),
+            matchLogs.map(matchLog => countingActions(matchLog).length),
         ),
         videoLinks: matchLogs.filter(matchLog => matchLog.videoLink).length,
     })
 
-const teamsOrMatches = (count: number): string =>
-    countText(count, 'team or match', 'teams or matches')
+/** `9 Jan 2027, 18:05`, in the device's zone. */
+export const instantText = (instant: string): string =>
+    `${dateText(instant)}, ${dayjs(instant).format('HH:mm')}`
 
-export const mergeText = (tally: MergeTally): string =>
-    sentences(
-        countsText(tally) === countsText({}) && tally.unreadable === 0
-            ? 'Nothing was new, so the merge added nothing.'
-            : `Merged: added ${countsText(tally)}.`,
-        tally.inBoth > 0 &&
-            `Kept this device's version of ${teamsOrMatches(tally.inBoth)}.`,
-        tally.madeInactive > 0 &&
-            `Off the roster, since the shirt number is taken, but with all actions kept: ${countText(tally.madeInactive, 'player')}.`,
-        tally.unreadable > 0 &&
-            `Skipped ${teamsOrMatches(tally.unreadable)} whose copy on this device cannot be read; Replace overwrites such copies.`,
+type RosterById = (teamId: string) => Roster
+
+/** `HC Nordstadt – TV Sudheim, 9 Jan 2027` */
+export const matchNameText = (
+    match: Pairing & Pick<Match, 'date'>,
+    rosterOf: RosterById,
+): string =>
+    `${SIDES.map(side => rosterOf(teamIdOf(match, side)).team.name).join(' – ')}, ${dateText(match.date)}`
+
+function wholeScoreText({ match, actions }: MatchPlay): string {
+    const score = scoreText(scoreOf(match, actions))
+    const shootOut = shootOutScoreOf(match, actions)
+    return shootOut ? `${score} (${shootOutText(shootOut)})` : score
+}
+
+export const scoreChangeText = (
+    { before, after }: MergedScore,
+    rosterOf: RosterById,
+): string =>
+    `${matchNameText(after.match, rosterOf)}: from ${wholeScoreText(before)} to ${wholeScoreText(after)}`
+
+const PLAYERS_NAMED = 3
+
+const isAny = (counts: Partial<Counts>): boolean =>
+    Object.values(counts).some(Boolean)
+
+export function mergeText({
+    added,
+    updated,
+    displaced,
+    skipped,
+}: Merge): string {
+    const done = [
+        isAny(added) && `added ${countsText(added)}`,
+        isAny(updated) && `updated ${countsText(updated)}`,
+    ].filter(Boolean)
+    return sentences(
+        done.length + skipped > 0
+            ? `Merged: ${done.join('; ') || 'added nothing'}.`
+            : 'Nothing was new, so the merge added nothing.',
+        displaced.length > 0 &&
+            `Off the roster, since the shirt number is taken, but with all actions kept: ${
+                displaced.length > PLAYERS_NAMED
+                    ? countText(displaced.length, 'player')
+                    : listText(displaced.map(playerText))
+            }.`,
+        skipped > 0 &&
+            `Skipped ${countText(skipped, 'team or match', 'teams or matches')} whose copy on this device cannot be read; Replace overwrites such copies.`,
     )
+}

@@ -1,19 +1,23 @@
 import { AppText } from '@handball/components/atoms/AppText'
 import { CheckedBackup } from '@handball/types/backup/backup'
+import { Merge } from '@handball/rules/backup/merge'
+import { MergePreview } from './MergePreview'
+import { Parsed } from '@handball/utils/parsed'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { ReactElement } from 'react'
+import { dateText } from '@handball/utils/date-text'
+import { useMergePlan } from '@handball/hooks/backup/use-merge-plan'
 import { useStoreValue } from '@handball/hooks/use-store'
 import { DialogPanel, Overlay } from '@handball/components/atoms/DialogPanel'
 import {
     contentsText,
     countsText,
 } from '@handball/wording/backup/backup-wording'
-import { dateText, isoDateOf } from '@handball/utils/date-text'
 import { selectListings, selectOwnRosters } from '@handball/store/selectors'
 
 interface Props {
     backup: CheckedBackup
-    onMerge: () => void
+    onMerge: (plan: Parsed<Merge>) => void
     onReplace: () => void
     onCancel: () => void
 }
@@ -32,7 +36,8 @@ export function ImportDialog({
                 .length,
         }),
     )
-    const made = dateText(isoDateOf(Date.parse(backup.exportedAt)))
+    const plan = useMergePlan(backup)
+    const made = dateText(backup.exportedAt)
     return (
         <Overlay>
             <DialogPanel
@@ -55,8 +60,9 @@ export function ImportDialog({
                         <PillButton
                             filled
                             label="Merge"
-                            testID="import-merge"
-                            onPress={onMerge}
+                            busy={!plan}
+                            testID={plan ? 'import-merge' : 'import-comparing'}
+                            onPress={() => plan && onMerge(plan)}
                         />
                     </>
                 }>
@@ -65,8 +71,9 @@ export function ImportDialog({
                 </AppText>
                 <AppText>
                     <AppText variant="strong">Merge</AppText> adds what is new,
-                    and keeps this device's version of anything that is in both.
+                    and keeps the later change of anything that is in both.
                 </AppText>
+                <MergePreview plan={plan} />
                 <AppText>
                     <AppText variant="strong">Replace</AppText> first deletes
                     every team and match on this device, which now holds{' '}
