@@ -2,6 +2,7 @@ import { Platform } from 'react-native'
 import { fakePicker } from '@react-native-documents/picker'
 import { fakeShareSheet } from 'react-native-share'
 import { pastMatches } from '../../../fixtures/played-match'
+import { FINISHED, stagedMatch } from '../../../fixtures/factories'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { backupOf, foundIn } from '../../../fixtures/backups'
 import { press, renderApp } from '../../../fixtures/render-app'
@@ -51,6 +52,32 @@ describe('the last backup', () => {
         expect(screen.getByTestId('backup-last')).toHaveTextContent(last)
         const { settings } = await foundIn(storage.values)
         expect('lastBackupAt' in settings).toBe(last === MADE)
+    })
+})
+
+describe('Home’s request for a backup', () => {
+    const finishedAt = minute => `2027-01-09T17:0${minute}:00.000Z`
+    const finished = [1, 3, 5].map(minute =>
+        stagedMatch({ ...FINISHED, finishedAt: finishedAt(minute) }),
+    )
+
+    it('shows for three finished matches, and leads to the export that ends it', async () => {
+        await renderApp(finished)
+        expect(screen.getByTestId('home-backup')).toHaveTextContent(
+            /3 finished matches/,
+        )
+        await press('home-backup', 'backup-export')
+        await noticeShows(/The backup holds/)
+        await press('nav-back')
+        await screen.findByTestId('home-new-match')
+        expect(screen.queryByTestId('home-backup')).toBeNull()
+    })
+
+    it('counts neither a match that is in a backup nor one in play', async () => {
+        await renderApp([...finished, stagedMatch()], {
+            lastBackupAt: finishedAt(2),
+        })
+        expect(screen.queryByTestId('home-backup')).toBeNull()
     })
 })
 

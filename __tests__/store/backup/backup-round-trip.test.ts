@@ -29,11 +29,17 @@ it('brings back unchanged whatever the app can store', () =>
                 expect(await importInto(store, way, text)).toMatch(
                     /^(Merged|Replaced)/,
                 )
-                const [{ match, actions }] = matchLogs
                 expect(await foundIn(storage.values)).toEqual({
                     ...startupData,
                     settings: expect.objectContaining(startupData.settings),
-                    matchLogs: [{ match, actions, undo: [], redo: [] }],
+                    matchLogs: [
+                        {
+                            ...matchLogs[0],
+                            seenAt: undefined,
+                            undo: [],
+                            redo: [],
+                        },
+                    ],
                 })
             },
         ),

@@ -1,20 +1,22 @@
 import { bySide } from '@handball/rules/match/sides'
 import { changeMatch } from '@handball/store/match/change-match'
 import { chooseKeeper } from '@handball/store/tagging/choose-keeper'
-import { commit } from '@handball/store/commit'
 import { draftOf } from '@handball/rules/match/drafts'
+import { editLineUpPlayer } from '@handball/store/teams/edit-line-up-player'
+import { editMatchDetails } from '@handball/store/match/edit-match-details'
 import fc from 'fast-check'
 import { inMatchOrder } from '@handball/rules/match/moments'
 import { openMatch } from '@handball/store/match/open-match'
 import { periodsOf } from '@handball/rules/match/periods'
-import { randomUUID } from 'node:crypto'
+import { saveRosterPlayers } from '@handball/store/teams/save-roster-players'
 import { scoreOf } from '@handball/rules/match/actions'
 import { selectInGoal } from '@handball/store/tagging/live-selectors'
 import { sidelineOn } from '../../../fixtures/sideline'
 import { storedMatches } from '../../../fixtures/stored-matches'
+import { typeIntoLineUp } from '../../../fixtures/typed-setup'
 import { undoOrRedo } from '@handball/store/match/undo-redo'
+import { wholeLineUp } from '@handball/rules/match/line-ups'
 import { withEveryVersion } from '@handball/rules/match/undo'
-import { withRegularPeriods } from '@handball/rules/match/period-change'
 import {
     OLDER_FILES,
     backupOf,
@@ -26,14 +28,11 @@ import {
     THROW_OFF,
     addAction,
     idOf,
+    rosterWith,
     stagedMatch,
     twoRosters,
 } from '../../../fixtures/factories'
-import {
-    activePlayers,
-    wearerOf,
-    withShirtNumbers,
-} from '@handball/rules/teams/roster'
+import { activePlayers, wearerOf } from '@handball/rules/teams/roster'
 import {
     beginExtraTime,
     beginNextPeriod,
@@ -44,10 +43,6 @@ import {
     returnToPreviousPeriod,
     toggleClock,
 } from '@handball/store/tagging/run-clock'
-import {
-    lineUpPlayerOf,
-    withLineUpPlayers,
-} from '@handball/rules/match/line-ups'
 import {
     linkVideo,
     saveSync,
@@ -63,6 +58,7 @@ import {
 async function phoneWith(staged, time) {
     const phone = await sidelineOn(await storedMatches([staged]), staged, time)
     const { dispatch, matchId, matchLog, store } = phone
+    const place = { matchId, side: 'home' }
     const later = operation => {
         phone.wait(10_000)
         return dispatch(operation)
@@ -93,46 +89,32 @@ async function phoneWith(staged, time) {
             return later(saveCorrection(matchId, draft, action.id))
         },
         setDetails: fields =>
-            change(one => ({ ...one, match: { ...one.match, ...fields } })),
-        /** Changes or adds a home player, on the roster and in the line-up. */
-        setPlayer(number, fields = {}) {
-            const { team, players } = withShirtNumbers(
-                roster(),
-                [number],
-                randomUUID,
+            later(
+                editMatchDetails(matchId, {
+                    periodCount: 2,
+                    ...matchLog().match,
+                    ...fields,
+                }),
+            ),
+        addPlayer: number => later(typeIntoLineUp(place, String(number))),
+        setPlayer(number, fields) {
+            const was = wearerOf(
+                { players: matchLog().match.lineUps.home },
+                number,
             )
-            const player = { ...wearerOf({ players }, number), ...fields }
-            const match = withLineUpPlayers(
-                matchLog(),
-                'home',
-                [lineUpPlayerOf(player)],
-                time.now,
-            )
-            return later(
-                commit(
-                    {
-                        rosters: {
-                            [team.id]: {
-                                team,
-                                players: players.map(one =>
-                                    one.id === player.id ? player : one,
-                                ),
-                            },
-                        },
-                        matchLogs: { [matchId]: { ...matchLog(), match } },
-                    },
-                    'the test',
-                ),
-            )
+            return later(editLineUpPlayer(place, was, { ...was, ...fields }))
         },
         scorers: () => counting().map(({ playerId }) => numberOf(playerId)),
-        inGoal: side =>
-            numberOf(selectInGoal(phone.getState(), matchId, side).playerId),
+        inGoal(side) {
+            phone.wait(0)
+            return numberOf(
+                selectInGoal(phone.getState(), matchId, side).playerId,
+            )
+        },
         file: () => exportedText(store),
         async merge(text) {
             const notice = await importInto(store, 'merge', await text)
             await dispatch(openMatch(matchId))
-            phone.wait(0)
             return notice
         },
     }
@@ -274,9 +256,11 @@ describe.each([['today', text => text], ...Object.entries(OLDER_FILES)])(
             phone.goal('home', 7)
             const midway = await phone.file()
             await phone.do(endMatch)
-            const grown = withShirtNumbers(phone.roster(), [44], randomUUID)
             await phone.dispatch(
-                commit({ rosters: { [grown.team.id]: grown } }, '44'),
+                saveRosterPlayers(
+                    phone.roster().team.id,
+                    wholeLineUp(rosterWith([44])),
+                ),
             )
             const finished = await phone.file()
             await phone.correct(0, { playerId: idOf(staged, 'home', 9) })
@@ -349,18 +333,10 @@ describe('two phones that both worked on a match', () => {
         const [one, other] = await twoPhones()
         await one.do(beginNextPeriod)
         one.goal('home', 7)
-        const { homeTeamId, awayTeamId, lineUps } = other.match()
         await other.setDetails({
-            homeTeamId: awayTeamId,
-            awayTeamId: homeTeamId,
-            lineUps: { home: lineUps.away, away: lineUps.home },
+            homeTeamId: other.match().awayTeamId,
+            halfLengthSec: 1500,
         })
-        await other.change(matchLog =>
-            withRegularPeriods(matchLog, {
-                halfLengthSec: 1500,
-                periodCount: 2,
-            }),
-        )
         for (const phone of await exchanged(one, other)) {
             expect(scoreOf(phone.match(), phone.counting())).toEqual({
                 home: 0,
@@ -380,12 +356,7 @@ describe('two phones that both worked on a match', () => {
         const [one, other] = await twoPhones()
         await one.do(putClockAt, 1700)
         one.goal('home', 7)
-        await other.change(matchLog =>
-            withRegularPeriods(matchLog, {
-                halfLengthSec: 1500,
-                periodCount: 2,
-            }),
-        )
+        await other.setDetails({ halfLengthSec: 1500 })
         for (const phone of await exchanged(one, other)) {
             expect(phone.counting()).toMatchObject([{ clockSec: 1700 }])
         }
@@ -415,7 +386,7 @@ describe('two phones that both worked on a match', () => {
         one.do(chooseKeeper, 'home', idOf(staged, 'home', 12))
         other.do(chooseKeeper, 'away', idOf(staged, 'away', 12))
         for (const phone of [one, other]) {
-            await phone.setPlayer(23)
+            await phone.addPlayer(23)
             phone.goal('home', 23)
         }
         for (const phone of await exchanged(one, other)) {

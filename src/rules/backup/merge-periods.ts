@@ -30,7 +30,10 @@ function commonRegularPeriods(plays: [MatchPlay, MatchPlay]): RegularPeriods {
     if (!plays.some(play => strandedAction(play, later))) {
         return later
     }
-    const [one, other] = [regularPeriodsOf(leader.match), regularPeriodsOf(follower.match)]
+    const [one, other] = [
+        regularPeriodsOf(leader.match),
+        regularPeriodsOf(follower.match),
+    ]
     return {
         ...(one.periodCount > other.periodCount ? one : other),
         halfLengthSec: Math.max(one.halfLengthSec, other.halfLengthSec),

@@ -3,6 +3,7 @@ import { Match } from '@handball/types/match/match'
 import { Moment } from '@handball/types/match/moment'
 import { VideoLink } from '@handball/types/video/video-link'
 import { inMatchOrder } from './moments'
+import { isSame } from '@handball/utils/is-same'
 import { traitsOf } from './actions'
 import { withEveryVersion } from './undo'
 import { MatchLog, MatchPlay } from '@handball/types/match/match-log'
@@ -114,18 +115,12 @@ function movedClock(from: Match, to: Match): Match {
 }
 
 /** For periods that strand no action. Undo, the clock, the keepers and the video follow. */
-export function withRegularPeriods(
-    matchLog: MatchLog,
-    { halfLengthSec, periodCount }: RegularPeriods,
-): MatchLog {
+export function withPeriodPlan(matchLog: MatchLog, plan: PeriodPlan): MatchLog {
     const { match: from, videoLink } = matchLog
-    if (
-        halfLengthSec === from.halfLengthSec &&
-        periodCount === (from.periodCount ?? USUAL_PERIOD_COUNT)
-    ) {
+    const to = { ...from, ...plan }
+    if (isSame(periodsOf(from), periodsOf(to))) {
         return matchLog
     }
-    const to = { ...from, halfLengthSec, periodCount }
     const moved = <Timed extends Moment>(timed: Timed): Timed => ({
         ...timed,
         ...movedMoment(from, to, timed),
@@ -151,3 +146,8 @@ export function withRegularPeriods(
         videoLink: videoLink && movedLink(videoLink),
     }
 }
+
+export const withRegularPeriods = (
+    matchLog: MatchLog,
+    { halfLengthSec, periodCount }: RegularPeriods,
+): MatchLog => withPeriodPlan(matchLog, { halfLengthSec, periodCount })

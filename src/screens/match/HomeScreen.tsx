@@ -1,5 +1,6 @@
 import { AppIconButton } from '@handball/components/atoms/AppIconButton'
 import { AppText } from '@handball/components/atoms/AppText'
+import { BackupReminder } from '@handball/components/organisms/backup/BackupReminder'
 import { FlatList } from 'react-native'
 import { MatchRow } from '@handball/components/molecules/match/MatchRow'
 import { NoMatchesYet } from '@handball/components/organisms/match/NoMatchesYet'
@@ -77,11 +78,14 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
                 contentContainerStyle={listContentStyle}
                 ListEmptyComponent={NoMatchesYet}
                 ListHeaderComponent={
-                    damage.length > 0 ? (
-                        <AppText variant="error" testID="home-damage">
-                            {[...new Set(damage)].join('\n')}
-                        </AppText>
-                    ) : null
+                    <>
+                        <BackupReminder />
+                        {damage.length > 0 && (
+                            <AppText variant="error" testID="home-damage">
+                                {[...new Set(damage)].join('\n')}
+                            </AppText>
+                        )}
+                    </>
                 }
             />
         </ScreenFrame>
