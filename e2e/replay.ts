@@ -1,12 +1,11 @@
 // Taps recorded matches through the real screens and compares the summary with their published figures.
-// Usage: npm run replay -- FOLDER    (docs/development.md gives the format)
+// Usage: npm run replay -- FOLDER...    (docs/development.md gives the format)
 import { Driver } from './driver'
 import { Fingers } from './fingers'
 import { SIDES } from '@handball/types/match/match'
 import { baseTypeOf } from '@handball/rules/match/actions'
 import { clockText } from '@handball/utils/clock-text'
 import { otherSide } from '@handball/rules/match/sides'
-import { usualPosition } from '@handball/rules/teams/roster'
 import { withApp } from './standalone'
 import { Event, Recording, recordingsIn } from './recordings'
 import { USUAL_EXTRA_HALF_SEC, periodsOf } from '@handball/rules/match/periods'
@@ -18,25 +17,16 @@ async function setUp(app: Driver, { teams, date, halfLengthSec }: Recording) {
         await app.byId(`setup-${side}-name`).fill(teams[side].name)
         await app
             .byId(`setup-${side}-numbers`)
-            .fill(teams[side].players.map(one => one.number).join(' '))
+            .fill(
+                teams[side].players
+                    .map(one => `${one.number} ${one.position}`)
+                    .join('\n'),
+            )
     }
     await app.byId('setup-date').fill(date)
     await app.byId('setup-half-length').fill(String(halfLengthSec / 60))
-    await app.tap('setup-start')
-    for (const side of SIDES) {
-        await app.tap(`roster-${side}`)
-        for (const { number, position } of teams[side].players) {
-            if ((position === 'GK') !== (usualPosition(number) === 'GK')) {
-                await app.tap(
-                    `roster-player-${number}`,
-                    `player-form-position-${position}`,
-                    'player-form-save',
-                )
-                await app.byId('player-form').waitFor({ state: 'detached' })
-            }
-        }
-        await app.tap('roster-close')
-    }
+    // The date is far from today's.
+    await app.tap('setup-start', 'confirm-yes')
 }
 
 async function tapEvent(app: Driver, fingers: Fingers, event: Event) {
@@ -155,10 +145,12 @@ async function replay(app: Driver, recording: Recording): Promise<string[]> {
     })
 }
 
-async function main(folder?: string) {
-    const waiting = folder ? [...recordingsIn(folder)] : []
+async function main(folders: string[]) {
+    const waiting = folders.flatMap(folder => [...recordingsIn(folder)])
     if (waiting.length === 0) {
-        throw new Error('Give a folder with matches: npm run replay -- FOLDER')
+        throw new Error(
+            'Give a folder with matches: npm run replay -- FOLDER...',
+        )
     }
     async function work() {
         for (let next = waiting.shift(); next; next = waiting.shift()) {
@@ -177,4 +169,4 @@ async function main(folder?: string) {
     await Promise.all([work(), work()])
 }
 
-void main(process.argv[2])
+void main(process.argv.slice(2))
