@@ -18,7 +18,6 @@ export const useBoardStyles = themedStyles(colors => ({
         backgroundColor: colors.surface,
     },
     selected: {
-        borderWidth: 3,
         borderColor: colors.text,
         backgroundColor: colors.accent,
     },

@@ -140,12 +140,14 @@ export const PlayerTile = memo((props: Props): ReactElement => {
                 {player?.number ?? 'Team'}
             </BoardText>
             {caption()}
-            <TileMarks
-                tile={rect}
-                yellowCard={yellowCard}
-                suspensions={suspensions}
-                ink={ink}
-            />
+            {(yellowCard || suspensions > 0) && (
+                <TileMarks
+                    tile={rect}
+                    yellowCard={yellowCard}
+                    suspensions={suspensions}
+                    ink={ink}
+                />
+            )}
         </Surface>
     )
 })
