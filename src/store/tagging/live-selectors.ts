@@ -61,14 +61,19 @@ export const selectSanction = (
 ): Sanction | undefined =>
     sanctionOn(selectSuspensions(state, matchId), playerId, state.live.clock)
 
+export const selectCounts = (
+    state: StoreState,
+    matchId: string,
+): ReturnType<typeof figureCountsOf> =>
+    latestCounts(selectMatchLog(state, matchId).actions)
+
 /** A player's or a team's count so far, by the id of either. */
 export const selectCount = (
     state: StoreState,
     matchId: string,
     id: string,
     figure: CountedFigure,
-): number =>
-    latestCounts(selectMatchLog(state, matchId).actions).get(id)?.[figure] ?? 0
+): number => selectCounts(state, matchId).get(id)?.[figure] ?? 0
 
 export const selectInGoal = (
     state: StoreState,
