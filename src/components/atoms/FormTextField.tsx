@@ -11,7 +11,11 @@ import {
     ViewStyle,
 } from 'react-native'
 
-const styles = StyleSheet.create({ field: { gap: SPACE.xs } })
+const styles = StyleSheet.create({
+    field: { gap: SPACE.xs },
+    // Text scrolls through padding, where it would run into the label.
+    lines: { marginTop: SPACE.md, paddingTop: SPACE.xs },
+})
 
 interface Props<Values extends FieldValues, Output> extends Pick<
     TextInputProps,
@@ -48,6 +52,7 @@ export function FormTextField<Values extends FieldValues, Output>({
                 {...props}
                 ref={field.ref}
                 mode="outlined"
+                contentStyle={props.multiline && styles.lines}
                 aria-label={props.label}
                 autoComplete="off"
                 autoCorrect={false}

@@ -6,6 +6,7 @@ import { playerText } from '@handball/wording/match/match-wording'
 import { activePlayers, playerOf } from '@handball/rules/teams/roster'
 
 const QUOTED_LETTERS = 40
+const NO_BREAK_SPACE = '\u00a0'
 
 export function quoted(text: string): string {
     const letters = [...text]
@@ -26,7 +27,10 @@ export function understoodText(
     const entryText = (player: LineUpPlayer): string => {
         const { number } = knownAs(player) ?? player
         const was = number === player.number ? '' : `, was ${number}`
-        return `${playerText(player)} (${player.position}${was})`
+        return `${playerText(player)} (${player.position}${was})`.replace(
+            / /g,
+            NO_BREAK_SPACE,
+        )
     }
     return [
         ...listText('New', players.filter(one => !knownAs(one)).map(entryText)),

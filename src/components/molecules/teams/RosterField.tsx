@@ -10,12 +10,15 @@ interface Props<Values extends FieldValues, Output> {
     testID: string
     /** What the text was understood as. */
     understand: (text: string) => string
+    /** While the field is empty. */
+    hint?: string
     autoFocus?: boolean
 }
 
 /** Takes shirt numbers in a line, or a pasted roster. */
 export function RosterField<Values extends FieldValues, Output>({
     understand,
+    hint = 'As 1 4 7 12, or one player a line: 7 Ada Berg LW. Numbers 1, 12 and 16 become keepers.',
     ...props
 }: Props<Values, Output>): ReactElement {
     const text: string = useWatch({ control: props.control, name: props.name })
@@ -27,11 +30,7 @@ export function RosterField<Values extends FieldValues, Output>({
             numberOfLines={text.split('\n', MOST_LINES_SHOWN).length}
             // The number pads of iOS have no space bar.
             keyboardType="numbers-and-punctuation"
-            hint={
-                text.trim()
-                    ? understand(text)
-                    : 'As 1 4 7 12, or one player a line: 7 Ada Berg LW. Numbers 1, 12 and 16 become keepers.'
-            }
+            hint={text.trim() ? understand(text) : hint}
         />
     )
 }

@@ -108,6 +108,11 @@ export function SidePlanFields({
                 name={`${side}.numbers`}
                 testID={`setup-${side}-numbers`}
                 understand={understand}
+                hint={
+                    proposed.length > 0
+                        ? 'A few players join those below. A whole team takes their place.'
+                        : undefined
+                }
             />
             {proposed.length > 0 && (
                 <LineUpPicker

@@ -4,6 +4,7 @@ import { Column } from '@handball/components/atoms/Stacks'
 import { LineUpPlayer } from '@handball/types/match/line-up'
 import { Overlay } from '@handball/components/atoms/DialogPanel'
 import { PickTile } from '@handball/components/molecules/teams/PickTile'
+import { SPACE } from '@handball/theme/tokens'
 import { ShirtNumberDialog } from './ShirtNumberDialog'
 import { lineUpText } from '@handball/wording/teams/roster-wording'
 import {
@@ -29,6 +30,7 @@ const MARKS: Choice<Mark>[] = [
 const GAP = 3
 
 const styles = StyleSheet.create({
+    picker: { marginTop: SPACE.xs },
     grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP },
     cell: { width: '25%', padding: GAP },
 })
@@ -61,7 +63,7 @@ export function LineUpPicker({
         number: player => setRenumbering(today(player)),
     }
     return (
-        <Column>
+        <Column style={styles.picker}>
             <AppText variant="strong" testID={`${testID}-count`}>
                 {lineUpText(proposed.map(today))}
             </AppText>
