@@ -197,6 +197,14 @@ test('a time-out’s button counts the minute down and keeps the team’s count'
     expect(screen.getByTestId('timeout-home')).toHaveTextContent('Time-out0')
 })
 
+test('the score opens the match at a glance, and the chosen player stays chosen', async () => {
+    await openMatch()
+    await press('player-home-7', 'open-glance')
+    expect(screen.queryByTestId('player-home-7')).toBeNull()
+    await press('nav-back')
+    expect(screen.getByTestId('player-home-7')).toBeSelected()
+})
+
 test('a shoot-out shows each team’s throws and whose turn it is', async () => {
     await openMatch(
         stagedMatch({ status: 'paused', period: 2, clockSec: 3600 }),
