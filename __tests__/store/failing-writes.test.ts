@@ -3,12 +3,11 @@ import { chooseKeeper } from '@handball/store/tagging/choose-keeper'
 import { openMatch } from '@handball/store/match/open-match'
 import { pastMatches } from '../../fixtures/played-match'
 import { removeMatch } from '@handball/store/match/remove-match'
-import { setUpMatch } from '@handball/store/match/set-up-match'
+import { retirePlayer } from '@handball/store/teams/retire-player'
 import { storeOn } from '../../fixtures/test-store'
 import { storedMatches } from '../../fixtures/stored-matches'
 import { undoOrRedo } from '@handball/store/match/undo-redo'
 import { Sideline, sidelineOn } from '../../fixtures/sideline'
-import { addShirtNumbers, retirePlayer } from '@handball/store/teams/keep-teams'
 import { answerOrigin, tagTimeout } from '@handball/store/tagging/tag-action'
 import {
     beginExtraTime,
@@ -26,25 +25,23 @@ import {
     removeAction,
     saveCorrection,
 } from '@handball/store/match/correct-action'
+import { setUpTyped, typeIntoLineUp } from '../../fixtures/typed-setup'
 
 const staged = stagedMatch()
 const matchId = staged.matchLog.match.id
 const [home7, away9] = [idOf(staged, 'home', 7), idOf(staged, 'away', 9)]
 const foul = { side: 'home', type: 'foul', period: 1, clockSec: 3 } as const
 const firstId = (app: Sideline) => app.matchLog().actions[0]!.id
-const nextMatch = {
-    home: { name: 'HC Nordstadt', numbers: [30] },
-    away: { name: 'SG Westtal', numbers: [1] },
-    date: '2027-01-16',
-    halfLengthSec: 1800,
-    competition: '',
-}
+const nextMatch = setUpTyped(
+    { name: 'HC Nordstadt', numbers: '30' },
+    { name: 'SG Westtal', numbers: '1' },
+)
 
 /** Each step makes one write, and comes with the name that its loss gets. */
 const SCRIPT: [string, (app: Sideline) => unknown][] = [
     [
-        'the new numbers',
-        app => app.dispatch(addShirtNumbers(staged.rosters.away.team.id, [23])),
+        'the change to the line-up',
+        app => app.dispatch(typeIntoLineUp({ matchId, side: 'away' }, '23')),
     ],
     ['starting the clock', app => app.dispatch(toggleClock(matchId))],
     ['Goal NOR #7', app => app.tap('home', home7, 'goal')],
@@ -88,7 +85,7 @@ const SCRIPT: [string, (app: Sideline) => unknown][] = [
         'deleting the player',
         app => app.dispatch(retirePlayer(staged.rosters.home.team.id, home7)),
     ],
-    ['the new match', app => app.dispatch(setUpMatch(nextMatch))],
+    ['the new match', app => app.dispatch(nextMatch)],
     ['deleting the match', app => app.dispatch(removeMatch(matchId))],
 ]
 const STEPS = SCRIPT.map(([subject], at) => ({ subject, at }))

@@ -1,6 +1,7 @@
 import { Reader } from './reader'
 import { SIDES } from '@handball/types/match/match'
 import { teamIdOf } from '@handball/rules/match/sides'
+import { upgradedMatchLog } from '@handball/rules/backup/version-1'
 import { Formats, MATCH_PREFIX, decodeValue, isPresent } from './stored-format'
 import { MatchLog, matchLogSchema } from '@handball/types/match/match-log'
 import {
@@ -9,9 +10,8 @@ import {
 } from '@handball/types/backup/version-1'
 import {
     isUnreadablePlayer,
-    upgradedMatchLog,
     withPlayersFound,
-} from '@handball/rules/backup/version-1'
+} from '@handball/rules/backup/version-1-line-ups'
 import { readPlayers, readVersion1Players } from './read-rosters'
 
 const MATCH_FORMATS: Formats<MatchLog | { version1: Version1MatchLog }> = {

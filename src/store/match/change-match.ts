@@ -80,7 +80,9 @@ export const changeMatch =
             }
             dispatch(
                 showClock(
-                    tagging ? matchAt(getState(), matchId, now) : next.match,
+                    tagging
+                        ? matchAt(getState(), matchId, now)
+                        : selectMatchLog(getState(), matchId).match,
                     now,
                     changed.match.clockLog !== match.clockLog,
                 ),
