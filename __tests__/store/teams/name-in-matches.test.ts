@@ -2,15 +2,18 @@ import { answerOrigin } from '@handball/store/tagging/tag-action'
 import { createRepository } from '@handball/services/storage/create-repository'
 import { deleteAllData } from '@handball/store/backup/delete-all-data'
 import { memoryStorage } from '../../../fixtures/memory-storage'
-import { nameInMatches } from '@handball/store/teams/name-in-matches'
 import { scoreOf } from '@handball/rules/match/actions'
-import { selectListings } from '@handball/store/selectors'
 import { sidelineOn } from '../../../fixtures/sideline'
 import { storeOn } from '../../../fixtures/test-store'
 import { storedMatches } from '../../../fixtures/stored-matches'
 import { taggingLeft } from '@handball/store/tagging/live-state'
-import { wearerOf } from '@handball/rules/teams/roster'
 import { FINISHED, stagedMatch, twoRosters } from '../../../fixtures/factories'
+import {
+    nameInMatches,
+    spreadFirstNames,
+} from '@handball/store/teams/name-in-matches'
+import { selectListings, selectRoster } from '@handball/store/selectors'
+import { wearerOf, withRosterPlayers } from '@handball/rules/teams/roster'
 
 /** A match in play, after so many finished ones of the same teams. */
 async function season(count: number) {
@@ -86,4 +89,17 @@ test('no match comes back when all data is deleted meanwhile', async () => {
     await app.settled()
     const { store } = await storeOn(app.storage.values)
     expect(selectListings(store.getState())).toEqual([])
+})
+
+test('a first name leaves alone a match in which the player had a name', async () => {
+    const app = await season(1)
+    await app.rename('Ada Berg')
+    const roster = selectRoster(app.getState(), app.seven.teamId)
+    await app.dispatch(
+        spreadFirstNames(
+            roster,
+            withRosterPlayers(roster, [{ ...app.seven, name: 'Bo Ek' }]),
+        ),
+    )
+    expect(await app.storedNames()).toEqual(['Ada Berg', 'Ada Berg'])
 })

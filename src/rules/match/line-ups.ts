@@ -138,10 +138,11 @@ export function withPlayerNames(
     match: Match,
     teamId: string,
     players: LineUpPlayer[],
+    takesName: (player: LineUpPlayer) => boolean,
 ): Match | undefined {
     const side = sideOf(match, teamId)
     const lineUp = match.lineUps[side]
-    const renamed = lineUp.flatMap(player => {
+    const renamed = lineUp.filter(takesName).flatMap(player => {
         const named = playerOf({ players }, player.id)
         return named && isRenamed(player, named)
             ? withNameOf(player, named)

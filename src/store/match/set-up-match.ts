@@ -3,11 +3,10 @@ import { MatchPlan } from '@handball/forms/match/match-form'
 import { Roster } from '@handball/types/teams/team'
 import { USUAL_PERIOD_COUNT } from '@handball/rules/match/periods'
 import { commit } from '@handball/store/commit'
-import { firstNamed } from '@handball/rules/teams/roster'
-import { nameInMatches } from '@handball/store/teams/name-in-matches'
 import { openLastMatch } from '@handball/store/teams/open-last-match'
 import { selectLastLineUp } from '@handball/store/teams/team-selectors'
 import { shortNameFor } from '@handball/rules/teams/short-names'
+import { spreadFirstNames } from '@handball/store/teams/name-in-matches'
 import { v4 as uuid } from 'uuid'
 import { BySide, Match, SIDES } from '@handball/types/match/match'
 import { Operation, StoreState } from '@handball/store/types'
@@ -126,12 +125,7 @@ export const setUpMatch =
             if (team.isArchived) {
                 dispatch(infoShown(`${team.name} is back from the archive.`))
             }
-            void dispatch(
-                nameInMatches(
-                    team.id,
-                    firstNamed(before[side], fielded[side].roster),
-                ),
-            )
+            void dispatch(spreadFirstNames(before[side], fielded[side].roster))
         }
         return match.id
     }

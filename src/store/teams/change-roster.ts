@@ -3,8 +3,7 @@ import { Operation } from '@handball/store/types'
 import { Roster } from '@handball/types/teams/team'
 import { commit } from '@handball/store/commit'
 import { errorShown } from '@handball/store/notice-state'
-import { firstNamed } from '@handball/rules/teams/roster'
-import { nameInMatches } from './name-in-matches'
+import { spreadFirstNames } from './name-in-matches'
 
 /**
  * The one way to change a team. `matchLog` is stored in the same step. A "#7"
@@ -36,7 +35,7 @@ export const changeRoster =
             ),
         )
         if (stored) {
-            void dispatch(nameInMatches(teamId, firstNamed(roster, next)))
+            void dispatch(spreadFirstNames(roster, next))
         }
         return stored
     }

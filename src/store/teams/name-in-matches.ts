@@ -1,6 +1,8 @@
 import { LineUpPlayer } from '@handball/types/match/line-up'
+import { Match } from '@handball/types/match/match'
 import { MatchLog } from '@handball/types/match/match-log'
 import { Operation } from '@handball/store/types'
+import { Roster } from '@handball/types/teams/team'
 import { commit } from '@handball/store/commit'
 import { dataChanged } from '@handball/store/data-state'
 import { dateText } from '@handball/utils/date-text'
@@ -9,6 +11,7 @@ import { openMatch } from '@handball/store/match/open-match'
 import { playsIn } from '@handball/rules/teams/teams'
 import { selectListings } from '@handball/store/selectors'
 import { withPlayerNames } from '@handball/rules/match/line-ups'
+import { firstNamed, hasOwnName } from '@handball/rules/teams/roster'
 
 /** An import or a deletion of all data closes every match: no older copy may be written behind it. */
 const openBetweenWrites =
@@ -30,8 +33,7 @@ const openBetweenWrites =
 const nameInMatch =
     (
         matchId: string,
-        teamId: string,
-        players: LineUpPlayer[],
+        rename: (match: Match) => Match | undefined,
     ): Operation<Promise<boolean>> =>
     async (dispatch, getState) => {
         const openLog = (): MatchLog | undefined =>
@@ -39,8 +41,7 @@ const nameInMatch =
         const wasOpen = openLog() !== undefined
         await dispatch(openBetweenWrites(matchId))
         const matchLog = openLog()
-        const match =
-            matchLog && withPlayerNames(matchLog.match, teamId, players)
+        const match = matchLog && rename(matchLog.match)
         const storing =
             !match ||
             dispatch(
@@ -66,14 +67,31 @@ const nameInMatch =
  * match at a time, so that a tap never waits behind more, and memory holds no more.
  */
 export const nameInMatches =
-    (teamId: string, players: LineUpPlayer[]): Operation<Promise<void>> =>
+    (
+        teamId: string,
+        players: LineUpPlayer[],
+        takesName: (player: LineUpPlayer) => boolean = () => true,
+    ): Operation<Promise<void>> =>
     async (dispatch, getState) => {
+        const rename = (match: Match): Match | undefined =>
+            withPlayerNames(match, teamId, players, takesName)
         const listings = players.length > 0 ? selectListings(getState()) : []
         for (const { id } of listings.filter(listing =>
             playsIn(teamId, listing),
         )) {
-            if (!(await dispatch(nameInMatch(id, teamId, players)))) {
+            if (!(await dispatch(nameInMatch(id, rename)))) {
                 return
             }
         }
     }
+
+/** A "#7" takes its first name unasked, wherever it has none. */
+export const spreadFirstNames = (
+    before: Roster,
+    after: Roster,
+): Operation<Promise<void>> =>
+    nameInMatches(
+        after.team.id,
+        firstNamed(before, after),
+        player => !hasOwnName(player),
+    )

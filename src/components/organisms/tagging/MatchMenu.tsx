@@ -96,6 +96,13 @@ export function MatchMenu({
                             navigator.navigate('ActionEditor', { matchId }),
                     },
                     {
+                        testID: 'match-details',
+                        title: 'Match details',
+                        icon: 'calendar',
+                        act: () =>
+                            navigator.navigate('MatchDetails', { matchId }),
+                    },
+                    {
                         testID: 'match-clock',
                         title: 'Set the clock',
                         icon: 'timer-cog-outline',
