@@ -1,5 +1,8 @@
 import { fileURLToPath } from 'node:url'
 import react from '@vitejs/plugin-react'
+import { readFileSync } from 'node:fs'
+import subsetFont from 'subset-font'
+import { GLYPH_MAP, ICON_FONT, usedIcons } from './scripts/used-icons.mjs'
 import { Plugin, defineConfig } from 'vite'
 
 const inProject = (path: string): string =>
@@ -20,26 +23,60 @@ const withoutNativeDriver: Plugin = {
     },
 }
 
+const onlyUsedIcons: Plugin = {
+    name: 'only-used-icons',
+    apply: 'build',
+    enforce: 'pre',
+    load: {
+        filter: { id: new RegExp(GLYPH_MAP) },
+        handler: () => JSON.stringify(usedIcons()),
+    },
+    transform: {
+        filter: { id: /page\.css$/ },
+        async handler(css) {
+            const glyphs = String.fromCodePoint(...Object.values<number>(usedIcons()))
+            const font = await subsetFont(readFileSync(inProject(`node_modules/${ICON_FONT}`)), glyphs)
+            return css.replace(ICON_FONT, `data:font/ttf;base64,${font.toString('base64')}`)
+        },
+    },
+}
+
+// Every file is fetched with the page, so that the app works on once the
+// network is gone. A screen's code runs only when the screen is first opened.
+const fetchAllAtOnce: Plugin = {
+    name: 'fetch-all-at-once',
+    transformIndexHtml: (html, { bundle = {} }) =>
+        Object.values(bundle)
+            .filter(file => file.type === 'chunk' && !html.includes(file.fileName))
+            .map(({ fileName }) => ({ tag: 'link', attrs: { rel: 'modulepreload', href: `./${fileName}` }, injectTo: 'body' })),
+}
+
 export default defineConfig(({ mode }) => ({
     root: 'web',
     base: './',
-    plugins: [react(), withoutNativeDriver],
+    plugins: [react(), withoutNativeDriver, onlyUsedIcons, fetchAllAtOnce],
     define: {
         global: 'globalThis',
         __DEV__: JSON.stringify(mode === 'development'),
     },
     resolve: {
         extensions,
-        alias: {
-            'react-native': 'react-native-web',
-            '@handball': inProject('src'),
-        },
+        alias: [
+{ find: 'react-native', replacement: 'react-native-web' },
+{ find: '@handball', replacement: inProject('src') },
+{ find: /^@react-native-vector-icons\/material-design-icons$/, replacement: inProject('web/icon-set.tsx') },
+],
     },
     optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
     build: {
         outDir: inProject('dist/web'),
         emptyOutDir: true,
-        // One file, so that the app works on once the network is gone.
-        chunkSizeWarningLimit: 2500,
+        chunkSizeWarningLimit: 1000,
+        rolldownOptions: { output: { codeSplitting: { groups: [
+            // It catches an error as it loads, for whose stack Chromium parses the whole file again.
+            { name: 'styles', test: /react-native-web.+StyleSheet/ },
+            { name: 'start', tags: ['$initial'] },
+            { name: 'shared', minShareCount: 2 },
+        ] } } },
     },
 }))

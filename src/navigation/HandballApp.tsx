@@ -1,5 +1,5 @@
 import { AppThemeContext } from '@handball/hooks/use-app-theme'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { GestureRoot } from '@handball/components/atoms/gesture-parts'
 import { GuardedNavigation } from './GuardedNavigation'
 import { HandballStore } from '@handball/store/create-store'
 import { PaperProvider } from 'react-native-paper'
@@ -23,7 +23,7 @@ function ThemedApp(): ReactElement {
     const theme = THEMES[useStoreValue(state => selectSettings(state).theme)]
     const paperTheme = useMemo(() => paperThemeOf(theme), [theme])
     return (
-        <GestureHandlerRootView
+        <GestureRoot
             style={[styles.root, { backgroundColor: theme.colors.background }]}>
             <StatusBar
                 barStyle={
@@ -41,7 +41,7 @@ function ThemedApp(): ReactElement {
                     </PaperProvider>
                 </AppThemeContext>
             </SafeAreaProvider>
-        </GestureHandlerRootView>
+        </GestureRoot>
     )
 }
 

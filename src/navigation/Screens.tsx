@@ -1,19 +1,21 @@
-import { ActionEditorScreen } from '@handball/screens/match/ActionEditorScreen'
-import { AppSettingsScreen } from '@handball/screens/settings/AppSettingsScreen'
 import { HomeScreen } from '@handball/screens/match/HomeScreen'
 import { MatchGate } from '@handball/components/organisms/match/MatchGate'
-import { MatchSetupScreen } from '@handball/screens/match/MatchSetupScreen'
-import { PaywallScreen } from '@handball/screens/settings/PaywallScreen'
-import { PdfOptionsScreen } from '@handball/screens/reports/PdfOptionsScreen'
 import { Portal } from 'react-native-paper'
 import { ReactElement } from 'react'
 import { Routes } from '@handball/types/routes'
-import { SummaryScreen } from '@handball/screens/reports/SummaryScreen'
-import { TaggingScreen } from '@handball/screens/tagging/TaggingScreen'
-import { TeamScreen } from '@handball/screens/teams/TeamScreen'
-import { TeamsScreen } from '@handball/screens/teams/TeamsScreen'
-import { VideoScreen } from '@handball/screens/video/VideoScreen'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import {
+    ActionEditorScreen,
+    AppSettingsScreen,
+    MatchSetupScreen,
+    PaywallScreen,
+    PdfOptionsScreen,
+    SummaryScreen,
+    TaggingScreen,
+    TeamScreen,
+    TeamsScreen,
+    VideoScreen,
+} from './later-screens'
 
 const Stack = createNativeStackNavigator<Routes>()
 
@@ -43,20 +45,23 @@ export const Screens = ({
         screenOptions={{ headerShown: false, gestureEnabled: backSwipe }}
         screenLayout={screenLayout}>
         <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="Teams" component={TeamsScreen} />
-        <Stack.Screen name="Team" component={TeamScreen} />
-        <Stack.Screen name="MatchSetup" component={MatchSetupScreen} />
+        <Stack.Screen name="Teams" getComponent={() => TeamsScreen} />
+        <Stack.Screen name="Team" getComponent={() => TeamScreen} />
+        <Stack.Screen name="MatchSetup" getComponent={() => MatchSetupScreen} />
         <Stack.Screen
             name="Tagging"
-            component={TaggingScreen}
+            getComponent={() => TaggingScreen}
             // On iOS a slide from a shot button would otherwise swipe the screen away.
             options={{ gestureEnabled: false }}
         />
-        <Stack.Screen name="Summary" component={SummaryScreen} />
-        <Stack.Screen name="ActionEditor" component={ActionEditorScreen} />
-        <Stack.Screen name="PdfOptions" component={PdfOptionsScreen} />
-        <Stack.Screen name="Video" component={VideoScreen} />
-        <Stack.Screen name="Settings" component={AppSettingsScreen} />
-        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="Summary" getComponent={() => SummaryScreen} />
+        <Stack.Screen
+            name="ActionEditor"
+            getComponent={() => ActionEditorScreen}
+        />
+        <Stack.Screen name="PdfOptions" getComponent={() => PdfOptionsScreen} />
+        <Stack.Screen name="Video" getComponent={() => VideoScreen} />
+        <Stack.Screen name="Settings" getComponent={() => AppSettingsScreen} />
+        <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
     </Stack.Navigator>
 )

@@ -1,15 +1,14 @@
+import { SlideIn } from '@handball/components/atoms/gesture-parts'
 import { noticeCleared } from '@handball/store/notice-state'
 import { themedStyles } from '@handball/hooks/use-app-theme'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native'
 import { CONTENT_WIDTH, FONT_SIZE, RADIUS, SPACE } from '@handball/theme/tokens'
-import { Notifier, NotifierRoot } from 'react-native-notifier'
 import {
     ReactElement,
     createContext,
     useContext,
     useEffect,
-    useLayoutEffect,
     useState,
 } from 'react'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
@@ -64,25 +63,9 @@ function Banner(): ReactElement | null {
     )
 }
 
-/** Mounted only with a notice: an idle notifier holds an empty card that a screen reader finds. */
-function SlidingBanner(): ReactElement {
-    useLayoutEffect(() => {
-        Notifier.showNotification({
-            Component: Banner,
-            duration: 0,
-            animationDuration: 150,
-            swipeEnabled: false,
-        })
-    }, [])
-    return (
-        <View style={useStyles().untouchable}>
-            <NotifierRoot />
-        </View>
-    )
-}
-
 /** Times the store's notice, and shows it wherever the screen cannot. */
 export function NoticeHost(place: Props): ReactElement | null {
+    const styles = useStyles()
     const dispatch = useStoreDispatch()
     const notice = useStoreValue(state => state.notice)
     // News that the screen showed before the dialog opened is not shown again.
@@ -107,7 +90,9 @@ export function NoticeHost(place: Props): ReactElement | null {
         place.dialogOpen && (notice !== seen || notice?.tone === 'error')
     return notice && (!place.screenShowsIt || hidden) ? (
         <PlaceContext value={place}>
-            <SlidingBanner />
+            <View style={styles.untouchable}>
+                <SlideIn Content={Banner} />
+            </View>
         </PlaceContext>
     ) : null
 }
