@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import {
     ActionEditorScreen,
     AppSettingsScreen,
+    GlanceScreen,
     MatchSetupScreen,
     PaywallScreen,
     PdfOptionsScreen,
@@ -54,6 +55,7 @@ export const Screens = ({
             // On iOS a slide from a shot button would otherwise swipe the screen away.
             options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="Glance" getComponent={() => GlanceScreen} />
         <Stack.Screen name="Summary" getComponent={() => SummaryScreen} />
         <Stack.Screen
             name="ActionEditor"

@@ -44,3 +44,7 @@ export const VideoScreen = onFirstUse(
     async () =>
         (await import('@handball/screens/video/VideoScreen')).VideoScreen,
 )
+export const GlanceScreen = onFirstUse(
+    async () =>
+        (await import('@handball/screens/reports/GlanceScreen')).GlanceScreen,
+)
