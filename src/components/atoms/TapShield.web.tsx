@@ -18,8 +18,11 @@ function keepFromBrowser(shield: HTMLElement | null): void {
 export function TapShield({ rect, ms, onOver }: TapShieldProps): ReactElement {
     useLayoutEffect(() => {
         // Unlike a timer, an animation ends in a frame, after the taps that
-        // were waiting, and also while the page's timers are held.
-        const wait = new Animation(new KeyframeEffect(null, null, ms))
+        // were waiting, and also while the page's timers are held. A delay
+        // draws no frames meanwhile.
+        const wait = new Animation(
+            new KeyframeEffect(null, null, { delay: ms }),
+        )
         wait.onfinish = onOver
         wait.play()
         return () => wait.cancel()
