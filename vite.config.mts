@@ -34,9 +34,17 @@ const onlyUsedIcons: Plugin = {
     transform: {
         filter: { id: /page\.css$/ },
         async handler(css) {
-            const glyphs = String.fromCodePoint(...Object.values<number>(usedIcons()))
-            const font = await subsetFont(readFileSync(inProject(`node_modules/${ICON_FONT}`)), glyphs)
-            return css.replace(ICON_FONT, `data:font/ttf;base64,${font.toString('base64')}`)
+            const glyphs = String.fromCodePoint(
+                ...Object.values<number>(usedIcons()),
+            )
+            const font = await subsetFont(
+                readFileSync(inProject(`node_modules/${ICON_FONT}`)),
+                glyphs,
+            )
+            return css.replace(
+                ICON_FONT,
+                `data:font/ttf;base64,${font.toString('base64')}`,
+            )
         },
     },
 }
@@ -47,8 +55,14 @@ const fetchAllAtOnce: Plugin = {
     name: 'fetch-all-at-once',
     transformIndexHtml: (html, { bundle = {} }) =>
         Object.values(bundle)
-            .filter(file => file.type === 'chunk' && !html.includes(file.fileName))
-            .map(({ fileName }) => ({ tag: 'link', attrs: { rel: 'modulepreload', href: `./${fileName}` }, injectTo: 'body' })),
+            .filter(
+                file => file.type === 'chunk' && !html.includes(file.fileName),
+            )
+            .map(({ fileName }) => ({
+                tag: 'link',
+                attrs: { rel: 'modulepreload', href: `./${fileName}` },
+                injectTo: 'body',
+            })),
 }
 
 export default defineConfig(({ mode }) => ({
@@ -62,21 +76,33 @@ export default defineConfig(({ mode }) => ({
     resolve: {
         extensions,
         alias: [
-{ find: 'react-native', replacement: 'react-native-web' },
-{ find: '@handball', replacement: inProject('src') },
-{ find: /^@react-native-vector-icons\/material-design-icons$/, replacement: inProject('web/icon-set.tsx') },
-],
+            { find: 'react-native', replacement: 'react-native-web' },
+            { find: '@handball', replacement: inProject('src') },
+            {
+                find: /^@react-native-vector-icons\/material-design-icons$/,
+                replacement: inProject('web/icon-set.tsx'),
+            },
+        ],
     },
     optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
     build: {
         outDir: inProject('dist/web'),
         emptyOutDir: true,
         chunkSizeWarningLimit: 1000,
-        rolldownOptions: { output: { codeSplitting: { groups: [
-            // It catches an error as it loads, for whose stack Chromium parses the whole file again.
-            { name: 'styles', test: /react-native-web.+StyleSheet/ },
-            { name: 'start', tags: ['$initial'] },
-            { name: 'shared', minShareCount: 2 },
-        ] } } },
+        rolldownOptions: {
+            output: {
+                codeSplitting: {
+                    groups: [
+                        // It catches an error as it loads, for whose stack Chromium parses the whole file again.
+                        {
+                            name: 'styles',
+                            test: /react-native-web.+StyleSheet/,
+                        },
+                        { name: 'start', tags: ['$initial'] },
+                        { name: 'shared', minShareCount: 2 },
+                    ],
+                },
+            },
+        },
     },
 }))

@@ -2,6 +2,8 @@
 import GLYPHS from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json'
 import { ReactElement } from 'react'
 
+const UNSELECTABLE = { userSelect: 'none' } as const
+
 interface Props {
     name: keyof typeof GLYPHS
     size: number
@@ -18,7 +20,7 @@ export const MaterialDesignIcons = ({
         style={{
             color,
             font: `${size}px/1 MaterialDesignIcons`,
-            userSelect: 'none',
+            ...UNSELECTABLE,
         }}>
         {String.fromCodePoint(GLYPHS[name])}
     </span>

@@ -11,14 +11,16 @@ import { TeamsScreen } from '@handball/screens/teams/TeamsScreen'
 import { VideoScreen } from '@handball/screens/video/VideoScreen'
 
 // Metro inlines imports, so a screen's code first runs when `getComponent` asks for it.
-export { ActionEditorScreen } from '@handball/screens/match/ActionEditorScreen'
-export { AppSettingsScreen } from '@handball/screens/settings/AppSettingsScreen'
-export { MatchSetupScreen } from '@handball/screens/match/MatchSetupScreen'
-export { PaywallScreen } from '@handball/screens/settings/PaywallScreen'
-export { PdfOptionsScreen } from '@handball/screens/reports/PdfOptionsScreen'
-export { SummaryScreen } from '@handball/screens/reports/SummaryScreen'
-export { TaggingScreen } from '@handball/screens/tagging/TaggingScreen'
-export { TeamScreen } from '@handball/screens/teams/TeamScreen'
-export { TeamsScreen } from '@handball/screens/teams/TeamsScreen'
-export { VideoScreen } from '@handball/screens/video/VideoScreen'
-export { GlanceScreen } from '@handball/screens/reports/GlanceScreen'
+export {
+    ActionEditorScreen,
+    AppSettingsScreen,
+    GlanceScreen,
+    MatchSetupScreen,
+    PaywallScreen,
+    PdfOptionsScreen,
+    SummaryScreen,
+    TaggingScreen,
+    TeamScreen,
+    TeamsScreen,
+    VideoScreen,
+}

@@ -1,4 +1,4 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SlideIn } from './SlideIn'
 
-export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler'
-export { SlideIn } from './SlideIn'
+export { GestureHandlerRootView as GestureRoot, SlideIn }

@@ -2,7 +2,7 @@
 import { View } from 'react-native'
 import { onFirstUse } from './on-first-use.web'
 
-export { View as GestureRoot } from 'react-native'
+export { View as GestureRoot }
 export const SlideIn = onFirstUse(
     async () => (await import('./SlideIn')).SlideIn,
 )
