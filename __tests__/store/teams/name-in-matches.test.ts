@@ -1,7 +1,6 @@
-import { answerOrigin } from '@handball/store/tagging/tag-action'
 import { createRepository } from '@handball/services/storage/create-repository'
 import { deleteAllData } from '@handball/store/backup/delete-all-data'
-import { memoryStorage } from '../../../fixtures/memory-storage'
+import { letScreenDraw } from '@handball/utils/let-screen-draw'
 import { scoreOf } from '@handball/rules/match/actions'
 import { sidelineOn } from '../../../fixtures/sideline'
 import { storeOn } from '../../../fixtures/test-store'
@@ -11,8 +10,13 @@ import { FINISHED, stagedMatch, twoRosters } from '../../../fixtures/factories'
 import {
     nameInMatches,
     spreadFirstNames,
+    spreadNewNames,
 } from '@handball/store/teams/name-in-matches'
-import { selectListings, selectRoster } from '@handball/store/selectors'
+import {
+    selectListings,
+    selectRoster,
+    selectSettings,
+} from '@handball/store/selectors'
 import { wearerOf, withRosterPlayers } from '@handball/rules/teams/roster'
 
 /** A match in play, after so many finished ones of the same teams. */
@@ -29,11 +33,9 @@ async function season(count: number) {
         past,
         seven,
         rename: (name: string) =>
-            app.dispatch(nameInMatches(seven.teamId, [{ ...seven, name }])),
-        async storedNames() {
-            const repository = createRepository(
-                memoryStorage(app.storage.values),
-            )
+            app.dispatch(nameInMatches([{ ...seven, name }])),
+        async storedNames(storage = app.storage) {
+            const repository = createRepository(storage)
             const names = []
             for (const { matchLog } of [today, ...past]) {
                 const { match } = await repository.loadMatch(matchLog.match.id)
@@ -53,7 +55,7 @@ test('a name reaches 300 matches during play: no tap is lost, and none stays in 
     for (let goal = 0; goal < 5; goal++) {
         app.wait(1000)
         app.tap('home', app.seven.id, 'goal')
-        await app.dispatch(answerOrigin(app.matchId, 'C9'))
+        await letScreenDraw()
     }
     expect(done).toBe(false)
     await renaming
@@ -70,20 +72,28 @@ test('of two quick corrections, the second holds everywhere', async () => {
     expect(await app.storedNames()).toEqual(Array(21).fill('Ada Berg'))
 })
 
-test('a failed write stops it, and says which matches lack the name', async () => {
+test('a failed write stops it and says so, and it goes on after a restart', async () => {
     const app = await season(2)
-    app.storage.faults.set(app.storage.writeCount + 1, 'fail')
+    app.storage.faults.set(app.storage.writeCount + 2, 'fail')
     await app.rename('Ada Berg')
     expect(app.getState().notice?.text).toMatch(
         'Not saved: the new name in the matches up to 1 Dec 2026',
     )
     expect(await app.storedNames()).toEqual(['Ada Berg', '#7', '#7'])
+
+    const { store, storage } = await storeOn(app.storage.values)
+    await store.dispatch(spreadNewNames())
+    expect(await app.storedNames(storage)).toEqual(Array(3).fill('Ada Berg'))
+    expect(selectSettings(store.getState()).newNames).toBeUndefined()
 })
 
 test('no match comes back when all data is deleted meanwhile', async () => {
     const app = await season(60)
     const renaming = app.rename('Ada Berg')
     app.dispatch(taggingLeft())
+    for (let turn = 0; turn < 5; turn++) {
+        await letScreenDraw()
+    }
     await app.dispatch(deleteAllData())
     await renaming
     await app.settled()

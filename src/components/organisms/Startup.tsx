@@ -1,6 +1,7 @@
 import { Explanation } from '@handball/components/molecules/Explanation'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { causeText } from '@handball/utils/text'
+import { spreadNewNames } from '@handball/store/teams/name-in-matches'
 import { startApp } from '@handball/store/start-app'
 import { useStoreDispatch } from '@handball/hooks/use-store'
 import { ReactNode, useCallback, useEffect, useState } from 'react'
@@ -15,7 +16,10 @@ export function Startup({ children }: { children: ReactNode }): ReactNode {
     const [stage, setStage] = useState<Stage>({ name: 'loading' })
     const start = useCallback(() => {
         dispatch(startApp(() => setStage({ name: 'elsewhere' }))).then(
-            () => setStage({ name: 'ready' }),
+            () => {
+                setStage({ name: 'ready' })
+                void dispatch(spreadNewNames())
+            },
             error => setStage({ name: 'failed', cause: causeText(error) }),
         )
     }, [dispatch])

@@ -1,5 +1,6 @@
 import { MatchAction } from '@handball/types/match/action'
 import { MatchPlay } from '@handball/types/match/match-log'
+import { NewName } from '@handball/types/teams/new-name'
 import { PlayerPool } from '@handball/rules/teams/player-entries'
 import { Roster } from '@handball/types/teams/team'
 import { readClock } from './clock'
@@ -15,14 +16,15 @@ import { Match, Side } from '@handball/types/match/match'
 import {
     activePlayers,
     byNumber,
+    hasOwnName,
     isRenamed,
     playerOf,
     withChangedPlayers,
     withNameOf,
 } from '@handball/rules/teams/roster'
+import { bySide, teamIdOf } from './sides'
 import { isShotAt, playersNamedIn } from './actions'
 import { momentOf, nextCreatedAt } from './moments'
-import { sideOf, teamIdOf } from './sides'
 
 export const lineUpPlayerOf = ({
     id,
@@ -133,28 +135,27 @@ export function withLineUpPlayers(
           })
 }
 
-/** The match with these players' names, or nothing if it has them already. */
-export function withPlayerNames(
+/** The match with these names, or nothing if it has them already. */
+export function withNewNames(
     match: Match,
-    teamId: string,
-    players: LineUpPlayer[],
-    takesName: (player: LineUpPlayer) => boolean,
+    names: NewName[],
 ): Match | undefined {
-    const side = sideOf(match, teamId)
-    const lineUp = match.lineUps[side]
-    const renamed = lineUp.filter(takesName).flatMap(player => {
-        const named = playerOf({ players }, player.id)
-        return named && isRenamed(player, named)
-            ? withNameOf(player, named)
-            : []
-    })
-    return renamed.length > 0
+    const renamed = bySide(side =>
+        match.lineUps[side].flatMap(player => {
+            const named = playerOf({ players: names }, player.id)
+            return named &&
+                isRenamed(player, named) &&
+                !(named.isFirst && hasOwnName(player))
+                ? withNameOf(player, named)
+                : []
+        }),
+    )
+    return renamed.home.length + renamed.away.length > 0
         ? {
               ...match,
-              lineUps: {
-                  ...match.lineUps,
-                  [side]: withChangedPlayers(lineUp, renamed),
-              },
+              lineUps: bySide(side =>
+                  withChangedPlayers(match.lineUps[side], renamed[side]),
+              ),
           }
         : undefined
 }

@@ -61,7 +61,7 @@ export function TeamScreen({
                     <TeamSeason roster={roster} hidden={tab !== 'season'} />
                 </>
             )}
-            {tab === 'roster' && <RosterEditor roster={roster} />}
+            <RosterEditor roster={roster} hidden={tab !== 'roster'} />
             {tab === 'roster' && (
                 <Column>
                     <PillButton

@@ -1,17 +1,27 @@
-import { LineUpPlayer } from '@handball/types/match/line-up'
-import { Match } from '@handball/types/match/match'
 import { MatchLog } from '@handball/types/match/match-log'
-import { Operation } from '@handball/store/types'
-import { Roster } from '@handball/types/teams/team'
+import { NewName } from '@handball/types/teams/new-name'
+import { changeSettings } from '@handball/store/settings/change-settings'
 import { commit } from '@handball/store/commit'
 import { dataChanged } from '@handball/store/data-state'
 import { dateText } from '@handball/utils/date-text'
 import { letScreenDraw } from '@handball/utils/let-screen-draw'
 import { openMatch } from '@handball/store/match/open-match'
 import { playsIn } from '@handball/rules/teams/teams'
-import { selectListings } from '@handball/store/selectors'
-import { withPlayerNames } from '@handball/rules/match/line-ups'
-import { firstNamed, hasOwnName } from '@handball/rules/teams/roster'
+import { selectHasMatches } from './team-selectors'
+import { withNewNames } from '@handball/rules/match/line-ups'
+import { Operation, StoreState } from '@handball/store/types'
+import { Player, Roster } from '@handball/types/teams/team'
+import { firstNamed, withChangedPlayers } from '@handball/rules/teams/roster'
+import { selectListings, selectSettings } from '@handball/store/selectors'
+
+const selectNewNames = (state: StoreState): NewName[] =>
+    selectSettings(state).newNames ?? []
+
+const noteNewNames = (names: NewName[]): Operation<Promise<boolean>> =>
+    changeSettings(
+        { newNames: names.length > 0 ? names : undefined },
+        'the new name in past matches',
+    )
 
 /** An import or a deletion of all data closes every match: no older copy may be written behind it. */
 const openBetweenWrites =
@@ -31,17 +41,15 @@ const openBetweenWrites =
     }
 
 const nameInMatch =
-    (
-        matchId: string,
-        rename: (match: Match) => Match | undefined,
-    ): Operation<Promise<boolean>> =>
+    (matchId: string): Operation<Promise<boolean>> =>
     async (dispatch, getState) => {
         const openLog = (): MatchLog | undefined =>
             getState().data.matchLogs[matchId]
         const wasOpen = openLog() !== undefined
         await dispatch(openBetweenWrites(matchId))
         const matchLog = openLog()
-        const match = matchLog && rename(matchLog.match)
+        const match =
+            matchLog && withNewNames(matchLog.match, selectNewNames(getState()))
         const storing =
             !match ||
             dispatch(
@@ -63,35 +71,51 @@ const nameInMatch =
     }
 
 /**
- * Gives these players their names in all of a team's matches. It takes one
+ * Takes the noted names to their matches, also after a restart. It goes one
  * match at a time, so that a tap never waits behind more, and memory holds no more.
  */
-export const nameInMatches =
-    (
-        teamId: string,
-        players: LineUpPlayer[],
-        takesName: (player: LineUpPlayer) => boolean = () => true,
-    ): Operation<Promise<void>> =>
-    async (dispatch, getState) => {
-        const rename = (match: Match): Match | undefined =>
-            withPlayerNames(match, teamId, players, takesName)
-        const listings = players.length > 0 ? selectListings(getState()) : []
-        for (const { id } of listings.filter(listing =>
-            playsIn(teamId, listing),
-        )) {
-            if (!(await dispatch(nameInMatch(id, rename)))) {
+export const spreadNewNames =
+    (): Operation<Promise<void>> => async (dispatch, getState) => {
+        const names = selectNewNames(getState())
+        if (names.length === 0) {
+            return
+        }
+        for (const listing of selectListings(getState())) {
+            if (
+                names.some(({ teamId }) => playsIn(teamId, listing)) &&
+                !(await dispatch(nameInMatch(listing.id)))
+            ) {
                 return
             }
         }
+        await dispatch(
+            noteNewNames(
+                selectNewNames(getState()).filter(
+                    name => !names.includes(name),
+                ),
+            ),
+        )
     }
 
-/** A "#7" takes its first name unasked, wherever it has none. */
+/** Gives these players their names in all their team's matches. */
+export const nameInMatches =
+    (players: Player[], isFirst = false): Operation<Promise<void>> =>
+    async (dispatch, getState) => {
+        const state = getState()
+        const names = withChangedPlayers(
+            selectNewNames(state),
+            players.map(player => ({ ...player, isFirst })),
+        )
+        if (
+            players.some(({ teamId }) => selectHasMatches(state, teamId)) &&
+            (await dispatch(noteNewNames(names)))
+        ) {
+            await dispatch(spreadNewNames())
+        }
+    }
+
+/** A "#7" takes its first name unasked. */
 export const spreadFirstNames = (
     before: Roster,
     after: Roster,
-): Operation<Promise<void>> =>
-    nameInMatches(
-        after.team.id,
-        firstNamed(before, after),
-        player => !hasOwnName(player),
-    )
+): Operation<Promise<void>> => nameInMatches(firstNamed(before, after), true)

@@ -1,4 +1,5 @@
 import { matchLogSchema } from '@handball/types/match/match-log'
+import { newNameSchema } from '@handball/types/teams/new-name'
 import { z } from 'zod'
 import { instantSchema, optional } from '@handball/types/fields'
 
@@ -16,6 +17,7 @@ export const settingsSchema = z.object({
     pdfSections: matchLogSchema.shape.pdfSections,
     entitlement: optional(entitlementSchema),
     lastBackupAt: optional(instantSchema),
+    newNames: optional(z.array(newNameSchema)),
 })
 export type Settings = z.infer<typeof settingsSchema>
 

@@ -65,7 +65,7 @@ export function PlayerDialog({
         if (await onSave(edited)) {
             onClose()
             if (inAllMatches) {
-                void dispatch(nameInMatches(teamId, [edited]))
+                void dispatch(nameInMatches([{ ...edited, teamId }]))
             }
         }
     })

@@ -6,6 +6,7 @@ import { Overlay } from '@handball/components/atoms/DialogPanel'
 import { PlayerDialog } from './PlayerDialog'
 import { PlayerRow } from '@handball/components/molecules/teams/PlayerRow'
 import { Roster } from '@handball/types/teams/team'
+import { StyleSheet } from 'react-native'
 import { retirePlayer } from '@handball/store/teams/retire-player'
 import { rosterPool } from '@handball/rules/teams/player-entries'
 import { saveRosterPlayers } from '@handball/store/teams/save-roster-players'
@@ -13,7 +14,15 @@ import { useAskBeforeLeaving } from '@handball/hooks/use-ask-before-leaving'
 import { useStoreDispatch } from '@handball/hooks/use-store'
 import { ReactElement, useState } from 'react'
 
-export function RosterEditor({ roster }: { roster: Roster }): ReactElement {
+const styles = StyleSheet.create({ hidden: { display: 'none' } })
+
+interface Props {
+    roster: Roster
+    /** It keeps what is typed meanwhile. */
+    hidden: boolean
+}
+
+export function RosterEditor({ roster, hidden }: Props): ReactElement {
     const dispatch = useStoreDispatch()
     const [editing, setEditing] = useState<LineUpPlayer>()
     const [typed, setTyped] = useState(false)
@@ -23,7 +32,7 @@ export function RosterEditor({ roster }: { roster: Roster }): ReactElement {
     const save = (players: LineUpPlayer[]): Promise<boolean> =>
         dispatch(saveRosterPlayers(teamId, players))
     return (
-        <Column>
+        <Column style={hidden && styles.hidden}>
             <AddPlayers pool={pool} onAdd={save} onTyping={setTyped} />
             {pool.wearers.map(player => (
                 <PlayerRow
