@@ -83,8 +83,13 @@ export function stackedControls(
     rect: Rect,
     places: BySide<number>,
 ): ControlsLayout {
+    // Three rows of tiles are for want of height only.
+    const tiles =
+        rect.height >= 10 * MIN_TARGET
+            ? 4 * MIN_TARGET
+            : tilesHeight(rect.width)
     const rows = cutRows(rect, {
-        tiles: [tilesHeight(rect.width), 6],
+        tiles: [tiles, 6],
         teamButtons: [MIN_TARGET, 0.8],
         court: [courtHeight(rect.height - stackedHeight(rect.width)), 4.5],
         shots: [MIN_TARGET, 3.4],

@@ -59,6 +59,7 @@ function Countdown({
             Math.max(suspension.endClockSec - state.live.clock.clockSec, 0),
         ),
     )
+    const stacked = width < ONE_LINE_ENTRY
     return (
         <View
             accessible
@@ -71,8 +72,8 @@ function Countdown({
                 color={colors.onFill}
                 width={width + 2}
                 height={height}
-                lines={width < ONE_LINE_ENTRY ? 2 : 1}>
-                {`${numberText(player)} ${left}`}
+                lines={stacked ? 2 : 1}>
+                {[numberText(player), left].join(stacked ? '\n' : ' ')}
             </BoardText>
         </View>
     )

@@ -17,23 +17,17 @@ const useStyles = themedStyles(colors => ({
     place: {
         position: 'absolute',
         alignItems: 'center',
-        justifyContent: 'center',
+        justifyContent: 'flex-end',
         paddingVertical: 2,
         borderRadius: RADIUS.md,
     },
     // The labels lie along the goal area's line, as the players do.
     wing: { justifyContent: 'flex-start', paddingTop: SPACE.xs },
-    line: { justifyContent: 'flex-end' },
     lit: { backgroundColor: colors.accent },
 }))
 
-const LABEL_PLACES: Partial<Record<Zone, 'wing' | 'line'>> = {
-    LW: 'wing',
-    L6: 'line',
-    C6: 'line',
-    R6: 'line',
-    RW: 'wing',
-}
+const WIDE_BUTTON = 78
+const NARROW_BUTTON = 48
 
 /** The name of an origin that is no place on the court, as long as its button's width allows. */
 function situationText(zone: Zone, width: number): string | undefined {
@@ -41,11 +35,11 @@ function situationText(zone: Zone, width: number): string | undefined {
         case 'fastbreak':
             return ZONE_NAMES.fastbreak
         case '7m':
-            return '7 m throw'
+            return width >= WIDE_BUTTON ? '7 m throw' : '7 m\nthrow'
         case 'breakthrough':
-            return width >= 78
+            return width >= WIDE_BUTTON
                 ? ZONE_NAMES.breakthrough
-                : `Break-\n${width >= 48 ? 'through' : 'thru'}`
+                : `Break-\n${width >= NARROW_BUTTON ? 'through' : 'thru'}`
         default:
             return undefined
     }
@@ -62,7 +56,6 @@ export const ZoneButton = memo(
         const { court, zones, zonesHaveWords } = useTaggingLayout()
         const rect = within(court, zones[zone])
         const situation = situationText(zone, rect.width)
-        const labelPlace = LABEL_PLACES[zone]
         return (
             <TouchSurface
                 testID={`zone-${zone}`}
@@ -75,7 +68,7 @@ export const ZoneButton = memo(
                 }}
                 style={[
                     situation ? board.button : styles.place,
-                    labelPlace && styles[labelPlace],
+                    (zone === 'LW' || zone === 'RW') && styles.wing,
                     rect,
                     lit && styles.lit,
                 ]}>
