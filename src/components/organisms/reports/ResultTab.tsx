@@ -86,7 +86,8 @@ function FinishedButtons({ matchId }: { matchId: string }): ReactElement {
 
 export function ResultTab({ report }: { report: MatchReport }): ReactElement {
     const { match, actions } = report
-    const isWide = useWindowDimensions().width >= TWO_COLUMNS
+    const { width, height } = useWindowDimensions()
+    const isWide = width >= Math.max(height, TWO_COLUMNS)
     const chart = <ScoreFlowPanel report={report} />
     const main = (
         <>
