@@ -65,6 +65,18 @@ const fetchAllAtOnce: Plugin = {
             })),
 }
 
+// Chromium takes a stack trace as the styles load and as the app mounts, and for
+// that parses the whole file again: both stay out of the large one.
+const FILE_GROUPS = [
+    { name: 'styles', test: /react-native-web.+StyleSheet/ },
+    {
+        name: 'start',
+        tags: ['$initial' as const],
+        test: (id: string) => !/web\/(main\.ts|index\.html)$/.test(id),
+    },
+    { name: 'shared', minShareCount: 2 },
+]
+
 export default defineConfig(({ mode }) => ({
     root: 'web',
     base: './',
@@ -90,19 +102,9 @@ export default defineConfig(({ mode }) => ({
         emptyOutDir: true,
         chunkSizeWarningLimit: 1000,
         rolldownOptions: {
-            output: {
-                codeSplitting: {
-                    groups: [
-                        // It catches an error as it loads, for whose stack Chromium parses the whole file again.
-                        {
-                            name: 'styles',
-                            test: /react-native-web.+StyleSheet/,
-                        },
-                        { name: 'start', tags: ['$initial'] },
-                        { name: 'shared', minShareCount: 2 },
-                    ],
-                },
-            },
+            // The notifier tries it for iOS, which would keep all of react-native-web.
+            external: ['react-native-screens'],
+            output: { codeSplitting: { groups: FILE_GROUPS } },
         },
     },
 }))
