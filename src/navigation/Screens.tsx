@@ -8,6 +8,7 @@ import {
     ActionEditorScreen,
     AppSettingsScreen,
     GlanceScreen,
+    MatchDetailsScreen,
     MatchSetupScreen,
     PaywallScreen,
     PdfOptionsScreen,
@@ -49,6 +50,10 @@ export const Screens = ({
         <Stack.Screen name="Teams" getComponent={() => TeamsScreen} />
         <Stack.Screen name="Team" getComponent={() => TeamScreen} />
         <Stack.Screen name="MatchSetup" getComponent={() => MatchSetupScreen} />
+        <Stack.Screen
+            name="MatchDetails"
+            getComponent={() => MatchDetailsScreen}
+        />
         <Stack.Screen
             name="Tagging"
             getComponent={() => TaggingScreen}

@@ -1,6 +1,7 @@
 import { ActionEditorScreen } from '@handball/screens/match/ActionEditorScreen'
 import { AppSettingsScreen } from '@handball/screens/settings/AppSettingsScreen'
 import { GlanceScreen } from '@handball/screens/reports/GlanceScreen'
+import { MatchDetailsScreen } from '@handball/screens/match/MatchDetailsScreen'
 import { MatchSetupScreen } from '@handball/screens/match/MatchSetupScreen'
 import { PaywallScreen } from '@handball/screens/settings/PaywallScreen'
 import { PdfOptionsScreen } from '@handball/screens/reports/PdfOptionsScreen'
@@ -15,6 +16,7 @@ export {
     ActionEditorScreen,
     AppSettingsScreen,
     GlanceScreen,
+    MatchDetailsScreen,
     MatchSetupScreen,
     PaywallScreen,
     PdfOptionsScreen,

@@ -10,6 +10,11 @@ export const AppSettingsScreen = onFirstUse(
         (await import('@handball/screens/settings/AppSettingsScreen'))
             .AppSettingsScreen,
 )
+export const MatchDetailsScreen = onFirstUse(
+    async () =>
+        (await import('@handball/screens/match/MatchDetailsScreen'))
+            .MatchDetailsScreen,
+)
 export const MatchSetupScreen = onFirstUse(
     async () =>
         (await import('@handball/screens/match/MatchSetupScreen'))

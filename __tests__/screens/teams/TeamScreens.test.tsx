@@ -1,7 +1,5 @@
 import { bySide } from '@handball/rules/match/sides'
 import { createRepository } from '@handball/services/storage/create-repository'
-import { letScreenDraw } from '@handball/utils/let-screen-draw'
-import { selectOwnRosters } from '@handball/store/selectors'
 import { storeOn } from '../../../fixtures/test-store'
 import {
     FINISHED,
@@ -10,8 +8,9 @@ import {
     rosterWith,
     stagedMatch,
 } from '../../../fixtures/factories'
-import { act, screen } from '@testing-library/react-native'
 import { press, renderApp, typeInto } from '../../../fixtures/render-app'
+import { screen, waitFor } from '@testing-library/react-native'
+import { selectOwnRosters, selectSettings } from '@handball/store/selectors'
 
 const storedRosters = async app =>
     selectOwnRosters((await storeOn(app.storage.values)).store.getState())
@@ -193,7 +192,7 @@ test.each([
 ])(
     'renaming %i with the answers %j leaves %s in a past match',
     async (number, answers, name) => {
-        const { storage, matchId } = await openTeamWithMatch()
+        const { store, storage, matchId } = await openTeamWithMatch()
         await press(`roster-player-${number}`)
         await typeInto('player-form-name', 'Ada Borg')
         await typeInto('player-form-number', '21')
@@ -201,7 +200,9 @@ test.each([
         expect(screen.getByTestId('roster-player-21')).toHaveAccessibleName(
             /Ada Borg/,
         )
-        await act(letScreenDraw)
+        await waitFor(() =>
+            expect(selectSettings(store.getState()).newNames).toBeUndefined(),
+        )
         const { match } = await createRepository(storage).loadMatch(matchId)
         expect(match.lineUps.home).toContainEqual(
             expect.objectContaining({ number, name }),
