@@ -58,6 +58,8 @@ const awayPlayer = idOf(staged, 'away', 2)
 const FAULTS = [
     ['', 'The file is empty'],
     [clean.slice(0, -40), 'cut off'],
+    [clean.replace(']', ',]'), 'an edit has broken its JSON'],
+    [`// From Anna\n${clean}`, 'other text around the backup'],
     ['match,period,clock', 'is not a backup of this app'],
     [
         Buffer.from('ffd8ffe000104a464946', 'hex').toString(),
@@ -122,7 +124,7 @@ const FAULTS = [
     ],
     [
         withFields('matches', 0, { periodCount: 4 }),
-        'periodCount is 4, but must be one of 1, 2, 3.',
+        'periodCount is 4, but must be one of the numbers 1, 2, 3.',
     ],
     [
         withFields('matches', 0, { extraHalfLengthsSec: [1, 1, 1] }),

@@ -54,12 +54,15 @@ export function differences<Value extends Stamped>(
 const timeAfter = (last: string | undefined, now: number): string =>
     new Date(Math.max(now, last ? Date.parse(last) + 1 : now)).toISOString()
 
+export const lastMarkAt = ({ clockLog }: Match): number =>
+    clockLog?.at(-1)?.at ?? 0
+
 /**
  * The time of the last start, stop or finish. A clock that ran out unseen is
  * stopped by the next write, which must not count as a new change.
  */
-export const clockUsedAt = ({ clockLog, finishedAt }: Match): number =>
-    Math.max(clockLog?.at(-1)?.at ?? 0, finishedAt ? Date.parse(finishedAt) : 0)
+export const clockUsedAt = (match: Match): number =>
+    Math.max(lastMarkAt(match), Date.parse(match.finishedAt ?? '') || 0)
 
 /** `#7` is no name: it follows the number. */
 export const withOwnNameOnly = <Member extends LineUpPlayer>(

@@ -9,7 +9,12 @@ import { inLoggingOrder } from './logging-order'
 import { mergedPlayers } from './merge-roster'
 import { playerOf } from '@handball/rules/teams/roster'
 import { playersNamedIn } from '@handball/rules/match/actions'
-import { MATCH_PARTS, clockUsedAt, lineUpOfTeam } from './change-times'
+import {
+    MATCH_PARTS,
+    clockUsedAt,
+    lastMarkAt,
+    lineUpOfTeam,
+} from './change-times'
 import { MatchLog, MatchPlay } from '@handball/types/match/match-log'
 import { bySide, teamIdOf } from '@handball/rules/match/sides'
 import { commonPlan, inPlan } from './merge-periods'
@@ -32,7 +37,7 @@ const compareProgress = (one: Match, other: Match): number =>
 const leads = (one: Match, other: Match): boolean =>
     (Number(wasFinished(one)) - Number(wasFinished(other)) ||
         clockChangedAt(one) - clockChangedAt(other) ||
-        clockUsedAt(one) - clockUsedAt(other) ||
+        lastMarkAt(one) - lastMarkAt(other) ||
         (one.changeTimes?.clock ? 0 : compareProgress(one, other))) > 0
 
 const idsOf = ({ actions }: MatchPlay): Set<string> =>

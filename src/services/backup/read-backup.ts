@@ -41,8 +41,9 @@ function parseJson(text: string): Parsed<unknown> {
     }
     if (!START_OF_JSON.test(text)) {
         return {
-            problem:
-                'The file is not a backup of this app. Look for one named “Handball backup” with a date.',
+            problem: text.includes('"schemaVersion"')
+                ? 'The file has other text around the backup. It must start with { and end with }.'
+                : 'The file is not a backup of this app. Look for one named “Handball backup” with a date.',
         }
     }
     // What a decoder leaves of bytes that are not UTF-8: names would be garbled.
@@ -56,7 +57,8 @@ function parseJson(text: string): Parsed<unknown> {
         return { value: JSON.parse(text) }
     } catch {
         return {
-            problem: 'The file is cut off or damaged. Copy or export it again.',
+            problem:
+                'The file is cut off, or an edit has broken its JSON. Copy or export it again.',
         }
     }
 }

@@ -37,7 +37,7 @@ function wantedText(issue: Issue): string | undefined {
                 ? 'a colour such as #1565c0'
                 : FORMAT_NAMES[issue.format]
         case 'invalid_value':
-            return `one of ${issue.values.join(', ')}`
+            return `one of ${typeof issue.values[0] === 'number' ? 'the numbers ' : ''}${issue.values.join(', ')}`
         case 'too_small':
             return boundText('at least', Number(issue.minimum), issue.origin)
         case 'too_big':
