@@ -1,6 +1,7 @@
 import { BUTTON_TYPES } from '@handball/layout/tagging/pad-layout'
 import { ZONES } from '@handball/types/match/action'
 import { draftOf } from '@handball/rules/match/drafts'
+import { matchLogProblem } from '@handball/rules/backup/checks'
 import { matchLogSchema } from '@handball/types/match/match-log'
 import { nearDisqualification } from '@handball/rules/reports/box-score'
 import { randomUUID } from 'node:crypto'
@@ -8,7 +9,6 @@ import { reportOf } from '@handball/rules/reports/report'
 import { rosterSchema } from '@handball/types/teams/team'
 import { sampleMatch } from '@handball/services/sample/sample-match'
 import { sanctionedPlayerInCorrection } from '@handball/rules/match/corrections'
-import { actionProblem, teamsOfPlayers } from '@handball/rules/backup/checks'
 import {
     baseTypeOf,
     isShot,
@@ -53,15 +53,13 @@ it('can be stored, and has no action by a suspended player', () => {
         rosterSchema.parse(roster),
     )
     expect(teams.map(({ team }) => team.isSample)).toEqual([true, true])
-    const teamOf = teamsOfPlayers(teams)
+    expect(matchLogProblem(matchLog)).toBeUndefined()
     expect(
-        actions.filter(
-            action =>
-                actionProblem(match, action, teamOf) ||
-                sanctionedPlayerInCorrection(draftOf(match, action), {
-                    ...matchLog,
-                    original: action,
-                }),
+        actions.filter(action =>
+            sanctionedPlayerInCorrection(draftOf(match, action), {
+                ...matchLog,
+                original: action,
+            }),
         ),
     ).toEqual([])
 })

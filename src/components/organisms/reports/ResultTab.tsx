@@ -86,6 +86,7 @@ function FinishedButtons({ matchId }: { matchId: string }): ReactElement {
 
 export function ResultTab({ report }: { report: MatchReport }): ReactElement {
     const { match, actions } = report
+    const navigator = useNavigator()
     const { width, height } = useWindowDimensions()
     const isWide = width >= Math.max(height, TWO_COLUMNS)
     const chart = <ScoreFlowPanel report={report} />
@@ -106,6 +107,17 @@ export function ResultTab({ report }: { report: MatchReport }): ReactElement {
                 <SideBySidePlayers lists={keeperLists(report)} />
             </Column>
             <CsvSeparatorChoice />
+            {!match.isSample && (
+                <PillButton
+                    label="Match details"
+                    testID="open-details"
+                    onPress={() =>
+                        navigator.navigate('MatchDetails', {
+                            matchId: match.id,
+                        })
+                    }
+                />
+            )}
             {match.status === 'finished' && !match.isSample && (
                 <FinishedButtons matchId={match.id} />
             )}
