@@ -1,3 +1,4 @@
+import { Locator } from '@playwright/test'
 import { createServer } from 'node:http'
 import { playedMatch } from '../fixtures/played-match'
 import { readFile } from 'node:fs/promises'
