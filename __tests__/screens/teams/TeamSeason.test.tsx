@@ -102,3 +102,14 @@ it('shares the chosen totals as a CSV in which names stay text', async () => {
         'goals against': '0',
     })
 })
+
+it('keeps what was typed on the roster while the season shows', async () => {
+    await renderApp(scoredMatches(1))
+    await press('home-teams', 'team-row')
+    await typeInto('roster-numbers', '21 22')
+    await press('tab-season')
+    await expectShown('season-won', '1')
+    expect(screen.queryByTestId('roster-numbers')).toBeNull()
+    await press('tab-roster')
+    expect(screen.getByTestId('roster-numbers')).toHaveDisplayValue('21 22')
+})

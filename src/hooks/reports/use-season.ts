@@ -5,7 +5,8 @@ import { sumSeason } from '@handball/store/reports/sum-season'
 import { useStoreDispatch } from '@handball/hooks/use-store'
 import { useEffect, useState } from 'react'
 
-const MATCHES_PER_STEP = 10
+// The progress bar takes about this long to glide to a new value.
+const PROGRESS_EVERY_MS = 250
 
 interface Summing {
     listings?: MatchListing[]
@@ -22,8 +23,10 @@ export function useSeason(teamId: string, listings: MatchListing[]): Summing {
 
     useEffect(() => {
         const reading = new AbortController()
+        let shownAt = Date.now()
         const showProgress: ReportProgress = (done, total) => {
-            if (done % MATCHES_PER_STEP === 0) {
+            if (Date.now() - shownAt > PROGRESS_EVERY_MS) {
+                shownAt = Date.now()
                 setSumming({ listings, share: done / total })
             }
         }

@@ -1,4 +1,4 @@
-import { FONT_SIZE } from '@handball/theme/tokens'
+import { figureFontSize } from './figure-font-size'
 import { zoneText } from '@handball/wording/match/match-wording'
 import { CourtLayout, courtLayout, zoneSpot } from '@handball/layout/court'
 import { MapFigure, ShotMapFigures } from '@handball/types/reports/shot-map'
@@ -7,7 +7,6 @@ import { ZONES, Zone } from '@handball/types/match/action'
 
 const HEIGHT_PER_WIDTH = 0.54
 const MIN_HEIGHT = 176
-const DIGIT_EM = 0.66
 const PLATE = { width: 64, height: 34, gap: 4 }
 
 /** A zone's figure, on a plate that hides the lines beneath it. */
@@ -45,10 +44,7 @@ export function shotMapLayout(
             ...from[zone],
             zone,
             label: zoneText(zone),
-            fontSize: Math.min(
-                FONT_SIZE.body - 1,
-                (plateWidth - PLATE.gap) / (from[zone].text.length * DIGIT_EM),
-            ),
+            fontSize: figureFontSize(from[zone].text, plateWidth - PLATE.gap),
             heat: from[zone].shots / most,
             rect: {
                 left: spot.x - plateWidth / 2,

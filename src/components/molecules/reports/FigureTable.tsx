@@ -2,6 +2,7 @@ import { AppIcon } from '@handball/components/atoms/AppIcon'
 import { AppText } from '@handball/components/atoms/AppText'
 import { Column } from '@handball/components/atoms/Stacks'
 import { Tappable } from '@handball/components/atoms/Tappable'
+import { figureFontSize } from '@handball/layout/reports/figure-font-size'
 import { tableLayout } from '@handball/layout/reports/table-layout'
 import { useMeasuredWidth } from '@handball/hooks/use-measured-width'
 import { withNamesIsolated } from '@handball/utils/text-direction'
@@ -49,7 +50,6 @@ const useStyles = themedStyles(colors => ({
     },
     figure: {
         color: colors.secondAccent,
-        fontSize: FONT_SIZE.body - 1,
         fontWeight: '700',
         fontVariant: ['tabular-nums'],
     },
@@ -153,7 +153,16 @@ export function FigureTable({ grid, onOpenRow }: Props): ReactElement {
                     <Text
                         {...oneLine}
                         testID={testID}
-                        style={[styles.figure, nil && styles.nil]}>
+                        style={[
+                            styles.figure,
+                            {
+                                fontSize: figureFontSize(
+                                    text,
+                                    columnWidth / scale,
+                                ),
+                            },
+                            nil && styles.nil,
+                        ]}>
                         {text}
                     </Text>
                     {detail !== undefined && (
