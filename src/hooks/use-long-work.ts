@@ -4,10 +4,8 @@ import { causeText } from '@handball/utils/text'
 import { letScreenDraw } from '@handball/utils/let-screen-draw'
 import { usePreventRemove } from '@react-navigation/native'
 import { useStoreDispatch } from './use-store'
+import { Ref, useRef, useState } from 'react'
 import { errorShown, noticeCleared } from '@handball/store/notice-state'
-import { useRef, useState } from 'react'
-
-const STEPS_SHOWN = 20
 
 export type RunLongWork = <Result>(
     title: string,
@@ -17,8 +15,8 @@ export type RunLongWork = <Result>(
 interface LongWork {
     /** Of the work that is running, if any is. */
     title?: string
-    /** From 0 to 1. */
-    share: number
+    /** For `ProgressDialog`, so that progress redraws its bar and not the screen. */
+    progress: Ref<ReportProgress>
     run: RunLongWork
 }
 
@@ -26,7 +24,7 @@ interface LongWork {
 export function useLongWork(): LongWork {
     const dispatch = useStoreDispatch()
     const [title, setTitle] = useState<string>()
-    const [share, setShare] = useState(0)
+    const progress = useRef<ReportProgress>(null)
     const running = useRef(false)
     usePreventRemove(title !== undefined, () => undefined)
 
@@ -37,15 +35,10 @@ export function useLongWork(): LongWork {
         running.current = true
         dispatch(noticeCleared())
         setTitle(name)
-        setShare(0)
         try {
             await letScreenDraw()
             return await dispatch(
-                work((done, total) =>
-                    setShare(
-                        Math.floor((STEPS_SHOWN * done) / total) / STEPS_SHOWN,
-                    ),
-                ),
+                work((done, total) => progress.current?.(done, total)),
             )
         } catch (error) {
             dispatch(errorShown(`${name} failed: ${causeText(error)}`))
@@ -55,5 +48,5 @@ export function useLongWork(): LongWork {
             setTitle(undefined)
         }
     }
-    return { title, share, run }
+    return { title, progress, run }
 }

@@ -17,3 +17,6 @@ export const countText = (
 
 export const causeText = (error: unknown): string =>
     error instanceof Error ? error.message : String(error)
+
+export const sentences = (...parts: (string | false)[]): string =>
+    parts.filter(Boolean).join(' ')

@@ -1,7 +1,6 @@
 import { BEFORE_THROW_OFF } from '@handball/rules/match/keepers'
 import { Buffer } from 'node:buffer'
 import { LIMITS } from '@handball/types/limits'
-import { backupOf } from '../../../fixtures/backups'
 import { randomUUID } from 'node:crypto'
 import { readBackup } from '@handball/services/backup/read-backup'
 import {
@@ -10,6 +9,7 @@ import {
     idOf,
     stagedMatch,
 } from '../../../fixtures/factories'
+import { OLDER_FILES, backupOf } from '../../../fixtures/backups'
 
 const staged = stagedMatch(FINISHED)
 addAction(staged, 'home', 7, {
@@ -49,6 +49,7 @@ const withKeeperChange = fields =>
             },
         ],
     })
+const inVersion1 = OLDER_FILES['version 1']
 const copies = (entry, length) =>
     Array.from({ length }, () => ({ ...entry, id: randomUUID() }))
 const stranger = randomUUID()
@@ -209,18 +210,34 @@ const FAULTS = [
     ],
     [
         withFields('actions', 0, { playerId: stranger }),
-        'playerId is a player who is not in the file',
+        'playerId is a player who is not in the home line-up',
     ],
     [
         withFields('actions', 0, { playerId: awayPlayer }),
-        'playerId is a player who is not in the home team',
+        'playerId is a player who is not in the home line-up',
     ],
     [
         withFields('actions', 0, { goalkeeperId: homePlayer }),
-        'goalkeeperId is a player who is not in the away team',
+        'goalkeeperId is a player who is not in the away line-up',
     ],
     [
         withFields('actions', 1, { shooterId: homePlayer }),
+        'shooterId is a player who is not in the away line-up',
+    ],
+    [
+        inVersion1(withFields('actions', 0, { playerId: stranger })),
+        'playerId is a player who is not in the file',
+    ],
+    [
+        inVersion1(withFields('actions', 0, { playerId: awayPlayer })),
+        'playerId is a player who is not in the home team',
+    ],
+    [
+        inVersion1(withFields('actions', 0, { goalkeeperId: homePlayer })),
+        'goalkeeperId is a player who is not in the away team',
+    ],
+    [
+        inVersion1(withFields('actions', 1, { shooterId: homePlayer })),
         'shooterId is a player who is not in the away team',
     ],
     [
@@ -362,3 +379,17 @@ it('refuses a time that names no zone', async () => {
     const text = withFields('matches', 0, { finishedAt: '2027-01-09 18:00:00' })
     expect((await readBackup(text)).problem).toContain('In match 1, finishedAt')
 })
+
+it.each([1, 2])(
+    'reads a version %i file that has only the required fields',
+    async schemaVersion => {
+        const file = JSON.parse(OLDER_FILES['the required fields'](clean))
+        const { value } = await readBackup(
+            JSON.stringify({ ...file, schemaVersion }),
+        )
+        expect(value.matchLogs[0].match.lineUps).toEqual(
+            staged.matchLog.match.lineUps,
+        )
+        expect(value.matchLogs[0].actions).toHaveLength(2)
+    },
+)

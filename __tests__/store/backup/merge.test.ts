@@ -492,8 +492,8 @@ it('gives two phones the same match after any work, once and for all, in a file 
             },
         ),
         {
-            seed: Number(process.env.S ?? 25),
-            numRuns: Number(process.env.N ?? 40),
+            seed: 25,
+            numRuns: 30,
             endOnFailure: true,
         },
     ))

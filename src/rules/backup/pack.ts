@@ -1,5 +1,6 @@
 import { Roster } from '@handball/types/teams/team'
 import { SIDES } from '@handball/types/match/match'
+import { exceedsBytes } from '@handball/utils/exceeds-bytes'
 import { teamIdOf } from '@handball/rules/match/sides'
 import { unreadableRoster } from '@handball/rules/teams/teams'
 import { withOneWearerEach } from './merge-roster'
@@ -69,14 +70,10 @@ export function backupText(
     return JSON.stringify(backup).replace(/\ufffd/g, '\\ufffd')
 }
 
-const MOST_BYTES_PER_CHARACTER = 3
-
 /** Whether an import would refuse this file for its size. */
 export const isBeyondImport = (
     { rosters, matchLogs }: TeamsAndMatches,
     text: string,
 ): boolean =>
     countsProblem({ teams: rosters.length, matches: matchLogs.length }) !==
-        undefined ||
-    (text.length * MOST_BYTES_PER_CHARACTER > BACKUP_LIMITS.fileBytes &&
-        new TextEncoder().encode(text).length > BACKUP_LIMITS.fileBytes)
+        undefined || exceedsBytes(text, BACKUP_LIMITS.fileBytes)

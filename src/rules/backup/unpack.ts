@@ -163,10 +163,15 @@ export function unpackBackup(backup: Backup): Parsed<CheckedBackup> {
             }
             const { match, actions } = read
             actions.push(action)
-            return (
-                teamProblem(match, action.teamId) ??
-                referenceProblem(match, playerReferences(match, action), teamOf)
-            )
+            // Line-ups are checked against the teams, and then actions against line-ups.
+            return match.lineUps
+                ? undefined
+                : (teamProblem(match, action.teamId) ??
+                      referenceProblem(
+                          match,
+                          playerReferences(match, action),
+                          teamOf,
+                      ))
         }) ??
         eachOf(
             'matches',

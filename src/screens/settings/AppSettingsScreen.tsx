@@ -40,7 +40,7 @@ export function AppSettingsScreen(): ReactElement {
     const ask = useAsk()
     const dispatch = useStoreDispatch()
     const theme = useStoreValue(state => selectSettings(state).theme)
-    const { title, share, run } = useLongWork()
+    const { title, progress, run } = useLongWork()
     const deleteAll = async (): Promise<void> => {
         if (await ask(DELETE_QUESTION)) {
             await run('Deleting all data', deleteAllData)
@@ -81,7 +81,7 @@ export function AppSettingsScreen(): ReactElement {
                 </Column>
             </View>
             {title !== undefined && (
-                <ProgressDialog title={title} share={share} />
+                <ProgressDialog title={title} progress={progress} />
             )}
         </ScreenFrame>
     )

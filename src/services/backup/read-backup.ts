@@ -3,6 +3,7 @@ import { ReportProgress } from '@handball/types/stored-data'
 import { countsProblem } from '@handball/rules/backup/checks'
 import { fieldProblemText } from '@handball/wording/backup/field-problem'
 import { letScreenDraw } from '@handball/utils/let-screen-draw'
+import { noteImportChecks } from '@handball/services/storage/readable-text'
 import { respellInstants } from './plain-instants'
 import { z } from 'zod'
 import {
@@ -137,5 +138,8 @@ export async function readBackup(
         return outline
     }
     const backup = await checkEntries(outline.value, onProgress)
-    return backup.problem === undefined ? unpackBackup(backup.value) : backup
+    const checked =
+        backup.problem === undefined ? unpackBackup(backup.value) : backup
+    checked.value?.matchLogs.forEach(noteImportChecks)
+    return checked
 }

@@ -6,6 +6,7 @@ import { bySide } from '@handball/rules/match/sides'
 import { causeText } from '@handball/utils/text'
 import { changedPart } from './changed-part'
 import { encodeValue } from './stored-format'
+import { exceedsBytes } from '@handball/utils/exceeds-bytes'
 import { z } from 'zod'
 import { ById, Change } from '@handball/types/stored-data'
 import { MatchLog, matchLogSchema } from '@handball/types/match/match-log'
@@ -17,8 +18,6 @@ import {
     matchLogProblem,
     rosterProblem,
 } from '@handball/rules/backup/checks'
-
-declare const TextEncoder: new () => { encode(text: string): Uint8Array }
 
 function refuseIf(problem?: string): void {
     if (problem) {
@@ -34,11 +33,7 @@ function schemaProblem(schema: z.ZodType, value: object): string | undefined {
 
 function textWithinLimit(value: object, subject: string): string {
     const text = encodeValue(value)
-    // Counting is seldom needed: no character takes more than three bytes.
-    if (
-        text.length * 3 > LIMITS.storedBytes &&
-        new TextEncoder().encode(text).length > LIMITS.storedBytes
-    ) {
+    if (exceedsBytes(text, LIMITS.storedBytes)) {
         throw new Error(
             `${subject} would take more than ${LIMITS.storedBytes / 1e6} MB, which is too much to store`,
         )
@@ -85,8 +80,17 @@ function checkedText(matchLog: MatchLog, before?: MatchLog): string {
     return textWithinLimit(matchLog, `the match of ${match.date}`)
 }
 
+const checkedParts = new WeakMap<MatchLog, MatchLog>()
+
+/** Spares the save of an imported match the checks that its file has passed. Its keeper changes may be newer. */
+export function noteImportChecks(matchLog: MatchLog): void {
+    const match = { ...matchLog.match, keeperChanges: [] }
+    checkedParts.set(matchLog, { ...matchLog, match })
+}
+
 export const matchLogText = (matchLog: MatchLog): string =>
-    matchLogTexts.get(matchLog) ?? checkedText(matchLog)
+    matchLogTexts.get(matchLog) ??
+    checkedText(matchLog, checkedParts.get(matchLog))
 
 /**
  * Why a save would refuse this change, if it would. Only what differs from the

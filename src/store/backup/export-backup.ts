@@ -2,7 +2,6 @@ import { MatchListing } from '@handball/types/match/match'
 import { ReportProgress } from '@handball/types/stored-data'
 import { ShareOutcome } from '@handball/services/device/contracts'
 import { TeamsAndMatches } from '@handball/types/backup/backup'
-import { causeText } from '@handball/utils/text'
 import { changeSettings } from '@handball/store/settings/change-settings'
 import { isoDateOf } from '@handball/utils/date-text'
 import { readMatches } from '@handball/store/match/read-matches'
@@ -13,11 +12,11 @@ import {
     isBeyondImport,
     packable,
 } from '@handball/rules/backup/pack'
+import { causeText, sentences } from '@handball/utils/text'
 import {
     contentsText,
     countsText,
     matchNameText,
-    sentences,
 } from '@handball/wording/backup/backup-wording'
 import { errorShown, infoShown } from '@handball/store/notice-state'
 import {

@@ -1,7 +1,6 @@
 import { MatchPlay } from '@handball/types/match/match-log'
 import { Roster } from '@handball/types/teams/team'
 import { TeamsAndMatches } from '@handball/types/backup/backup'
-import { countText } from '@handball/utils/text'
 import { dateText } from '@handball/utils/date-text'
 import dayjs from 'dayjs'
 import {
@@ -12,6 +11,7 @@ import {
 } from '@handball/rules/backup/merge'
 import { Match, SIDES } from '@handball/types/match/match'
 import { Pairing, teamIdOf } from '@handball/rules/match/sides'
+import { countText, sentences } from '@handball/utils/text'
 import {
     playerText,
     scoreText,
@@ -25,9 +25,6 @@ const matchCountText = (count: number): string =>
 /** `a, b and c` */
 const listText = (parts: string[]): string =>
     [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ')
-
-export const sentences = (...parts: (string | false)[]): string =>
-    parts.filter(Boolean).join(' ')
 
 /** `2 teams and 1 match`, or `nothing`. */
 export function countsText(counts: Partial<Counts>): string {

@@ -1,11 +1,10 @@
 import { ListRow } from '@handball/components/molecules/ListRow'
-import { countText } from '@handball/utils/text'
 import { mayEvictData } from '@handball/services/backup/may-evict-data'
 import { selectFinishedSinceBackup } from '@handball/store/backup/last-backup'
-import { sentences } from '@handball/wording/backup/backup-wording'
 import { useNavigator } from '@handball/hooks/use-navigator'
 import { useStoreValue } from '@handball/hooks/use-store'
 import { ReactElement, useEffect, useState } from 'react'
+import { countText, sentences } from '@handball/utils/text'
 
 const SEVERAL_MATCHES = 3
 
