@@ -1,3 +1,4 @@
+// Version 1 stored only who was in goal last. Its shots and undo entries show the changes before that.
 import { KeeperChange } from '@handball/types/match/line-up'
 import { LoggedAt } from '@handball/types/match/moment'
 import { MatchAction } from '@handball/types/match/action'
@@ -7,6 +8,7 @@ import { clockUsedAt } from './change-times'
 import { compareText } from '@handball/utils/text'
 import { playerOf } from '@handball/rules/teams/roster'
 import { readClock } from '@handball/rules/match/clock'
+import { teamIdOf } from '@handball/rules/match/sides'
 import {
     BEFORE_THROW_OFF,
     InGoal,
@@ -20,43 +22,60 @@ import {
     momentOf,
     nextCreatedAt,
 } from '@handball/rules/match/moments'
-import {
-    isShotAt,
-    keeperOf,
-    shooterOf,
-    traitsOf,
-} from '@handball/rules/match/actions'
-import { otherSide, teamIdOf } from '@handball/rules/match/sides'
+import { isShotAt, keeperOf, traitsOf } from '@handball/rules/match/actions'
 import { sanctionOn, suspensionsOf } from '@handball/rules/match/suspensions'
 
-const justBefore = (action: MatchAction): LoggedAt => ({
+const justBefore = (action: MatchAction, ms: number): LoggedAt => ({
     ...momentOf(action),
-    createdAt: new Date(Date.parse(action.createdAt) - 1).toISOString(),
+    createdAt: new Date(Date.parse(action.createdAt) - ms).toISOString(),
 })
 
 /** The keeper that each shot names went in just before it; the first, at the throw-off. */
 function changesShownByShots(
     { match, actions }: MatchPlay,
     side: Side,
+    { undo, redo }: Version1MatchLog,
 ): KeeperChange[] {
+    const teamId = teamIdOf(match, side)
+    const inGoalBefore = new Map(
+        [...undo, ...redo].flatMap(({ after, goal }) =>
+            goal ? [[after.id, goal.before]] : [],
+        ),
+    )
+    const undone = new Set(
+        redo.filter(({ goal }) => goal).map(({ after }) => after.id),
+    )
     const changes: KeeperChange[] = []
     let inGoal: string | undefined
     let isFirst = true
-    for (const action of inMatchOrder(actions)) {
-        const playerId = isShotAt(match, side, action)
-            ? keeperOf(action)
-            : undefined
-        if (playerId) {
-            if (playerId !== inGoal && !action.entersGoal) {
-                const from = isFirst ? BEFORE_THROW_OFF : justBefore(action)
+    for (const action of inMatchOrder(
+        actions.map(one =>
+            undone.has(one.id) ? { ...one, deleted: false } : one,
+        ),
+    )) {
+        if (isShotAt(match, side, action)) {
+            const named = keeperOf(action)
+            const before =
+                action.entersGoal || !named
+                    ? inGoalBefore.get(action.id)
+                    : undefined
+            const playerId = before ? before.playerId : named
+            if (playerId && playerId !== inGoal) {
+                const from = isFirst ? BEFORE_THROW_OFF : justBefore(action, 2)
+                changes.push({ ...from, teamId, playerId })
+            }
+            if (before?.empty) {
                 changes.push({
-                    ...from,
-                    teamId: teamIdOf(match, side),
-                    playerId,
+                    ...justBefore(action, 1),
+                    teamId,
+                    emptyGoal: true,
                 })
             }
-            inGoal = playerId
-            isFirst = false
+            inGoal =
+                (undone.has(action.id) ? undefined : named) ??
+                playerId ??
+                inGoal
+            isFirst &&= !inGoal
         } else if (traitsOf(action).punishment && action.playerId === inGoal) {
             inGoal = undefined
         }
@@ -64,24 +83,13 @@ function changesShownByShots(
     return changes
 }
 
-/** Version 1 stored no changes, but its shots and its undo entries show them. */
 export const version1KeeperChanges = (
     play: MatchPlay,
-    { undo }: Version1MatchLog,
+    old: Version1MatchLog,
 ): KeeperChange[] =>
-    [
-        ...SIDES.flatMap(side => changesShownByShots(play, side)),
-        ...undo
-            .filter(({ goal }) => goal?.before.empty)
-            .map(({ after }) => ({
-                ...justBefore(after),
-                teamId: teamIdOf(
-                    play.match,
-                    otherSide(shooterOf(play.match, after).side),
-                ),
-                emptyGoal: true,
-            })),
-    ].sort((one, other) => compareText(one.createdAt, other.createdAt))
+    SIDES.flatMap(side => changesShownByShots(play, side, old)).sort(
+        (one, other) => compareText(one.createdAt, other.createdAt),
+    )
 
 /** Whoever was chosen after the last shot goes in at the clock's last time. */
 export function withLastKeepers(play: MatchPlay, old: Version1MatchLog): Match {
@@ -100,13 +108,15 @@ export function withLastKeepers(play: MatchPlay, old: Version1MatchLog): Match {
         const chosen = playerOf({ players }, keepers?.[side]?.playerId)
         const playerId = (chosen?.active ? chosen : goalkeepersOf(players)[0])
             ?.id
-        if (
-            playerId !== inGoalAt(play, side, moment).playerId &&
+        const isEmpty = keepers?.[side]?.empty
+        const shown = inGoalAt(play, side, moment)
+        const isReplaced =
+            playerId !== shown.playerId &&
             !sanctionOn(suspensionsOf(play.actions), playerId, moment)
-        ) {
-            change(side, { playerId })
+        if (isReplaced || (shown.emptyGoal && !isEmpty)) {
+            change(side, { playerId: isReplaced ? playerId : shown.playerId })
         }
-        if (keepers?.[side]?.empty) {
+        if (isEmpty && (isReplaced || !shown.emptyGoal)) {
             change(side, { emptyGoal: true })
         }
     }

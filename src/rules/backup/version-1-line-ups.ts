@@ -9,6 +9,7 @@ import {
     byNumber,
     hasOwnName,
     playerOf,
+    wearerOf,
 } from '@handball/rules/teams/roster'
 import { lineUpPlayerOf, listedPlayers } from '@handball/rules/match/line-ups'
 
@@ -57,8 +58,10 @@ export function version1LineUp(
                   actions.filter(action => !action.deleted),
               )
             : activePlayers({ players })
-    // Of two who played with one number, the later wears it.
-    const wearers = new Map(playing.map(({ number, id }) => [number, id]))
+    // Its tables could list a number twice.
+    const wearer = (number: number): LineUpPlayer | undefined =>
+        wearerOf({ players: playing }, number) ??
+        playing.find(player => player.number === number)
     const versions = [...undo, ...redo].flatMap(entry => entry.versions ?? [])
     const named = new Set(
         [...actions, ...versions]
@@ -70,7 +73,7 @@ export function version1LineUp(
             .filter(player => playing.includes(player) || named.has(player.id))
             .map(player => ({
                 ...player,
-                active: wearers.get(player.number) === player.id,
+                active: wearer(player.number) === player,
             }))
             .sort(byNumber),
         ...[...named]
