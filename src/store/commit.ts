@@ -110,7 +110,7 @@ export const commitInBulk =
 
 const whyNotSaved = (error: unknown): string =>
     isStorageFull(error)
-        ? '(storage is full). Free some space on this device, or export a backup and delete old matches.'
+        ? '(storage is full). Free space, or back up and delete old matches.'
         : `(${causeText(error) || 'the storage refused it'})`
 
 /** Returns memory to what is stored, and says what was lost. */

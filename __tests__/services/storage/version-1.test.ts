@@ -6,6 +6,7 @@ import { editTeam } from '@handball/store/teams/edit-team'
 import { kickOffsOf } from '@handball/rules/video/kick-offs'
 import { openMatch } from '@handball/store/match/open-match'
 import { playerText } from '@handball/wording/match/match-wording'
+import { randomUUID } from 'node:crypto'
 import { repositoryOn } from '../../../fixtures/memory-storage'
 import { scoreOf } from '@handball/rules/match/actions'
 import { shownLines } from '../../../fixtures/shown-lines'
@@ -78,7 +79,7 @@ it.each(['merge', 'replace'])(
 )
 
 // Random matches played with that release, with what it showed after each undo and redo.
-describe.each([1, 2, 3])('played-%i.json', number => {
+describe.each([1, 2, 3, 4])('played-%i.json', number => {
     const played = require(`../../../fixtures/version-1/played-${number}.json`)
     // Undoing a deleted player's last action took them out of the tables too.
     const withoutEmptyRows = lines =>
@@ -161,6 +162,23 @@ it('opens a match with a kick-off mark past the limit, and asks for that mark ag
     )
     const [matchLog] = (await foundIn(values)).matchLogs
     expect(kickOffsOf(matchLog.videoLink)).toEqual({ 2: 2500 })
+})
+
+it('can change a team that was stored with a number worn twice', async () => {
+    const { team, players } = JSON.parse(stored[homeKeys[0]]).value
+    const twice = [...players, { ...players[0], id: randomUUID() }]
+    const { store } = await storeOn(
+        new Map(Object.entries(stored)).set(
+            homeKeys[0],
+            encodeValue({ team, players: twice }, 1),
+        ),
+    )
+    expect(await store.dispatch(editTeam(team.id, { name: 'Renamed' }))).toBe(
+        true,
+    )
+    expect(store.getState().data.rosters[team.id].players).toHaveLength(
+        twice.length,
+    )
 })
 
 it('reads a replaced team only for its matches, and once for all of them', async () => {

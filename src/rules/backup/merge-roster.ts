@@ -1,4 +1,5 @@
 import { LineUpPlayer } from '@handball/types/match/line-up'
+import { isUnreadablePlayer } from './version-1-line-ups'
 import { unreadableRoster } from '@handball/rules/teams/teams'
 import { withOwnNameOnly } from './change-times'
 import { Player, Roster } from '@handball/types/teams/team'
@@ -9,6 +10,9 @@ function mergedPlayer<Member extends LineUpPlayer>(
     preferred: Member,
     other: Member,
 ): Member {
+    if ([preferred, other].some(isUnreadablePlayer)) {
+        return isUnreadablePlayer(other) ? preferred : other
+    }
     const merged = {
         ...preferred,
         ...laterFields(withOwnNameOnly(preferred), withOwnNameOnly(other)),

@@ -59,7 +59,10 @@ function changesShownByShots(
                 action.entersGoal || !named
                     ? inGoalBefore.get(action.id)
                     : undefined
-            const playerId = before ? before.playerId : named
+            const playerId = before
+                ? playerOf({ players: match.lineUps[side] }, before.playerId)
+                      ?.id
+                : named
             if (playerId && playerId !== inGoal) {
                 const from = isFirst ? BEFORE_THROW_OFF : justBefore(action, 2)
                 changes.push({ ...from, teamId, playerId })

@@ -1,4 +1,5 @@
 import { upgradedRoster } from '@handball/rules/backup/version-1'
+import { withOneWearerEach } from '@handball/rules/backup/merge-roster'
 import {
     Formats,
     ROSTER_PREFIX,
@@ -13,7 +14,13 @@ import {
 } from '@handball/types/backup/version-1'
 
 const ROSTER_FORMATS: Formats<Roster> = {
-    1: version1RosterSchema.transform(upgradedRoster),
+    // Version 1 did not check its writes, and no change is stored while a number is worn twice.
+    1: version1RosterSchema
+        .transform(upgradedRoster)
+        .transform(({ team, players }) => ({
+            team,
+            players: withOneWearerEach(players),
+        })),
     2: rosterSchema,
 }
 

@@ -1,7 +1,7 @@
 import { Parsed } from '@handball/utils/parsed'
 import { z } from 'zod'
 
-export const FORMAT_VERSION = 2
+const FORMAT_VERSION = 2
 
 export const DATABASE_NAME = 'handball-stats'
 
