@@ -22,6 +22,8 @@ const useStyles = themedStyles(colors => ({
     },
     outlined: { borderWidth: 2, borderColor: colors.accent },
     parts: { marginVertical: 0, alignItems: 'center', gap: SPACE.md },
+    // A right-to-left name would leave its number behind.
+    title: { textAlign: 'left' },
     texts: { flex: 1, paddingLeft: 0 },
 }))
 
@@ -60,7 +62,10 @@ export function ListRow({
     const press = useSinglePress(onPress)
     const texts = (
         <>
-            <AppText variant="strong" numberOfLines={height ? 2 : undefined}>
+            <AppText
+                variant="strong"
+                style={styles.title}
+                numberOfLines={height ? 2 : undefined}>
                 {title}
             </AppText>
             {detail !== undefined && (

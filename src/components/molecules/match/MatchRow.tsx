@@ -24,7 +24,7 @@ const useStyles = themedStyles(colors => ({
         borderRadius: RADIUS.md,
     },
     line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-    grow: { flex: 1 },
+    grow: { flex: 1, textAlign: 'left' },
     status: { color: colors.accent, fontWeight: '700' },
     shootOut: { color: colors.secondAccent, textAlign: 'right' },
     liveDot: {

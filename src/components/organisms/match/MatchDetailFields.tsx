@@ -53,7 +53,6 @@ export function MatchDetailFields({
                 </AppText>
             )}
             <FormTextField
-                selectTextOnFocus
                 control={control}
                 name="halfLengthSec"
                 label={`${field.value === USUAL_PERIOD_COUNT ? 'Half' : 'Period'} length in minutes`}

@@ -86,7 +86,6 @@ export function SidePlanFields({
         <Column style={styles.side}>
             <AppText variant="heading">{TITLES[side]}</AppText>
             <FormTextField
-                selectTextOnFocus
                 control={control}
                 name={`${side}.name`}
                 label={`${TITLES[side]}’s name`}
