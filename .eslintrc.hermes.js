@@ -46,6 +46,15 @@ const SYNTAX = [
     'Literal[regex.flags=/v/]',
 ]
 
+const UNBUNDLED_ZOD = [
+    'compile',
+    'deserialize',
+    'fromJSONSchema',
+    'locales',
+    'serialize',
+    'withParser',
+]
+
 module.exports = {
     overrides: [
         {
@@ -58,6 +67,12 @@ module.exports = {
                 ],
                 'no-restricted-properties': [
                     'error',
+                    ...UNBUNDLED_ZOD.map(property => ({
+                        object: 'z',
+                        property,
+                        message:
+                            'metro.config.js leaves this out of the phone bundles.',
+                    })),
                     ...METHODS.map(property => ({ property, message })),
                     ...Object.entries(STATIC_MEMBERS).flatMap(
                         ([object, members]) =>

@@ -26,6 +26,14 @@ const importRules = (layer, position) => ({
         '@typescript-eslint/no-restricted-imports': [
             'error',
             {
+                paths: [
+                    layer !== 'hooks' && {
+                        name: 'react-hook-form',
+                        importNames: ['useForm'],
+                        message:
+                            'useAppForm keeps a form from being saved twice.',
+                    },
+                ].filter(Boolean),
                 patterns: [
                     { group: ['../*'], message: 'Use the @handball alias.' },
                     ...LAYERS.slice(position + 1).map(later => ({

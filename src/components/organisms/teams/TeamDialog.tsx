@@ -8,8 +8,9 @@ import { addTeam } from '@handball/store/teams/add-team'
 import { editTeam } from '@handball/store/teams/edit-team'
 import { selectOwnRosters } from '@handball/store/selectors'
 import { teamForm } from '@handball/forms/teams/team-form'
+import { useAppForm } from '@handball/hooks/use-app-form'
+import { useController } from 'react-hook-form'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useController, useForm } from 'react-hook-form'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
 const COLOR_CHOICES = Object.entries(TEAM_COLORS).map(([text, value]) => ({
@@ -32,7 +33,7 @@ export function TeamDialog({ team, onAdded, onClose }: Props): ReactElement {
     const others = useStoreValue(selectOwnRosters).filter(
         other => other.team.name !== team?.name,
     )
-    const { control, handleSubmit, formState } = useForm({
+    const { control, handleSubmit, formState } = useAppForm({
         resolver: zodResolver(teamForm(others)),
         defaultValues: {
             name: team?.name ?? '',
