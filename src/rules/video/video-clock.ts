@@ -56,15 +56,10 @@ const momentOn = (clock: VideoClock): Moment => ({
 })
 
 /** The clock starts out where it stands. */
-export function startedVideoTagging(match: Match, now: number): VideoTagging {
+export function firstClockChange(match: Match, now: number): VideoClockChange {
     const { period, clockSec } = readClock(match, now)
     const playedSec = clockSec - periodOf(match, period).startSec
-    return {
-        clockChanges: [
-            { videoSec: 0, running: false, setTo: { period, playedSec } },
-        ],
-        positionSec: 0,
-    }
+    return { videoSec: 0, running: false, setTo: { period, playedSec } }
 }
 
 /** The match as if the video's position were `now`, so that the ordinary clock rules apply to it. */

@@ -1,31 +1,44 @@
 import { Operation } from '@handball/store/types'
 import { VIDEO_LIMITS } from '@handball/types/video/video-link'
+import { firstClockChange } from '@handball/rules/video/video-clock'
 import { pauseIfRunning } from '@handball/rules/match/clock'
-import { selectVideoTagging } from '@handball/store/tagging/live-selectors'
 import { showClock } from '@handball/store/tagging/show-clock'
-import { startedVideoTagging } from '@handball/rules/video/video-clock'
 import { videoMoved } from '@handball/store/tagging/live-state'
 import { changeMatch, matchAt } from '@handball/store/match/change-match'
+import {
+    selectTaggedVideo,
+    selectVideoTagging,
+} from '@handball/store/tagging/live-selectors'
 
 /** A killed app resumes at most this far back. */
 const STORE_EVERY_SEC = 5
 
-export const beginVideoTagging = (
-    matchId: string,
-): Operation<Promise<boolean>> =>
-    changeMatch(matchId, 'tagging from the video', (matchLog, now) => {
-        const { match, videoLink } = matchLog
-        return videoLink && !videoLink.tagging
-            ? {
-                  ...matchLog,
-                  match: pauseIfRunning(match, now),
-                  videoLink: {
-                      ...videoLink,
-                      tagging: startedVideoTagging(match, now),
-                  },
-              }
-            : matchLog
-    })
+/** A match that is tagged from its video already goes on where it was left. */
+export const beginVideoTagging =
+    (matchId: string, positionSec = 0): Operation<Promise<boolean>> =>
+    async (dispatch, getState) => {
+        if (selectTaggedVideo(getState(), matchId)) {
+            return true
+        }
+        dispatch(videoMoved(positionSec))
+        return dispatch(
+            changeMatch(
+                matchId,
+                'tagging from the video',
+                ({ match, videoLink, ...rest }, now) => ({
+                    ...rest,
+                    match: pauseIfRunning(match, now),
+                    videoLink: videoLink && {
+                        ...videoLink,
+                        tagging: {
+                            clockChanges: [firstClockChange(match, now)],
+                            positionSec,
+                        },
+                    },
+                }),
+            ),
+        )
+    }
 
 /** The actions keep their times in the video. */
 export const endVideoTagging = (matchId: string): Operation<Promise<boolean>> =>

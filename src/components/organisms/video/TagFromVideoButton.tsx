@@ -1,4 +1,5 @@
 import { PillButton } from '@handball/components/atoms/PillButton'
+import { Playback } from '@handball/hooks/video/use-playback'
 import { ReactNode } from 'react'
 import { SPACE } from '@handball/theme/tokens'
 import { StyleSheet } from 'react-native'
@@ -10,13 +11,21 @@ import { useStoreDispatch } from '@handball/hooks/use-store'
 const styles = StyleSheet.create({ button: { margin: SPACE.sm } })
 
 /** Leads an unfinished match to the board, with its video beside it. */
-export function TagFromVideoButton(): ReactNode {
+export function TagFromVideoButton({
+    playback,
+}: {
+    playback: Playback
+}): ReactNode {
     const dispatch = useStoreDispatch()
     const navigator = useNavigator()
     const { match, actions } = useMatchLog()
     const matchId = match.id
     const begin = async (): Promise<void> => {
-        if (await dispatch(beginVideoTagging(matchId))) {
+        if (
+            await dispatch(
+                beginVideoTagging(matchId, playback.position.current.sec),
+            )
+        ) {
             navigator.popTo('Tagging', { matchId })
         }
     }

@@ -88,7 +88,7 @@ export function VideoAnalysis({ link }: { link: VideoLink }): ReactElement {
                     />
                 </View>
                 <View style={styles.fill}>
-                    <TagFromVideoButton />
+                    <TagFromVideoButton playback={playback} />
                     {hasStoppages && link.runsThroughStoppages === undefined ? (
                         // No times are shown meanwhile: they could be minutes off.
                         <ScrollView contentContainerStyle={styles.question}>
