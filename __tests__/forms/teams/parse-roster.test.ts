@@ -73,6 +73,10 @@ test.each([',', '\t', '|'])('a league’s file reads the same with %j', mark => 
 
 test.each([
     ['', []],
+    [
+        'Tor: 1, 22\nFeld: 4 7\n9 Jo RL/RM',
+        ['1|GK', '22|GK', '4', '7', '9|Jo|LB'],
+    ],
     ['4 Jo Frey - left back, comes late', ['4|Jo Frey|LB']],
     ['goals;shirt\n5;4', ['4']],
     ['1, 4, 7 and 9', ['1', '4', '7', '9']],
@@ -117,6 +121,7 @@ test.each([
         `3 ${word} 5`,
         `“${word}”`,
     ]),
+    ['x\n'.repeat(201), '200 lines'],
     ['1 4 7a', '“7a”'],
     ['1, 4, 7a', '“7a”'],
     ['1, 4, x', '“1 4 x”'],

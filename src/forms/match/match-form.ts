@@ -90,7 +90,7 @@ export type TypedSidePlan = TeamChoice &
 export type TypedMatchPlan = BySide<TypedSidePlan> & TypedMatchDetails
 
 /** With no `teamId`, the team is new. */
-export type SidePlan = TeamChoice & LineUpPlan
+type SidePlan = TeamChoice & LineUpPlan
 export type MatchPlan = BySide<SidePlan> & MatchDetails
 
 export const typedSideOf = (team?: Team): TypedSidePlan => ({

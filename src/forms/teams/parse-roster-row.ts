@@ -17,8 +17,10 @@ const LETTER = /\p{L}/u
 const NUMBER = /^['(]?#?(\d+)(?:[.,]0+)?[.):,]*$/
 const TIME = /\d:\d\d/
 const AND_BETWEEN_NUMBERS = /(\d) (?:and|und|&) (?=\d)/g
+/** As in `Keepers: 1, 12`. */
+const LABELLED_NUMBERS = /^([^:\d]+): (\d+,? \d[\d, ]*)$/
 const BULLET = /^[^\w\s(]{1,2}\s/
-const SEPARATORS_AT_ENDS = /^[\s,;:|=–—-]+|[\s,;:|=–—-]+$/g
+const SEPARATORS_AT_ENDS = /^[\s,;:|=–—-]+|[\s,;:|=–—-]{1,9}$/g
 
 const numberIn = (word = ''): string | undefined =>
     NUMBER.exec(word.normalize('NFKC'))?.[1]
@@ -51,9 +53,11 @@ function entryOf(shirt: string, words: string[], position?: Position): Entries {
           }
 }
 
-function bareNumbers(line: string): Entries {
+function bareNumbers(line: string, position?: Position): Entries {
     const { value, problem } = parseShirtNumbers(line)
-    return value ? { value: value.map(number => ({ number })) } : { problem }
+    return value
+        ? { value: value.map(number => ({ number, position })) }
+        : { problem }
 }
 
 /** Takes out a position that ends the line, is set off, or stands beside a number. */
@@ -183,6 +187,10 @@ export function parseRosterRow(row: string[]): Entries {
         .map(cell => cell.replace(AND_BETWEEN_NUMBERS, '$1 '))
     const [first = '', second] = cells
     const line = cells.join(', ')
+    const [, label, numbers] = LABELLED_NUMBERS.exec(line) ?? []
+    if (label && numbers) {
+        return bareNumbers(numbers, positionNamed(label))
+    }
     if (second === undefined || !LETTER.test(line)) {
         return readLine(line)
     }
@@ -214,7 +222,7 @@ export function parseRosterRowAt(
         ? entryOf(
               shirt,
               columns.names.map(at => row[at] ?? ''),
-              positionNamed(row[columns.position]?.split('/')[0] ?? ''),
+              positionNamed(row[columns.position] ?? ''),
           )
         : NO_PLAYER
 }

@@ -11,6 +11,7 @@ import {
 
 /** A hundred players, with many columns each. */
 export const MOST_ROSTER_CHARACTERS = 30_000
+const MOST_ROWS = 200
 
 /** The comma comes last, since names hold it. */
 const DELIMITERS = ['\t', ';', '|', ',']
@@ -25,7 +26,7 @@ const HEADS = {
     position: /^pos(?:ition)?$/,
 }
 
-export interface ReadRoster {
+interface ReadRoster {
     entries: PlayerEntry[]
     /** The lines that hold no player. */
     unused: string[]
@@ -83,6 +84,11 @@ export function parseRoster(pasted: string): Parsed<ReadRoster> {
     const rows = data
         .map(row => row.map(tidyText))
         .filter(row => row.some(Boolean))
+    if (rows.length > MOST_ROWS) {
+        return {
+            problem: `That is more than ${MOST_ROWS} lines. Paste one team’s players.`,
+        }
+    }
     const hasHead = rows.some(columnsOf)
 
     const roster: ReadRoster = { entries: [], unused: [] }

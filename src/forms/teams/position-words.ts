@@ -22,9 +22,9 @@ const POSITIONS_BY_WORD = new Map(
 /** People are called so too. */
 const NAMES = /^(?:[Ll]a|Ra|Tor|Kreis|\w\. ?\w\.?|[A-Z][a-z]\.),?$/
 
-/** For a cell that is known to hold a position. */
+/** For a cell that is known to hold a position. Of `RL/RM`, the first. */
 export const positionNamed = (text: string): Position | undefined =>
-    POSITIONS_BY_WORD.get(text.toLowerCase().replace(/[\s.,:()–—-]/g, ''))
+    POSITIONS_BY_WORD.get(text.toLowerCase().replace(/[\s.,:()–—-]|\/.*/g, ''))
 
 /** For words that may as well be part of a name. */
 export const positionBesideName = (text: string): Position | undefined =>

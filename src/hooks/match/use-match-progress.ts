@@ -14,7 +14,7 @@ import { useEffect, useState } from 'react'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
 /** What a list of matches shows of one. The score is missing while the match loads. */
-export interface MatchProgress extends Partial<BySide<number>> {
+interface MatchProgress extends Partial<BySide<number>> {
     status: string
     isLive?: boolean
     shootOut?: string

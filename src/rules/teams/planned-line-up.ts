@@ -32,7 +32,7 @@ export interface PastLineUp {
     createdAt?: string
 }
 
-export interface TeamHistory {
+interface TeamHistory {
     roster?: Roster
     lastLineUp?: PastLineUp
 }
