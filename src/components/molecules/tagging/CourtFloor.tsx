@@ -21,11 +21,12 @@ export const CourtFloor = memo((): ReactElement => {
     const { court, floor, zones, zonesHaveWords, textScale } = layout
     const labelHeight =
         LABEL_HEIGHTS[zonesHaveWords ? 'withWords' : 'code'] * textScale
+    // Those of the near zones stop short of the goal area.
     const borders = [zones.L6, zones.C6, zones.R6, zones.RW, zones.C9, zones.R9]
         .map(zone => within(floor, zone))
         .map(
             ({ left, top, height }) =>
-                `M${left} ${top + height - SPACE.xs}v${SPACE.xs - labelHeight}`,
+                `M${left} ${top + height - SPACE.xs}V${(top > 0 ? top : height - labelHeight) + SPACE.sm}`,
         )
     return (
         <View style={[styles.floor, within(court, floor)]}>

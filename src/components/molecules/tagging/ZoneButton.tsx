@@ -1,4 +1,5 @@
 import { BoardText } from '@handball/components/atoms/tagging/BoardText'
+import { NEAR_ZONES } from '@handball/layout/court'
 import { TouchSurface } from '@handball/components/atoms/tagging/TouchSurface'
 import { ZONE_NAMES } from '@handball/wording/match/match-wording'
 import { Zone } from '@handball/types/match/action'
@@ -17,12 +18,13 @@ const useStyles = themedStyles(colors => ({
     place: {
         position: 'absolute',
         alignItems: 'center',
-        justifyContent: 'flex-end',
+        justifyContent: 'center',
         paddingVertical: 2,
         borderRadius: RADIUS.md,
     },
     // The labels lie along the goal area's line, as the players do.
     wing: { justifyContent: 'flex-start', paddingTop: SPACE.xs },
+    line: { justifyContent: 'flex-end' },
     lit: { backgroundColor: colors.accent },
 }))
 
@@ -68,7 +70,8 @@ export const ZoneButton = memo(
                 }}
                 style={[
                     situation ? board.button : styles.place,
-                    (zone === 'LW' || zone === 'RW') && styles.wing,
+                    zone in NEAR_ZONES &&
+                        styles[zone.endsWith('W') ? 'wing' : 'line'],
                     rect,
                     lit && styles.lit,
                 ]}>
