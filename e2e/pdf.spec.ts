@@ -1,6 +1,7 @@
 import { Driver } from './driver'
 import { PDF_PAGE } from '@handball/services/reports/pdf-style'
 import { PDF_SECTIONS } from '@handball/types/match/match-log'
+import { Page } from '@playwright/test'
 import { SIDES } from '@handball/types/match/match'
 import { playedMatch } from '../fixtures/played-match'
 import {

@@ -14,7 +14,6 @@ test('a filtered season fits a small phone, opens a player and downloads its tot
     await app.tap(
         'home-teams',
         'team-row',
-        'tab-season',
         'season-filter',
         'filter-competition-Cup',
         'filter-save',
@@ -50,7 +49,7 @@ test("a season's long figures are shown whole", async ({ app }) => {
         })
     }
     await app.startWith(stagedMatches)
-    await app.tap('home-teams', 'team-row', 'tab-season')
+    await app.tap('home-teams', 'team-row')
     const figure = app.byId('season-7-seven')
     await expect(figure).toHaveText('110/110')
     expect(

@@ -138,7 +138,6 @@ function publishedSums(recordings: Recording[], teamName: string) {
 
 async function shownSeason(app: Driver, teamName: string) {
     await app.byId('team-row').getByText(teamName, { exact: true }).tap()
-    await app.tap('tab-season')
     await app.byId('season-won').waitFor()
     const shown = await app
         .byId(/^season-/)

@@ -35,7 +35,7 @@ async function openTeamWithMatch() {
     changePlayer(staged, 'home', 7, { name: 'Ada Berg' })
     addAction(staged, 'home', 7, { type: 'goal' })
     const app = await renderApp([staged])
-    await press('home-teams', 'team-row')
+    await press('home-teams', 'team-row', 'tab-roster')
     return { ...app, matchId: staged.matchLog.match.id }
 }
 

@@ -20,7 +20,7 @@ function scoredMatches(count) {
     return stagedMatches
 }
 
-const openSeason = () => press('home-teams', 'team-row', 'tab-season')
+const openSeason = () => press('home-teams', 'team-row')
 
 const expectShown = (testId, text) =>
     waitFor(() => expect(screen.getByTestId(testId)).toHaveTextContent(text))
@@ -105,7 +105,7 @@ it('shares the chosen totals as a CSV in which names stay text', async () => {
 
 it('keeps what was typed on the roster while the season shows', async () => {
     await renderApp(scoredMatches(1))
-    await press('home-teams', 'team-row')
+    await press('home-teams', 'team-row', 'tab-roster')
     await typeInto('roster-numbers', '21 22')
     await press('tab-season')
     await expectShown('season-won', '1')

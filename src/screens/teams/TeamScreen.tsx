@@ -12,11 +12,12 @@ import { TeamSeason } from '@handball/components/organisms/reports/TeamSeason'
 import { editTeam } from '@handball/store/teams/edit-team'
 import { removeTeam } from '@handball/store/teams/remove-team'
 import { selectHasMatches } from '@handball/store/teams/team-selectors'
+import { selectSeasonListings } from '@handball/store/reports/sum-season'
 import { useAsk } from '@handball/hooks/use-ask'
 import { ReactElement, useState } from 'react'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
-const TABS = { roster: 'Roster', season: 'Season' }
+const TABS = { season: 'Season', roster: 'Roster' }
 
 export function TeamScreen({
     navigation,
@@ -28,7 +29,13 @@ export function TeamScreen({
     const roster = useStoreValue(state => state.data.rosters[teamId])
     const hasMatches = useStoreValue(state => selectHasMatches(state, teamId))
     const [editing, setEditing] = useState(false)
-    const [tab, setTab] = useState<keyof typeof TABS>('roster')
+    const firstTab = useStoreValue(state =>
+        selectSeasonListings(state, teamId).open.length > 0
+            ? 'season'
+            : 'roster',
+    )
+    const [chosenTab, setTab] = useState<keyof typeof TABS>()
+    const tab = chosenTab ?? firstTab
     if (!roster) {
         return <ScreenFrame title="Team" />
     }
@@ -61,7 +68,9 @@ export function TeamScreen({
                     <TeamSeason roster={roster} hidden={tab !== 'season'} />
                 </>
             )}
-            <RosterEditor roster={roster} hidden={tab !== 'roster'} />
+            {(tab === 'roster' || chosenTab) && (
+                <RosterEditor roster={roster} hidden={tab !== 'roster'} />
+            )}
             {tab === 'roster' && (
                 <Column>
                     <PillButton

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
 
 interface Props {
     roster: Roster
-    /** It is summed all the same, so that it is there when its tab is chosen. */
+    /** It keeps its filter and its sums meanwhile. */
     hidden: boolean
 }
 
