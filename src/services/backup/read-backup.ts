@@ -107,7 +107,7 @@ async function checkEntries(
     const total = LISTS.reduce((sum, list) => sum + outline[list].length, 0)
     let done = 0
     for (const list of LISTS) {
-        const schema: z.ZodType = backupSchema.shape[list].element
+        const schema = z.compile<z.ZodType>(backupSchema.shape[list].element)
         const entries = outline[list]
         for (const [position, entry] of entries.entries()) {
             respellInstants(entry)

@@ -1,22 +1,25 @@
 import { MatchListing } from '@handball/types/match/match'
 import { ReportProgress } from '@handball/types/stored-data'
 import { ShareOutcome } from '@handball/services/device/contracts'
-import { TeamsAndMatches } from '@handball/types/backup/backup'
 import { changeSettings } from '@handball/store/settings/change-settings'
 import { isoDateOf } from '@handball/utils/date-text'
+import { matchLogProblem } from '@handball/rules/backup/checks'
 import { readMatches } from '@handball/store/match/read-matches'
 import { shareTextFile } from '@handball/services/device/share'
 import { Operation, StoreState } from '@handball/store/types'
 import {
+    Packed,
+    PackedMatch,
     backupText,
     isBeyondImport,
-    packable,
+    packedMatch,
+    withStandIns,
 } from '@handball/rules/backup/pack'
 import { causeText, sentences } from '@handball/utils/text'
 import {
-    contentsText,
     countsText,
     matchNameText,
+    packedText,
 } from '@handball/wording/backup/backup-wording'
 import { errorShown, infoShown } from '@handball/store/notice-state'
 import {
@@ -49,10 +52,10 @@ function namesText(state: StoreState, listings: MatchListing[]): string {
 }
 
 const lossesText =
-    (packed: TeamsAndMatches): Operation<string> =>
+    (packed: Packed): Operation<string> =>
     (_, getState, { repository }) => {
         const state = getState()
-        const inFile = new Set(packed.matchLogs.map(({ match }) => match.id))
+        const inFile = new Set(packed.matches.map(({ match }) => match.id))
         const leftOut = selectListings(state).filter(
             listing => !listing.isSample && !inFile.has(listing.id),
         )
@@ -78,6 +81,24 @@ const lossesText =
         )
     }
 
+/** Leaves out a match that damage has made contradict itself: an import would refuse the whole file. */
+const packMatches =
+    (onProgress?: ReportProgress): Operation<Promise<PackedMatch[]>> =>
+    async (dispatch, getState) => {
+        const listings = Object.values(getState().data.listings).filter(
+            listing => !listing.isSample,
+        )
+        const matches: PackedMatch[] = []
+        for (const [position, { id }] of listings.entries()) {
+            const matchLog = (await dispatch(readMatches([id])))[id]
+            if (matchLog && !matchLogProblem(matchLog)) {
+                matches.push(packedMatch(matchLog))
+            }
+            onProgress?.(position + 1, listings.length)
+        }
+        return matches
+    }
+
 /** Shares every team and match but the sample, locked matches included. `concludeBackup` follows. */
 export const exportBackup =
     (
@@ -85,13 +106,9 @@ export const exportBackup =
     ): Operation<Promise<SharedBackup | undefined>> =>
     async (dispatch, getState, { writes, now }) => {
         await writes.settled()
-        const matchIds = Object.values(getState().data.listings)
-            .filter(listing => !listing.isSample)
-            .map(listing => listing.id)
-        const matchLogs = await dispatch(readMatches(matchIds, onProgress))
-        const packed = packable({
+        const packed = withStandIns({
             rosters: selectOwnRosters(getState()),
-            matchLogs: Object.values(matchLogs),
+            matches: await dispatch(packMatches(onProgress)),
         })
         const at = now()
         const text = backupText(packed, at)
@@ -104,7 +121,7 @@ export const exportBackup =
             return {
                 exportedAt: new Date(at).toISOString(),
                 outcome,
-                contents: contentsText(packed),
+                contents: packedText(packed),
                 losses: dispatch(lossesText(packed)),
                 isTooLarge: isBeyondImport(packed, text),
             }

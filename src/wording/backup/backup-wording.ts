@@ -1,4 +1,5 @@
 import { MatchPlay } from '@handball/types/match/match-log'
+import { PackedMatch } from '@handball/rules/backup/pack'
 import { Roster } from '@handball/types/teams/team'
 import { TeamsAndMatches } from '@handball/types/backup/backup'
 import { dateText } from '@handball/utils/date-text'
@@ -42,15 +43,28 @@ export function countsText(counts: Partial<Counts>): string {
 const total = (counts: number[]): number =>
     counts.reduce((sum, count) => sum + count, 0)
 
-export const contentsText = ({ rosters, matchLogs }: TeamsAndMatches): string =>
+export const packedText = ({
+    rosters,
+    matches,
+}: {
+    rosters: Roster[]
+    matches: Pick<PackedMatch, 'actionCount' | 'videoLink'>[]
+}): string =>
     countsText({
         teams: rosters.length,
         players: total(rosters.map(roster => roster.players.length)),
-        matches: matchLogs.length,
-        actions: total(
-            matchLogs.map(matchLog => countingActions(matchLog).length),
-        ),
-        videoLinks: matchLogs.filter(matchLog => matchLog.videoLink).length,
+        matches: matches.length,
+        actions: total(matches.map(({ actionCount }) => actionCount)),
+        videoLinks: matches.filter(({ videoLink }) => videoLink).length,
+    })
+
+export const contentsText = ({ rosters, matchLogs }: TeamsAndMatches): string =>
+    packedText({
+        rosters,
+        matches: matchLogs.map(matchLog => ({
+            videoLink: matchLog.videoLink,
+            actionCount: countingActions(matchLog).length,
+        })),
     })
 
 /** `9 Jan 2027, 18:05`, in the device's zone. */
