@@ -2,7 +2,6 @@ import { Change } from '@handball/types/stored-data'
 import { Reader } from './reader'
 import { Repository } from './repository'
 import { entriesFor } from './entries-for'
-import { readMatch } from './read-match'
 import { readStartupData } from './read-startup-data'
 import { KeyValueStorage, isStorageFull } from './key-value-storage'
 import {
@@ -12,6 +11,7 @@ import {
     VERSION_1_ROSTER_PREFIX,
     idsUnder,
 } from './stored-format'
+import { readMatch, readSeveralMatches } from './read-match'
 
 /** What it writes besides, the index and settings that are reset, can be done without. */
 function isDeletion({ wipe, rosters, matchLogs }: Change): boolean {
@@ -68,6 +68,7 @@ export function createRepository(storage: KeyValueStorage): Repository {
             }
             return startupData
         },
+        loadMatches: matchIds => readSeveralMatches(reader, matchIds),
         async loadMatch(matchId) {
             const matchLog = await readMatch(reader, matchId)
             if (!matchLog) {

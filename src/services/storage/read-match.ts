@@ -1,3 +1,4 @@
+import { ById } from '@handball/types/stored-data'
 import { Reader } from './reader'
 import { SIDES } from '@handball/types/match/match'
 import { teamIdOf } from '@handball/rules/match/sides'
@@ -45,10 +46,11 @@ async function mended(reader: Reader, stored: MatchLog): Promise<MatchLog> {
 export async function readMatch(
     reader: Reader,
     matchId: string,
+    fetched: ById<string | null> = {},
 ): Promise<MatchLog | undefined> {
     const key = MATCH_PREFIX + matchId
     try {
-        const text = (await reader.storage.getMany([key]))[key]
+        const text = fetched[key] ?? (await reader.storage.getMany([key]))[key]
         reader.unreadableKeys.delete(key)
         if (!isPresent(text)) {
             return undefined
@@ -64,4 +66,19 @@ export async function readMatch(
         reader.unreadableKeys.add(key)
         throw error
     }
+}
+
+/** With one query. If that fails, each is tried alone, so that one match does not hide the others. */
+export async function readSeveralMatches(
+    reader: Reader,
+    matchIds: string[],
+): Promise<(MatchLog | undefined)[]> {
+    const fetched = await reader.storage
+        .getMany(matchIds.map(id => MATCH_PREFIX + id))
+        .catch(() => ({}))
+    return Promise.all(
+        matchIds.map(id =>
+            readMatch(reader, id, fetched).catch(() => undefined),
+        ),
+    )
 }

@@ -1,4 +1,5 @@
 import { MatchListing } from '@handball/types/match/match'
+import { MatchLog } from '@handball/types/match/match-log'
 import { ReportProgress } from '@handball/types/stored-data'
 import { ShareOutcome } from '@handball/services/device/contracts'
 import { changeSettings } from '@handball/store/settings/change-settings'
@@ -85,17 +86,16 @@ const lossesText =
 const packMatches =
     (onProgress?: ReportProgress): Operation<Promise<PackedMatch[]>> =>
     async (dispatch, getState) => {
-        const listings = Object.values(getState().data.listings).filter(
-            listing => !listing.isSample,
-        )
+        const matchIds = Object.values(getState().data.listings)
+            .filter(listing => !listing.isSample)
+            .map(listing => listing.id)
         const matches: PackedMatch[] = []
-        for (const [position, { id }] of listings.entries()) {
-            const matchLog = (await dispatch(readMatches([id])))[id]
-            if (matchLog && !matchLogProblem(matchLog)) {
+        const pack = (matchLog: MatchLog): void => {
+            if (!matchLogProblem(matchLog)) {
                 matches.push(packedMatch(matchLog))
             }
-            onProgress?.(position + 1, listings.length)
         }
+        await dispatch(readMatches(matchIds, pack, { onProgress }))
         return matches
     }
 

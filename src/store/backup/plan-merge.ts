@@ -16,17 +16,14 @@ export const planMerge =
         await writes.settled()
         const { rosters, listings } = getState().data
         const matchLogs: ById<MatchLog> = {}
-        // One by one, so that only the matches that differ stay in memory.
-        for (const offered of file.matchLogs) {
-            const { id } = offered.match
-            const own = listings[id] && (await dispatch(readMatches([id])))[id]
-            if (signal?.aborted) {
-                return undefined
-            }
-            if (own && !areSameCopies(own, offered)) {
-                matchLogs[id] = own
+        const offered = new Map(file.matchLogs.map(one => [one.match.id, one]))
+        const keepIfDifferent = (own: MatchLog): void => {
+            if (!areSameCopies(own, offered.get(own.match.id) ?? own)) {
+                matchLogs[own.match.id] = own
             }
         }
+        const inBoth = [...offered.keys()].filter(id => listings[id])
+        await dispatch(readMatches(inBoth, keepIfDifferent, { signal }))
         const { teams, matches } = repository.unreadableIds()
         const unreadableIds = new Set([
             ...teams.filter(id => !rosters[id]),

@@ -1,23 +1,32 @@
 import { MatchLog } from '@handball/types/match/match-log'
 import { Operation } from '@handball/store/types'
-import { ById, ReportProgress } from '@handball/types/stored-data'
+import { ReportProgress } from '@handball/types/stored-data'
 
-/** Reads matches without opening them. Those that cannot be read are left out. */
+const MATCHES_PER_QUERY = 10
+
+/**
+ * Hands over each match without opening it, so that memory holds only a few at
+ * a time. Those that cannot be read are passed over.
+ */
 export const readMatches =
     (
         matchIds: string[],
-        onProgress?: ReportProgress,
-    ): Operation<Promise<ById<MatchLog>>> =>
+        take: (matchLog: MatchLog) => void,
+        {
+            onProgress,
+            signal,
+        }: { onProgress?: ReportProgress; signal?: AbortSignal },
+    ): Operation<Promise<void>> =>
     async (_, getState, { repository }) => {
-        const matchLogs: ById<MatchLog> = {}
-        for (const [position, id] of matchIds.entries()) {
-            const matchLog =
-                getState().data.matchLogs[id] ??
-                (await repository.loadMatch(id).catch(() => undefined))
-            if (matchLog) {
-                matchLogs[id] = matchLog
+        for (let done = 0; done < matchIds.length; done += MATCHES_PER_QUERY) {
+            const ids = matchIds.slice(done, done + MATCHES_PER_QUERY)
+            const stored = await repository.loadMatches(ids)
+            if (signal?.aborted) {
+                return
             }
-            onProgress?.(position + 1, matchIds.length)
+            ids.flatMap(
+                (id, at) => getState().data.matchLogs[id] ?? stored[at] ?? [],
+            ).forEach(matchLog => take(matchLog))
+            onProgress?.(done + ids.length, matchIds.length)
         }
-        return matchLogs
     }

@@ -1,3 +1,4 @@
+import { MatchPlay } from '@handball/types/match/match-log'
 import { ReportProgress } from '@handball/types/stored-data'
 import { beyondFreeHistory } from '@handball/rules/match/match-list'
 import { createSelector } from '@reduxjs/toolkit'
@@ -45,7 +46,7 @@ export const selectSeasonListings: (
     },
 )
 
-/** Reads one match at a time and keeps only the sums. One that cannot be read is passed over. */
+/** Keeps only the sums. A match that cannot be read is passed over. */
 export const sumSeason =
     (
         teamId: string,
@@ -55,24 +56,23 @@ export const sumSeason =
     ): Operation<Promise<Season>> =>
     async (dispatch, getState) => {
         let season = emptySeason()
-        for (const [position, { id }] of listings.entries()) {
-            const matchLog = (await dispatch(readMatches([id])))[id]
-            if (signal.aborted) {
-                break
-            }
-            if (matchLog) {
-                const { match, actions } = matchLog
-                const lineUps = bySide(side => ({
-                    team: selectRoster(getState(), teamIdOf(match, side)).team,
-                    players: match.lineUps[side],
-                }))
-                season = withSeasonMatch(
-                    season,
-                    reportOf(match, lineUps, actions),
-                    teamId,
-                )
-            }
-            onProgress(position + 1, listings.length)
+        const add = ({ match, actions }: MatchPlay): void => {
+            const lineUps = bySide(side => ({
+                team: selectRoster(getState(), teamIdOf(match, side)).team,
+                players: match.lineUps[side],
+            }))
+            season = withSeasonMatch(
+                season,
+                reportOf(match, lineUps, actions),
+                teamId,
+            )
         }
+        await dispatch(
+            readMatches(
+                listings.map(({ id }) => id),
+                add,
+                { onProgress, signal },
+            ),
+        )
         return season
     }
