@@ -1,8 +1,10 @@
 import { BEFORE_THROW_OFF } from '@handball/rules/match/keepers'
 import { Buffer } from 'node:buffer'
 import { LIMITS } from '@handball/types/limits'
+import { bySide } from '@handball/rules/match/sides'
 import { randomUUID } from 'node:crypto'
 import { readBackup } from '@handball/services/backup/read-backup'
+import { wholeLineUp } from '@handball/rules/match/line-ups'
 import {
     FINISHED,
     addAction,
@@ -388,7 +390,7 @@ it.each([1, 2])(
             JSON.stringify({ ...file, schemaVersion }),
         )
         expect(value.matchLogs[0].match.lineUps).toEqual(
-            staged.matchLog.match.lineUps,
+            bySide(side => wholeLineUp(staged.rosters[side])),
         )
         expect(value.matchLogs[0].actions).toHaveLength(2)
     },

@@ -7,6 +7,7 @@ import { selectIsLocked } from '@handball/store/selectors'
 import { storedMatches } from '../../../fixtures/stored-matches'
 import { undoOrRedo } from '@handball/store/match/undo-redo'
 import {
+    backupOf,
     exportedText,
     foundIn,
     importInto,
@@ -125,7 +126,7 @@ it('leaves out a damaged match for which an import would refuse the file', async
     expect(noticeOf(store)).toContain('Left out')
 })
 
-it('keeps every action of a team that cannot be read', async () => {
+it('keeps every action of a team that cannot be read, which an older backup then mends', async () => {
     const [staged] = pastMatches(1, 30)
     const values = await storedMatches([staged])
     const { id } = staged.rosters.home.team
@@ -135,6 +136,10 @@ it('keeps every action of a team that cannot be read', async () => {
     expect(noticeOf(store)).toContain('cannot be read: 1 team.')
     expect(matchLogs[0].actions).toEqual(staged.matchLog.actions)
     expect(rosters[id].team.name).toBe('Unreadable team')
+
+    await importInto(store, 'replace', await exportedText(store))
+    await importInto(store, 'merge', backupOf([staged]))
+    expect(store.getState().data.rosters[id]).toEqual(staged.rosters.home)
 })
 
 it('says so when the file cannot be shared', async () => {

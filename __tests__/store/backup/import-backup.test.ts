@@ -62,7 +62,7 @@ describe('Replace', () => {
         file.actions.at(-1).playerId = randomUUID()
         const { store, storage } = await storeWith([playedMatch(3)])
         expect(await importInto(store, 'replace', file)).toMatch(
-            /^Nothing was imported. In action 10/,
+            /^Nothing was imported. In match 2.*playerId/,
         )
         expect(storage.writeCount).toBe(0)
     })
@@ -84,6 +84,18 @@ describe('Merge', () => {
             'Nothing was new, so the merge added nothing.',
         )
         expect(await foundIn(storage.values)).toEqual(before)
+    })
+
+    it('takes a first name from the file to the device’s other matches', async () => {
+        const staged = stagedMatch()
+        const file = { ...backupOf([staged]), matches: [] }
+        file.players[0].name = 'Anna'
+        const { store, storage } = await storeWith([staged])
+        expect(await importInto(store, 'merge', file)).toBe(
+            'Merged: updated 1 team.',
+        )
+        const [{ match }] = (await foundIn(storage.values)).matchLogs
+        expect(match.lineUps.home[0].name).toBe('Anna')
     })
 
     it('adds new teams, matches and a video link, once', async () => {

@@ -308,6 +308,7 @@ async function play(periodCount: 1 | 2 | 3, moves: Move[]) {
             actions: actions.map(action => ({
                 ...action,
                 changedAt: undefined,
+                restoredAt: undefined,
             })),
             clock: [
                 matchLog.match.period,

@@ -12,9 +12,9 @@ export function useMergePlan(backup: CheckedBackup): Parsed<Merge> | undefined {
     const [plan, setPlan] = useState<Parsed<Merge>>()
     useEffect(() => {
         const planning = new AbortController()
-        dispatch(planMerge(backup, planning.signal)).then(setPlan, error =>
-            setPlan({ problem: causeText(error) }),
-        )
+        void dispatch(planMerge(backup, planning.signal))
+            .catch(error => ({ problem: causeText(error) }))
+            .then(made => planning.signal.aborted || setPlan(made))
         return () => planning.abort()
     }, [backup, dispatch])
     return plan

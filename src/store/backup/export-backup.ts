@@ -7,6 +7,7 @@ import { isoDateOf } from '@handball/utils/date-text'
 import { matchLogProblem } from '@handball/rules/backup/checks'
 import { readMatches } from '@handball/store/match/read-matches'
 import { shareTextFile } from '@handball/services/device/share'
+import { spreadNewNames } from '@handball/store/teams/name-in-matches'
 import { Operation, StoreState } from '@handball/store/types'
 import {
     Packed,
@@ -105,6 +106,7 @@ export const exportBackup =
         onProgress?: ReportProgress,
     ): Operation<Promise<SharedBackup | undefined>> =>
     async (dispatch, getState, { writes, now }) => {
+        await dispatch(spreadNewNames())
         await writes.settled()
         const packed = withStandIns({
             rosters: selectOwnRosters(getState()),

@@ -7,6 +7,7 @@ import { pickTextFile } from '@handball/services/device/pick-text-file'
 import { readBackup } from '@handball/services/backup/read-backup'
 import { selectListings } from '@handball/store/selectors'
 import { settingsBackedBy } from './last-backup'
+import { spreadFirstNames } from '@handball/store/teams/name-in-matches'
 import {
     BACKUP_LIMITS,
     CheckedBackup,
@@ -76,12 +77,18 @@ export const mergeBackup =
         if (problem !== undefined) {
             return dispatch(refuse(problem))
         }
+        const { rosters } = getState().data
         const isRestore = selectListings(getState()).every(one => one.isSample)
         const settings = isRestore
             ? dispatch(settingsBackedBy(file))
             : undefined
         const change = { ...changeFor(merge), settings }
         if (await dispatch(commitInBulk(change, SUBJECT, onProgress))) {
+            for (const roster of merge.rosters) {
+                await dispatch(
+                    spreadFirstNames(rosters[roster.team.id] ?? roster, roster),
+                )
+            }
             const shown = merge.skipped > 0 ? errorShown : infoShown
             dispatch(shown(mergeText(merge)))
         }

@@ -24,6 +24,7 @@ export const settingsBackedBy =
     ({ exportedAt }: CheckedBackup): Operation<Settings> =>
     (_, getState, { now }) => ({
         ...selectSettings(getState()),
+        newNames: undefined,
         // The other device's time may be ahead, which would silence the reminder.
         lastBackupAt: new Date(
             Math.min(Date.parse(exportedAt), now()),

@@ -4,15 +4,17 @@ import { MatchLog } from '@handball/types/match/match-log'
 import { Operation } from '@handball/store/types'
 import { Parsed } from '@handball/utils/parsed'
 import { readMatches } from '@handball/store/match/read-matches'
+import { spreadNewNames } from '@handball/store/teams/name-in-matches'
 import { Merge, areSameCopies, mergedInto } from '@handball/rules/backup/merge'
 
-/** Changes no data. Resolves to nothing once `signal` is aborted. */
+/** Imports nothing yet. The plan is of no use once `signal` is aborted. */
 export const planMerge =
     (
         file: CheckedBackup,
         signal?: AbortSignal,
-    ): Operation<Promise<Parsed<Merge> | undefined>> =>
+    ): Operation<Promise<Parsed<Merge>>> =>
     async (dispatch, getState, { repository, writes }) => {
+        await dispatch(spreadNewNames())
         await writes.settled()
         const { rosters, listings } = getState().data
         const matchLogs: ById<MatchLog> = {}

@@ -4,6 +4,7 @@ import { Roster } from '@handball/types/teams/team'
 import { TeamsAndMatches } from '@handball/types/backup/backup'
 import { dateText } from '@handball/utils/date-text'
 import dayjs from 'dayjs'
+import { withNamesIsolated } from '@handball/utils/text-direction'
 import {
     Counts,
     Merge,
@@ -78,7 +79,7 @@ export const matchNameText = (
     match: Pairing & Pick<Match, 'date'>,
     rosterOf: RosterById,
 ): string =>
-    `${SIDES.map(side => rosterOf(teamIdOf(match, side)).team.name).join(' – ')}, ${dateText(match.date)}`
+    `${SIDES.map(side => withNamesIsolated(rosterOf(teamIdOf(match, side)).team.name)).join(' – ')}, ${dateText(match.date)}`
 
 function wholeScoreText({ match, actions }: MatchPlay): string {
     const score = scoreText(scoreOf(match, actions))

@@ -22,7 +22,7 @@ interface Props {
     onCancel: () => void
 }
 
-/** The only question before a backup is applied. */
+/** The only question before a backup is applied. It sits low, so that no button moves when the preview arrives. */
 export function ImportDialog({
     backup,
     onMerge,
@@ -41,6 +41,7 @@ export function ImportDialog({
     return (
         <Overlay>
             <DialogPanel
+                low
                 title="Import this backup?"
                 testID="import-dialog"
                 onDismiss={onCancel}
@@ -60,7 +61,7 @@ export function ImportDialog({
                         <PillButton
                             filled
                             label="Merge"
-                            busy={!plan}
+                            disabled={!plan}
                             testID={plan ? 'import-merge' : 'import-comparing'}
                             onPress={() => plan && onMerge(plan)}
                         />
@@ -70,15 +71,15 @@ export function ImportDialog({
                     It was made on {made} and holds {contentsText(backup)}.
                 </AppText>
                 <AppText>
-                    <AppText variant="strong">Merge</AppText> adds what is new,
-                    and keeps the later change of anything that is in both.
-                </AppText>
-                <MergePreview plan={plan} />
-                <AppText>
                     <AppText variant="strong">Replace</AppText> first deletes
                     every team and match on this device, which now holds{' '}
                     {onDevice}. That cannot be undone.
                 </AppText>
+                <AppText>
+                    <AppText variant="strong">Merge</AppText> adds what is new,
+                    and keeps the later change of anything that is in both.
+                </AppText>
+                <MergePreview plan={plan} />
             </DialogPanel>
         </Overlay>
     )

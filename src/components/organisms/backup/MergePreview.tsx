@@ -6,16 +6,17 @@ import { ReactElement } from 'react'
 import { countText } from '@handball/utils/text'
 import { scoreChangeText } from '@handball/wording/backup/backup-wording'
 import { selectRoster } from '@handball/store/selectors'
+import { shallowEqual } from 'react-redux'
 import { useStoreValue } from '@handball/hooks/use-store'
 
 /** What Merge would do to the scores. With no `plan`, that is still being worked out. */
 export function MergePreview({ plan }: { plan?: Parsed<Merge> }): ReactElement {
-    const lines = useStoreValue(state =>
-        plan?.value?.scoreChanges
-            .map(change =>
+    const lines = useStoreValue(
+        state =>
+            (plan?.value?.scoreChanges ?? []).map(change =>
                 scoreChangeText(change, teamId => selectRoster(state, teamId)),
-            )
-            .join('\n'),
+            ),
+        shallowEqual,
     )
     if (!plan) {
         return <AppText>Comparing it with this device…</AppText>
@@ -27,15 +28,16 @@ export function MergePreview({ plan }: { plan?: Parsed<Merge> }): ReactElement {
             </AppText>
         )
     }
-    const { length } = plan.value.scoreChanges
     return (
         <Column testID="import-score-changes">
-            <AppText variant={lines ? 'strong' : 'body'}>
-                {lines
-                    ? `Merge will change ${countText(length, 'score')}:`
-                    : 'No score on this device will change.'}
+            <AppText variant={lines.length > 0 ? 'strong' : 'body'}>
+                {lines.length > 0
+                    ? `Merge will change ${countText(lines.length, 'score')}:`
+                    : 'No score on this device will change with Merge.'}
             </AppText>
-            {lines !== '' && <AppText>{lines}</AppText>}
+            {lines.map((line, at) => (
+                <AppText key={at}>{line}</AppText>
+            ))}
         </Column>
     )
 }
