@@ -47,12 +47,10 @@ const SYNTAX = [
 ]
 
 const UNBUNDLED_ZOD = [
-    'compile',
     'deserialize',
     'fromJSONSchema',
     'locales',
     'serialize',
-    'withParser',
 ]
 
 module.exports = {

@@ -6,7 +6,7 @@ const defaults = getDefaultConfig(__dirname)
 
 // zod imports its English messages by another way. Lint forbids what these hold.
 const UNUSED_ZOD =
-    /zod.v4.(locales.index|\w+.(compile|(de)?serialize|from-json-schema))\.c?js$/
+    /zod.v4.(locales.index|\w+.((de)?serialize|from-json-schema))\.c?js$/
 const USED_ICONS = join(__dirname, 'dist/used-icons.json')
 
 module.exports = async () => {
