@@ -15,7 +15,22 @@ async function doubleTap(app: Driver, testId: string) {
     await app.byId(testId).first().scrollIntoViewIfNeeded()
     const fingers = await Fingers.on(app)
     const point = await fingers.find(testId)
+    const touched = await app.page.evaluateHandle(() => {
+        const testIds: unknown[] = []
+        // The second finger may land before the first has clicked.
+        for (const type of ['pointerdown', 'click']) {
+            addEventListener(
+                type,
+                ({ target }) =>
+                    testIds.push((target as HTMLElement).dataset.testid),
+                true,
+            )
+        }
+        return testIds
+    })
     await Promise.all([fingers.tap(point), fingers.tap(point)])
+    // Whether a control lies in that spot depends on the layout.
+    expect(await touched.jsonValue()).toContain('tap-shield')
     await expect(shield).toHaveCount(0)
 }
 
