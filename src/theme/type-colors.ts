@@ -2,8 +2,8 @@ import { Colors } from './themes'
 import {
     ACTION_TRAITS,
     ActionTraits,
-    ActionType,
     CardType,
+    MatchActionType,
 } from '@handball/types/match/action-types'
 
 const TONE_COLORS: Record<ActionTraits['tone'], keyof Colors> = {
@@ -15,7 +15,7 @@ const TONE_COLORS: Record<ActionTraits['tone'], keyof Colors> = {
 }
 
 /** An action has the same colour on its button, in the status line and in the log. */
-export const colorOfType = (type: ActionType): keyof Colors =>
+export const colorOfType = (type: MatchActionType): keyof Colors =>
     TONE_COLORS[ACTION_TRAITS[type].tone]
 
 /** The cards themselves look the same in both themes. */

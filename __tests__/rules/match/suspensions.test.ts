@@ -1,4 +1,4 @@
-import { ActionType } from '@handball/types/match/action-types'
+import { MatchActionType } from '@handball/types/match/action-types'
 import { addAction, idOf, stagedMatch } from '../../../fixtures/factories'
 import {
     runningSuspensions,
@@ -11,7 +11,7 @@ const at = (clockSec: number) => ({ period: clockSec > 1800 ? 2 : 1, clockSec })
 /** A bare time is a suspension. */
 function punished(
     number: number | undefined,
-    given: (number | [number, ActionType])[],
+    given: (number | [number, MatchActionType])[],
 ) {
     const staged = stagedMatch()
     const actions = given.map(one => {
@@ -101,7 +101,7 @@ test.each(['redCard', 'blueCard'] as const)(
     },
 )
 
-test.each<[(number | [number, ActionType])[]]>([
+test.each<[(number | [number, MatchActionType])[]]>([
     [[100, 500, 900, [902, 'redCard']]],
     [[100, 500, [900, 'redCard'], 902]],
     [

@@ -32,7 +32,6 @@ import {
     stagedMatch,
     twoRosters,
 } from '../../../fixtures/factories'
-import { activePlayers, wearerOf } from '@handball/rules/teams/roster'
 import {
     beginExtraTime,
     beginNextPeriod,
@@ -48,6 +47,7 @@ import {
     saveSync,
     unlinkVideo,
 } from '@handball/store/video/link-video'
+import { onlyActive, wearerOf } from '@handball/rules/teams/roster'
 import { playAtRandom, rollsOf } from '../../../fixtures/random-use'
 import {
     removeAction,
@@ -394,7 +394,7 @@ describe('two phones that both worked on a match', () => {
                 12, 12,
             ])
             expect(phone.scorers()).toEqual([23, 23])
-            expect(activePlayers(phone.roster())).toHaveLength(6)
+            expect(onlyActive(phone.roster())).toHaveLength(6)
         }
     })
 

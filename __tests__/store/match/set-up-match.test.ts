@@ -1,8 +1,8 @@
 import { LineUp } from '@handball/types/match/line-up'
 import { LineUps } from '@handball/types/match/match'
 import { Operation } from '@handball/store/types'
-import { activePlayers } from '@handball/rules/teams/roster'
 import { matchForm } from '@handball/forms/match/match-form'
+import { onlyActive } from '@handball/rules/teams/roster'
 import { playerText } from '@handball/wording/match/match-wording'
 import { problemsOf } from '../../../fixtures/form-problems'
 import { saveRosterPlayers } from '@handball/store/teams/save-roster-players'
@@ -107,7 +107,7 @@ test('a pasted name on a worn number is refused until its wearer is taken out', 
         SUD,
     )
     expect(next.home.players.map(playerText)).toEqual(['#7 Ada Berk'])
-    expect(activePlayers(app.roster('Nord')).map(playerText)).toEqual([
+    expect(onlyActive(app.roster('Nord')).map(playerText)).toEqual([
         '#7 Ada Berg',
     ])
 })

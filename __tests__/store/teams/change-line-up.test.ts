@@ -6,8 +6,8 @@ import { retirePlayer } from '@handball/store/teams/retire-player'
 import { saveRosterPlayers } from '@handball/store/teams/save-roster-players'
 import { selectRoster } from '@handball/store/selectors'
 import { setPlaying } from '@handball/store/teams/set-playing'
-import { activePlayers, withNumber } from '@handball/rules/teams/roster'
 import { endMatch, resumeMatch } from '@handball/store/tagging/run-clock'
+import { onlyActive, withNumber } from '@handball/rules/teams/roster'
 import { typeIntoLineUp, typeIntoRoster } from '../../../fixtures/typed-setup'
 
 async function sideline(home?: number[]) {
@@ -27,7 +27,7 @@ async function sideline(home?: number[]) {
             lineUp()
                 .filter(one => one.active)
                 .map(playerText),
-        onRoster: () => activePlayers(roster()).map(playerText),
+        onRoster: () => onlyActive(roster()).map(playerText),
         add: (text: string) => app.dispatch(typeIntoLineUp(place, text)),
     }
 }

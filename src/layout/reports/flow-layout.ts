@@ -1,4 +1,4 @@
-import { ActionType } from '@handball/types/match/action-types'
+import { MatchActionType } from '@handball/types/match/action-types'
 import { MatchReport } from '@handball/rules/reports/report'
 import { Point } from '@handball/utils/rects'
 import { sideOf } from '@handball/rules/match/sides'
@@ -19,7 +19,7 @@ const BADGE_LANE = BADGE_SIZE + 2
 const LEGEND_LANE = 16
 
 /** What can turn a match, and so is marked at its time. */
-const BADGE_LETTERS: Partial<Record<ActionType, string>> = {
+const BADGE_LETTERS: Partial<Record<MatchActionType, string>> = {
     timeout: 'T',
     redCard: 'R',
     blueCard: 'B',
@@ -30,7 +30,7 @@ export interface Label extends Point {
 }
 
 export interface Badge extends Label {
-    type: ActionType
+    type: MatchActionType
 }
 
 export interface SideMarks {

@@ -177,7 +177,7 @@ function withVideoTime(matchLog: MatchLog, changedAt: string): MatchLog {
         : { ...matchLog, match: { ...match, changeTimes } }
 }
 
-export function stampedMatchLog(
+function stampedMatchLog(
     stored: MatchLog,
     matchLog: MatchLog,
     now: number,

@@ -10,7 +10,6 @@ import { KeeperChange, LineUpPlayer } from '@handball/types/match/line-up'
 import { Match, SIDES, Side } from '@handball/types/match/match'
 import { Pairing, otherSide, sideOf } from '@handball/rules/match/sides'
 import { Period, periodsOf } from '@handball/rules/match/periods'
-import { activePlayers, playerOf } from '@handball/rules/teams/roster'
 import {
     baseTypeOf,
     defendingSide,
@@ -18,6 +17,7 @@ import {
     isShot,
     traitsOf,
 } from '@handball/rules/match/actions'
+import { onlyActive, playerOf } from '@handball/rules/teams/roster'
 
 // Every write and every import passes these checks. Each gives the cause, or
 // nothing if all is well. An action may lie beyond the match's clock, because a
@@ -110,7 +110,7 @@ function timeProblem(periods: Period[], moment: Moment): Problem {
 
 function numbersProblem(players: LineUpPlayer[]): Problem {
     const number = firstRepeated(
-        activePlayers({ players }).map(player => player.number),
+        onlyActive({ players }).map(player => player.number),
     )
     return number === undefined
         ? undefined
@@ -156,7 +156,7 @@ function keeperChangeProblem(
 }
 
 /** Of a match without its actions. */
-export function matchProblem(match: Match): Problem {
+function matchProblem(match: Match): Problem {
     const periods = periodsOf(match)
     return (
         pairingProblem(match) ??

@@ -24,7 +24,7 @@ import {
 } from '@handball/types/backup/version-1'
 import { upgradedMatchLog, upgradedRoster } from './version-1'
 
-export const ENTRY_NAMES = {
+const ENTRY_NAMES = {
     teams: 'team',
     players: 'player',
     matches: 'match',

@@ -5,9 +5,9 @@ import { Version1Player } from '@handball/types/backup/version-1'
 import { playerReferences } from './checks'
 import { Match, Side } from '@handball/types/match/match'
 import {
-    activePlayers,
     byNumber,
     hasOwnName,
+    onlyActive,
     playerOf,
     wearerOf,
 } from '@handball/rules/teams/roster'
@@ -57,7 +57,7 @@ export function version1LineUp(
                   { players },
                   actions.filter(action => !action.deleted),
               )
-            : activePlayers({ players })
+            : onlyActive({ players })
     // Its tables could list a number twice.
     const wearer = (number: number): LineUpPlayer | undefined =>
         wearerOf({ players: playing }, number) ??

@@ -2,9 +2,9 @@ import {
     ACTION_TRAITS,
     ACTION_TYPES,
     ActionTraits,
-    ActionType,
     BaseType,
     CountedFigure,
+    MatchActionType,
 } from '@handball/types/match/action-types'
 import { BySide, Match, Side } from '@handball/types/match/match'
 import { MatchAction, Zone } from '@handball/types/match/action'
@@ -24,7 +24,7 @@ export const baseTypeOf = ({ type }: Typed): BaseType =>
     (ACTION_TRAITS[type].outcome ?? type) as BaseType
 
 /** Shoot-out throws too. */
-export const isShot = (type: ActionType): boolean =>
+export const isShot = (type: MatchActionType): boolean =>
     ACTION_TRAITS[type].outcome !== undefined
 
 /** It enters neither the score nor any figure. */
@@ -39,7 +39,7 @@ export const originOf = (action: MatchAction): Zone | undefined =>
 export const typeFor = (
     base: BaseType,
     setPiece?: ActionTraits['setPiece'],
-): ActionType =>
+): MatchActionType =>
     ACTION_TYPES.find(
         type =>
             ACTION_TRAITS[type].outcome === base &&

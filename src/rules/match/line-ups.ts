@@ -14,10 +14,10 @@ import {
 import { LineUp, LineUpPlayer } from '@handball/types/match/line-up'
 import { Match, Side } from '@handball/types/match/match'
 import {
-    activePlayers,
     byNumber,
     hasOwnName,
     isRenamed,
+    onlyActive,
     playerOf,
     withChangedPlayers,
     withNameOf,
@@ -36,7 +36,7 @@ export const lineUpPlayerOf = ({
 
 /** Everybody on the roster, by shirt number. */
 export const wholeLineUp = (roster: Roster): LineUpPlayer[] =>
-    activePlayers(roster).map(lineUpPlayerOf)
+    onlyActive(roster).map(lineUpPlayerOf)
 
 /** Active players and all who took part, by number. Taking part wins a number. */
 export function listedPlayers(

@@ -37,7 +37,7 @@ function successorOf(
 }
 
 /** What no longer fits goes to the end of its period, or of regular time. */
-export function movedMoment(
+function movedMoment(
     from: PeriodPlan,
     to: PeriodPlan,
     { period, clockSec }: Moment,

@@ -6,8 +6,8 @@ import { wholeLineUp } from '@handball/rules/match/line-ups'
 import { withJoined } from './roster-follows'
 import { PlayerEntry, clashText, playersMeant } from './player-entries'
 import {
-    activePlayers,
     byNumber,
+    onlyActive,
     playerOf,
     wearerOf,
     withChangedPlayers,
@@ -120,7 +120,7 @@ export const plannedPlayers = (
     )
 
 export function lineUpClash(players: LineUpPlayer[]): string | undefined {
-    const clash = clashText(activePlayers({ players }))
+    const clash = clashText(onlyActive({ players }))
     return clash && `${clash} Take one out, or change a number.`
 }
 
@@ -144,7 +144,7 @@ export function fieldedTeam(
             roster = withJoined(roster, { ...entered, id, position })
         }
     }
-    const lineUp = activePlayers({ players }).map(player => ({
+    const lineUp = onlyActive({ players }).map(player => ({
         ...player,
         id: ids.get(player.id) ?? player.id,
     }))

@@ -2,9 +2,9 @@ import { LineUpPlayer } from '@handball/types/match/line-up'
 import { nameKey } from './name-words'
 import { Position, Roster } from '@handball/types/teams/team'
 import {
-    activePlayers,
     byNumber,
     hasOwnName,
+    onlyActive,
     playerOf,
     standInName,
     usualPosition,
@@ -28,7 +28,7 @@ export interface PlayerPool {
 }
 
 export const rosterPool = (roster: Roster): PlayerPool => ({
-    wearers: activePlayers(roster),
+    wearers: onlyActive(roster),
     others: roster.players.filter(player => !player.active).sort(byNumber),
 })
 

@@ -22,7 +22,7 @@ export const byNumber = (one: LineUpPlayer, other: LineUpPlayer): number =>
     one.number - other.number
 
 /** By shirt number. */
-export const activePlayers = <Member extends LineUpPlayer>({
+export const onlyActive = <Member extends LineUpPlayer>({
     players,
 }: HasPlayers<Member>): Member[] =>
     players.filter(player => player.active).sort(byNumber)

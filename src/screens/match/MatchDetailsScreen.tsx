@@ -7,8 +7,8 @@ import { Overlay } from '@handball/components/atoms/DialogPanel'
 import { PillButton } from '@handball/components/atoms/PillButton'
 import { RouteProps } from '@handball/types/routes'
 import { ScreenFrame } from '@handball/components/molecules/ScreenFrame'
-import { activePlayers } from '@handball/rules/teams/roster'
 import { editMatchDetails } from '@handball/store/match/edit-match-details'
+import { onlyActive } from '@handball/rules/teams/roster'
 import { useAppForm } from '@handball/hooks/use-app-form'
 import { useAskBeforeLeaving } from '@handball/hooks/use-ask-before-leaving'
 import { useConfirmDate } from '@handball/hooks/match/use-confirm-date'
@@ -80,7 +80,7 @@ export function MatchDetailsScreen({
                             testID={`details-${side}-line-up`}
                             lead={<ColorDot color={team.color} />}
                             title={team.name}
-                            detail={`${SIDE_NAMES[side]} · line-up of ${activePlayers({ players }).length}`}
+                            detail={`${SIDE_NAMES[side]} · line-up of ${onlyActive({ players }).length}`}
                             icon="pencil"
                             onPress={() => setEditedSide(storedSides[side])}
                         />

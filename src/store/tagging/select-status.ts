@@ -16,7 +16,7 @@ import {
 } from '@handball/wording/match/match-wording'
 import { selectLineUps, selectMatchLog } from '@handball/store/selectors'
 
-export interface Status {
+export interface StatusMessage {
     text: string
     color: keyof Colors
     /** A notice fills the line with its colour. */
@@ -40,7 +40,7 @@ function lastChange(
     matchLog: MatchLog,
     lineUps: LineUps,
     after?: Direction,
-): Status {
+): StatusMessage {
     const entry = matchLog[after === 'undo' ? 'redo' : 'undo'].at(-1)
     const action = entry && matchLog.actions[entry.index]
     if (!entry || !action) {
@@ -67,7 +67,10 @@ function lastChange(
 }
 
 /** What the tagging screen's status line says. */
-export function selectStatus(state: StoreState, matchId: string): Status {
+export function selectStatus(
+    state: StoreState,
+    matchId: string,
+): StatusMessage {
     const {
         notice,
         live: { tag },

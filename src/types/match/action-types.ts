@@ -89,21 +89,23 @@ const TRAITS = {
     },
 } as const satisfies Record<string, ActionTraits>
 
-export type ActionType = keyof typeof TRAITS
+export type MatchActionType = keyof typeof TRAITS
 
 /** What each type is and does. A new type is a row here. */
-export const ACTION_TRAITS: Record<ActionType, ActionTraits> = TRAITS
+export const ACTION_TRAITS: Record<MatchActionType, ActionTraits> = TRAITS
 
-export const ACTION_TYPES = Object.keys(TRAITS) as ActionType[]
+export const ACTION_TYPES = Object.keys(TRAITS) as MatchActionType[]
 
 /** What a user chooses. The set pieces follow from a shot's origin and period. */
 export type BaseType = {
-    [Type in ActionType]: (typeof TRAITS)[Type] extends { setPiece: string }
+    [Type in MatchActionType]: (typeof TRAITS)[Type] extends {
+        setPiece: string
+    }
         ? never
         : Type
-}[ActionType]
+}[MatchActionType]
 
-export const isBaseType = (type: ActionType): type is BaseType =>
+const isBaseType = (type: MatchActionType): type is BaseType =>
     !ACTION_TRAITS[type].setPiece
 
 export const BASE_TYPES = ACTION_TYPES.filter(isBaseType)

@@ -5,8 +5,8 @@ import { SanctionedPlayer } from '@handball/rules/match/drafts'
 import { countText } from '@handball/utils/text'
 import {
     ACTION_TRAITS,
-    ActionType,
     BaseType,
+    MatchActionType,
 } from '@handball/types/match/action-types'
 import {
     Actor,
@@ -99,7 +99,7 @@ export function actorText(
 
 const doerText = (
     lineUps: LineUps,
-    type: ActionType,
+    type: MatchActionType,
     actor: Actor,
     nameOf: typeof playerText,
 ): string =>
@@ -110,7 +110,7 @@ const doerText = (
 /** `Goal NOR #7` */
 export const briefText = (
     lineUps: LineUps,
-    type: ActionType,
+    type: MatchActionType,
     actor: Actor,
 ): string =>
     `${ACTION_TRAITS[type].name} ${doerText(lineUps, type, actor, numberText)}`

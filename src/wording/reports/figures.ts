@@ -42,7 +42,7 @@ export const EFFICIENCY = figureOf<Tally>(
 )
 
 /** An estimate: attacks are not logged, and a rebound makes two of one. */
-export const ATTACK_EFFICIENCY = figureOf<Tally>(
+const ATTACK_EFFICIENCY = figureOf<Tally>(
     'attack',
     'Attack',
     'Attack efficiency (estimate)',

@@ -35,7 +35,7 @@ type Line = PlayerLine | KeeperLine
 export const lineKey = (line: Line): string =>
     line.player?.id ?? ('tally' in line ? 'team' : 'empty')
 
-export const keeperText = (player?: LineUpPlayer): string =>
+const keeperText = (player?: LineUpPlayer): string =>
     player ? playerText(player) : 'Nobody in goal, or not recorded'
 
 const keeperId = (prefix: string, { player }: KeeperLine): string =>

@@ -2,7 +2,7 @@ import { SeasonFilter } from '@handball/rules/reports/season-filter'
 import { countText } from '@handball/utils/text'
 import { dateText } from '@handball/utils/date-text'
 
-export const matchesText = (count: number): string =>
+const matchesText = (count: number): string =>
     countText(count, 'match', 'matches')
 
 export const competitionText = (competition: string): string =>

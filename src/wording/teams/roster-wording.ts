@@ -3,7 +3,7 @@ import { Roster } from '@handball/types/teams/team'
 import { countText } from '@handball/utils/text'
 import { goalkeepersOf } from '@handball/rules/match/keepers'
 import { playerText } from '@handball/wording/match/match-wording'
-import { activePlayers, playerOf } from '@handball/rules/teams/roster'
+import { onlyActive, playerOf } from '@handball/rules/teams/roster'
 
 const QUOTED_LETTERS = 40
 const NO_BREAK_SPACE = '\u00a0'
@@ -43,7 +43,7 @@ export function understoodText(
 export const rosterText = (roster: Roster): string =>
     [
         roster.team.shortName,
-        countText(activePlayers(roster).length, 'player'),
+        countText(onlyActive(roster).length, 'player'),
         roster.team.isArchived && 'archived',
     ]
         .filter(Boolean)
@@ -52,5 +52,5 @@ export const rosterText = (roster: Roster): string =>
 /** `Playing: 14 of 22, 2 keepers` */
 export function lineUpText(players: LineUpPlayer[]): string {
     const keepers = goalkeepersOf(players).length
-    return `Playing: ${activePlayers({ players }).length} of ${players.length}, ${keepers > 0 ? countText(keepers, 'keeper') : 'no keeper'}`
+    return `Playing: ${onlyActive({ players }).length} of ${players.length}, ${keepers > 0 ? countText(keepers, 'keeper') : 'no keeper'}`
 }

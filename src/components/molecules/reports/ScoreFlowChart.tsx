@@ -1,6 +1,6 @@
-import { ActionType } from '@handball/types/match/action-types'
 import { CARD_COLORS } from '@handball/theme/type-colors'
 import { CHART_FONT } from '@handball/theme/chart-font'
+import { MatchActionType } from '@handball/types/match/action-types'
 import { MatchReport } from '@handball/rules/reports/report'
 import { ReactElement } from 'react'
 import { inkOn } from '@handball/theme/team-paint'
@@ -15,7 +15,7 @@ import {
 import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg'
 
 const FONT = 12
-const BADGE_COLORS: Partial<Record<ActionType, string>> = CARD_COLORS
+const BADGE_COLORS: Partial<Record<MatchActionType, string>> = CARD_COLORS
 
 interface Props {
     report: MatchReport

@@ -4,9 +4,9 @@ import { PillButton } from '@handball/components/atoms/PillButton'
 import { ReactElement } from 'react'
 import { Side } from '@handball/types/match/match'
 import { SingleChoice } from '@handball/components/molecules/SingleChoice'
-import { activePlayers } from '@handball/rules/teams/roster'
 import { chooseKeeper } from '@handball/store/tagging/choose-keeper'
 import { keeperInGoal } from '@handball/rules/match/keepers'
+import { onlyActive } from '@handball/rules/teams/roster'
 import { playerText } from '@handball/wording/match/match-wording'
 import { selectInGoal } from '@handball/store/tagging/live-selectors'
 import { useLineUps, useMatchId } from '@handball/hooks/match/use-match'
@@ -30,7 +30,7 @@ export function KeeperDialog({
         onClose()
     }
     const group = (title: string, keepers: boolean): ReactElement | false => {
-        const players = activePlayers(lineUp).filter(
+        const players = onlyActive(lineUp).filter(
             player => (player.position === 'GK') === keepers,
         )
         return (
@@ -72,7 +72,7 @@ export function KeeperDialog({
                     />
                 </>
             }>
-            {activePlayers(lineUp).length === 0 && (
+            {onlyActive(lineUp).length === 0 && (
                 <AppText>
                     This team has no players yet. Add shirt numbers with the key
                     beside “In goal”.

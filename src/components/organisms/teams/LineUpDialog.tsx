@@ -15,7 +15,7 @@ import { useCloseOrAsk } from '@handball/hooks/use-ask'
 import { DialogPanel, Overlay } from '@handball/components/atoms/DialogPanel'
 import { ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { activePlayers, byNumber } from '@handball/rules/teams/roster'
+import { byNumber, onlyActive } from '@handball/rules/teams/roster'
 import { useLineUps, useMatchLog } from '@handball/hooks/match/use-match'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
@@ -65,7 +65,7 @@ export function LineUpDialog({ side, hurried, onClose }: Props): ReactElement {
                 onListAdded={hurried ? onClose : undefined}
             />
             <View>
-                {activePlayers(lineUp).map(player => (
+                {onlyActive(lineUp).map(player => (
                     <View key={player.id} style={styles.row}>
                         <View style={styles.player}>
                             <PlayerRow
