@@ -46,12 +46,7 @@ const SYNTAX = [
     'Literal[regex.flags=/v/]',
 ]
 
-const UNBUNDLED_ZOD = [
-    'deserialize',
-    'fromJSONSchema',
-    'locales',
-    'serialize',
-]
+const UNBUNDLED_ZOD = ['deserialize', 'fromJSONSchema', 'locales', 'serialize']
 
 module.exports = {
     overrides: [
