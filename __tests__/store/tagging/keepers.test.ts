@@ -2,7 +2,9 @@ import { answerSaveMeaning } from '@handball/store/tagging/log-tag'
 import { inPlay } from '../../../fixtures/sideline'
 import { keeperOf } from '@handball/rules/match/actions'
 import { removeAction } from '@handball/store/match/correct-action'
+import { selectSaveCaption } from '@handball/store/tagging/live-selectors'
 import { sideOf } from '@handball/rules/match/sides'
+import { tagAction } from '@handball/store/tagging/tag-action'
 
 describe('a shot', () => {
     test('stores the defending keeper, at first the first GK', async () => {
@@ -181,15 +183,33 @@ describe('Save', () => {
         ])
     })
 
-    test('at an empty goal is the keeper’s, who was back in time', async () => {
+    test('at an empty goal is a blocked shot, and a second press goes on with it', async () => {
         const app = await inPlay()
         app.putInGoal('away')
-        expect(creditOf(app, app.log('home', 7, 'save'))).toEqual([
-            'away',
-            1,
-            7,
+        app.touchTile('home', 7)
+        expect(selectSaveCaption(app.getState(), app.matchId)).toBe('Blocked')
+        app.dispatch(tagAction(app.matchId, 'save'))
+        app.wait(1000)
+        app.dispatch(tagAction(app.matchId, 'save'))
+        expect(app.status()).toMatch(/^Miss .* from where\?$/)
+        expect(app.counting()).toMatchObject([
+            {
+                type: 'miss',
+                playerId: app.id('home', 7),
+                goalkeeperId: undefined,
+            },
         ])
         expect(app.inGoal('away')).toBe(1)
+    })
+
+    test('at an empty goal is the keeper’s who ran back, if they are tapped', async () => {
+        const app = await inPlay()
+        app.putInGoal('away')
+        expect(creditOf(app, app.log('away', 1, 'save'))).toEqual([
+            'away',
+            1,
+            undefined,
+        ])
     })
 
     test('asks for each team that has no keeper, and gives each its own', async () => {

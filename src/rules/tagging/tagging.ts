@@ -2,7 +2,7 @@ import { BaseType } from '@handball/types/match/action-types'
 import { Zone } from '@handball/types/match/action'
 import { pauseIfRunning } from '@handball/rules/match/clock'
 import { withAdded } from '@handball/rules/match/undo'
-import { Actor, traitsOf } from '@handball/rules/match/actions'
+import { Actor, shooterOfSave, traitsOf } from '@handball/rules/match/actions'
 import { BySide, Match } from '@handball/types/match/match'
 import {
     Draft,
@@ -14,7 +14,6 @@ import {
     InGoal,
     KeeperSpell,
     isKeeper,
-    keeperFacing,
     keeperInGoal,
 } from '@handball/rules/match/keepers'
 import { MatchLog, MatchPlay } from '@handball/types/match/match-log'
@@ -44,7 +43,7 @@ export function saveCredit(
     const side = actor.playerId ? otherSide(actor.side) : actor.side
     return {
         side,
-        playerId: keeperFacing('save', inGoal[side]),
+        playerId: keeperInGoal(inGoal[side]),
         shooterId: actor.playerId,
     }
 }
@@ -86,6 +85,20 @@ export function mayBeOwnSave(
         )
     )
 }
+
+/** An empty goal saves nothing: unless a keeper was tapped, the shot was blocked. */
+export const isBlocked = (save: SaveCredit, inGoal: InGoal): boolean =>
+    inGoal.emptyGoal && save.playerId === undefined
+
+export const missIfBlocked = (draft: Draft, inGoal: InGoal): Draft =>
+    draft.type === 'save' && isBlocked(draft, inGoal)
+        ? {
+              ...draft,
+              ...shooterOfSave(draft),
+              type: 'miss',
+              goalkeeperId: undefined,
+          }
+        : draft
 
 export function withTag(
     matchLog: MatchLog,

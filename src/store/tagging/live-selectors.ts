@@ -6,7 +6,6 @@ import { VideoTagging } from '@handball/types/video/video-tagging'
 import { lruMemoize } from '@reduxjs/toolkit'
 import { numberText } from '@handball/wording/match/match-wording'
 import { playerOf } from '@handball/rules/teams/roster'
-import { saveCredit } from '@handball/rules/tagging/tagging'
 import { BaseType, CountedFigure } from '@handball/types/match/action-types'
 import { BySide, Side } from '@handball/types/match/match'
 import {
@@ -24,6 +23,7 @@ import {
 import { ShootOut, shootOutOf } from '@handball/rules/match/shoot-out'
 import { bySide, teamIdOf } from '@handball/rules/match/sides'
 import { figureCountsOf, isShot, scoreOf } from '@handball/rules/match/actions'
+import { isBlocked, saveCredit } from '@handball/rules/tagging/tagging'
 import { lastTimeoutOf, timeoutMsLeft } from '@handball/rules/match/timeouts'
 import {
     selectIsPro,
@@ -158,8 +158,8 @@ export function selectLitZone({ live: { tag } }: StoreState): Zone | undefined {
     return tag.awaits === 'origin' ? tag.litZone : undefined
 }
 
-/** Set while Save would mean that the chosen player's own shot was saved. */
-export function selectSavedByText(
+/** Set while Save would not be a save of the chosen player's team. */
+export function selectSaveCaption(
     state: StoreState,
     matchId: string,
 ): string | undefined {
@@ -167,11 +167,12 @@ export function selectSavedByText(
     if (tag.awaits !== 'action') {
         return undefined
     }
-    const credit = saveCredit(
-        selectMatchLog(state, matchId).match,
-        bySide(side => selectInGoal(state, matchId, side)),
-        tag.actor,
-    )
+    const inGoal = bySide(side => selectInGoal(state, matchId, side))
+    const { match } = selectMatchLog(state, matchId)
+    const credit = saveCredit(match, inGoal, tag.actor)
+    if (isBlocked(credit, inGoal[credit.side])) {
+        return 'Blocked'
+    }
     const lineUp = selectLineUps(state, matchId)[credit.side]
     const keeper = playerOf(lineUp, credit.playerId)
     return (

@@ -1,4 +1,5 @@
 import { Actor } from '@handball/rules/match/actions'
+import { BaseType } from '@handball/types/match/action-types'
 import { ClockReading } from '@handball/rules/match/clock'
 import { Direction } from '@handball/rules/match/undo'
 import { TappedAction } from '@handball/rules/tagging/tagging'
@@ -43,7 +44,7 @@ export interface LiveState {
     tag: TagProgress
     lastTouch?: Touch
     /** Its button, pressed again soon, goes on with it. */
-    lastShot?: { actionId: string; at: number }
+    lastShot?: { actionId: string; button: BaseType; at: number }
 }
 
 export const IDLE: TagProgress = { awaits: 'nothing' }

@@ -16,6 +16,7 @@ import { IDLE, TagProgress, shotPressed, tagProgressed } from './live-state'
 import {
     TappedAction,
     mayBeOwnSave,
+    missIfBlocked,
     ownSave,
     tappedDraft,
     withTag,
@@ -52,9 +53,12 @@ export const storeDraft =
 const logDraft =
     (matchId: string, draft: Draft): Operation =>
     (dispatch, getState, { now }) => {
-        const actionId = dispatch(storeDraft(matchId, draft))
+        const inGoal = selectInGoal(getState(), matchId, draft.side, draft)
+        const actionId = dispatch(
+            storeDraft(matchId, missIfBlocked(draft, inGoal)),
+        )
         if (actionId && isShot(draft.type)) {
-            dispatch(shotPressed({ actionId, at: now() }))
+            dispatch(shotPressed({ actionId, button: draft.type, at: now() }))
             if (!draft.origin && getState().live.clock.phase !== 'shootOut') {
                 dispatch(tagProgressed({ awaits: 'origin', actionId }))
             }

@@ -8,7 +8,7 @@ import { selectAsksOrigin } from './live-selectors'
 import { selectMatchLog } from '@handball/store/selectors'
 import { vibrate } from '@handball/services/device/haptics'
 import { withOrigin } from '@handball/rules/tagging/tagging'
-import { Actor, baseTypeOf, isShot } from '@handball/rules/match/actions'
+import { Actor, isShot } from '@handball/rules/match/actions'
 import { IDLE, controlTouched, tagProgressed } from './live-state'
 import { changeMatch, momentAt } from '@handball/store/match/change-match'
 import { logTag, storeDraft } from './log-tag'
@@ -81,7 +81,7 @@ const continuesShot =
             !shot ||
             shot.id !== lastShot?.actionId ||
             shot.deleted ||
-            baseTypeOf(shot) !== type ||
+            lastShot.button !== type ||
             Math.abs(now() - lastShot.at) > SAME_SHOT_MS
         ) {
             return false

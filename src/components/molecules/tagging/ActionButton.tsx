@@ -17,7 +17,7 @@ import {
     tagAction,
 } from '@handball/store/tagging/tag-action'
 import {
-    selectSavedByText,
+    selectSaveCaption,
     selectWaitingType,
 } from '@handball/store/tagging/live-selectors'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
@@ -32,8 +32,8 @@ export function ActionButton({ type }: { type: ButtonType }): ReactElement {
     const dispatch = useStoreDispatch()
     const matchId = useMatchId()
     const layout = useTaggingLayout()
-    const savedBy = useStoreValue(state =>
-        type === 'save' ? selectSavedByText(state, matchId) : undefined,
+    const saveCaption = useStoreValue(state =>
+        type === 'save' ? selectSaveCaption(state, matchId) : undefined,
     )
     const waits = useStoreValue(state => selectWaitingType(state) === type)
     const landed = useRef<Point | undefined>(undefined)
@@ -59,7 +59,7 @@ export function ActionButton({ type }: { type: ButtonType }): ReactElement {
     return (
         <TouchSurface
             testID={`action-${type}`}
-            label={savedBy ?? name}
+            label={saveCaption ?? name}
             selected={waits}
             onPress={point => {
                 landed.current = point
@@ -77,10 +77,10 @@ export function ActionButton({ type }: { type: ButtonType }): ReactElement {
             ]}>
             <ActionName
                 rect={rect}
-                size={shot && !savedBy ? 22 : 16}
+                size={shot && !saveCaption ? 22 : 16}
                 color={shot ? colors.onFill : color}
                 waits={waits}>
-                {savedBy ?? name.toUpperCase()}
+                {saveCaption ?? name.toUpperCase()}
             </ActionName>
         </TouchSurface>
     )
