@@ -8,13 +8,17 @@ import {
 } from '../fixtures/factories'
 import { expect, test } from './fixture'
 
-/** Both taps are sent at once, so that a busy machine cannot make them two single taps. */
+/**
+ * The taps land far apart on the button. Both are sent at once, so that a busy
+ * machine cannot make them two single taps.
+ */
 async function doubleTap(app: Driver, testId: string) {
     const shield = app.page.getByTestId('tap-shield')
     await expect(shield).toHaveCount(0)
     await app.byId(testId).first().scrollIntoViewIfNeeded()
     const fingers = await Fingers.on(app)
     const point = await fingers.find(testId)
+    const { width } = (await app.byId(testId).first().boundingBox())!
     const touched = await app.page.evaluateHandle(() => {
         const testIds: unknown[] = []
         // The second finger may land before the first has clicked.
@@ -28,7 +32,11 @@ async function doubleTap(app: Driver, testId: string) {
         }
         return testIds
     })
-    await Promise.all([fingers.tap(point), fingers.tap(point)])
+    await Promise.all(
+        [-0.25, 0.25].map(share =>
+            fingers.tap({ ...point, x: point.x + share * width }),
+        ),
+    )
     // Whether a control lies in that spot depends on the layout.
     expect(await touched.jsonValue()).toContain('tap-shield')
     await expect(shield).toHaveCount(0)
@@ -66,6 +74,17 @@ test('a double tap on Start leaves the clock running', async ({ app }) => {
     await openMatch(app)
     await doubleTap(app, 'clock-toggle')
     await expect(app.byId('clock-toggle')).toContainText('PAUSE')
+})
+
+test('a double tap takes one time-out, and on a zone presses no action beneath', async ({
+    app,
+}) => {
+    await openMatch(app)
+    await doubleTap(app, 'timeout-home')
+    await app.tap('player-home-4', 'action-goal')
+    await doubleTap(app, 'zone-7m')
+    await app.tap('player-away-5')
+    await expect(app.byId('last-action')).toHaveText([/Goal/, /Time-out/])
 })
 
 test('a double tap undoes once, and taps that wait all count, even while time is held', async ({

@@ -1,13 +1,21 @@
+import { GestureResponderEvent } from 'react-native'
+import { pressedRect } from '@handball/services/device/pressed-rect'
+import { Point, Rect, squareAround } from '@handball/utils/rects'
 import { createContext, useCallback, useContext, useLayoutEffect } from 'react'
 
 /** From the first tap's lift to the second's landing, as Android counts it. */
 const DOUBLE_TAP_GAP_MS = 300
 const TAP_MS = 100
+/** How far apart its taps can land, as Android counts it, in dp. */
+const DOUBLE_TAP_SLOP = 100
 
-/** Shields the spot last touched for so many milliseconds, once per touch. */
-export const ShieldSpotContext = createContext<(ms: number) => void>(
-    () => undefined,
-)
+/** Gives the touched button's place on the page, from where the finger landed. */
+export type ButtonPlace = (touched: Point) => Rect | undefined
+
+/** Shields the spot last touched and its button for so many milliseconds, once per touch. */
+export const ShieldSpotContext = createContext<
+    (ms: number, button?: ButtonPlace) => void
+>(() => undefined)
 
 export interface Repeatable {
     /** Quick taps all count, as on "+1 s". Otherwise a double tap acts once. */
@@ -18,21 +26,21 @@ export interface Repeatable {
 export function useSinglePress(
     onPress: (() => unknown) | undefined,
     repeatable = false,
-): () => void {
+): (press?: GestureResponderEvent) => void {
     const shieldSpot = useContext(ShieldSpotContext)
-    return () => {
+    return press => {
         if (!repeatable) {
-            shieldSpot(DOUBLE_TAP_GAP_MS)
+            shieldSpot(DOUBLE_TAP_GAP_MS, () => pressedRect(press))
         }
         onPress?.()
     }
 }
 
 /** Shields the spot of a finger that has only just landed, as on a tagging button. */
-export function useLandingShield(): () => void {
+export function useLandingShield(): (button?: ButtonPlace) => void {
     const shieldSpot = useContext(ShieldSpotContext)
     return useCallback(
-        () => shieldSpot(TAP_MS + DOUBLE_TAP_GAP_MS),
+        button => shieldSpot(TAP_MS + DOUBLE_TAP_GAP_MS, button),
         [shieldSpot],
     )
 }
@@ -42,7 +50,7 @@ export function useSecondTapGuard(shown = true): void {
     const shieldLanding = useLandingShield()
     useLayoutEffect(() => {
         if (shown) {
-            shieldLanding()
+            shieldLanding(touched => squareAround(touched, DOUBLE_TAP_SLOP))
         }
     }, [shieldLanding, shown])
 }

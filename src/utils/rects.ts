@@ -71,3 +71,19 @@ export const within = (parent: Rect, rect: Rect): Rect => ({
     left: rect.left - parent.left,
     top: rect.top - parent.top,
 })
+
+/** The smallest rectangle that holds both. */
+export function around(one: Rect, other: Rect): Rect {
+    const left = Math.min(one.left, other.left)
+    const top = Math.min(one.top, other.top)
+    const right = Math.max(one.left + one.width, other.left + other.width)
+    const bottom = Math.max(one.top + one.height, other.top + other.height)
+    return { left, top, width: right - left, height: bottom - top }
+}
+
+export const squareAround = ({ x, y }: Point, reach: number): Rect => ({
+    left: x - reach,
+    top: y - reach,
+    width: 2 * reach,
+    height: 2 * reach,
+})

@@ -4,6 +4,7 @@ import { StyleSheet, processColor } from 'react-native'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 
 const pressed = jest.fn()
+const LEFTS = { undo: 20, redo: 140, plus: 20 }
 
 /** A touch as React Native hands it out: first to the views above the button. */
 function tap(testId: string, pageX: number) {
@@ -13,7 +14,10 @@ function tap(testId: string, pageX: number) {
             nativeEvent: { pageX, pageY: 100 },
         })
     if (!taken) {
-        fireEvent.press(screen.getByTestId(testId))
+        const measure = give => give(0, 0, 116, 48, LEFTS[testId], 80)
+        fireEvent.press(screen.getByTestId(testId), {
+            currentTarget: { measure },
+        })
     }
 }
 
@@ -30,10 +34,10 @@ beforeEach(() => {
 })
 afterEach(() => jest.useRealTimers())
 
-it('takes a double tap as one, even before the shield is drawn', () => {
+it('takes a double tap anywhere on a button as one, even before the shield is drawn', () => {
     act(() => {
         tap('undo', 100)
-        tap('undo', 110)
+        tap('undo', 30)
     })
     expect(pressed).toHaveBeenCalledTimes(1)
 })

@@ -112,7 +112,8 @@ export function DialogPanel({
                 aria-hidden
                 tabIndex={-1}
                 style={styles.beside}
-                onPress={insistent ? undefined : pressBeside}>
+                // Without its event, so that the shield does not cover the whole screen.
+                onPress={insistent ? undefined : () => pressBeside()}>
                 <View
                     testID="backdrop"
                     style={[styles.backdrop, { marginTop: clearAbove }]}

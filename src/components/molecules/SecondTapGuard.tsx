@@ -1,24 +1,20 @@
-import { ShieldSpotContext } from '@handball/hooks/use-second-tap-guard'
 import { TapShield } from '@handball/components/atoms/TapShield'
 import { useLandings } from '@handball/hooks/use-landings'
-import { Point, Rect, holds } from '@handball/utils/rects'
+import {
+    ButtonPlace,
+    ShieldSpotContext,
+} from '@handball/hooks/use-second-tap-guard'
+import { Point, Rect, around, holds, squareAround } from '@handball/utils/rects'
 import { ReactElement, ReactNode, useCallback, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-/** How far the second tap strays from the first, in dp. */
+/** How far the second tap may stray from the first, also off its button, in dp. */
 const REACH = 18
 
 const styles = StyleSheet.create({ fill: { flex: 1 } })
 
-const spotAround = ({ x, y }: Point): Rect => ({
-    left: x - REACH,
-    top: y - REACH,
-    width: 2 * REACH,
-    height: 2 * REACH,
-})
-
 /**
- * On request, shields the spot last touched for a moment. Every other spot
+ * On request, shields the button last touched for a moment. Every other spot
  * stays live, and a touch there ends the wait: what follows is no double tap.
  */
 export function SecondTapGuard({
@@ -31,9 +27,10 @@ export function SecondTapGuard({
     const shielded = useRef<Rect>(undefined)
     const [shield, setShield] = useState<{ rect: Rect; ms: number }>()
 
-    const raise = useCallback((ms: number) => {
+    const raise = useCallback((ms: number, button?: ButtonPlace) => {
         if (touched.current) {
-            shielded.current = spotAround(touched.current)
+            const spot = squareAround(touched.current, REACH)
+            shielded.current = around(spot, button?.(touched.current) ?? spot)
             touched.current = undefined
             setShield({ rect: shielded.current, ms })
         }

@@ -43,7 +43,7 @@ const POINTER_EVENTS: Record<
                 element.setPointerCapture(event.pointerId)
             }
         }
-        surface.handlers.current.onPress(pointOf(surface, event))
+        surface.handlers.current.onPress({ x: event.offsetX, y: event.offsetY })
     },
     pointermove(surface, event) {
         const point = pointOf(surface, event)

@@ -63,9 +63,16 @@ export const ZoneButton = memo(
                 testID={`zone-${zone}`}
                 label={ZONE_NAMES[zone]}
                 selected={lit}
-                onPress={() => {
+                onPress={point => {
                     // The court goes, and a second tap would land on the action beneath.
-                    shieldLanding()
+                    shieldLanding(
+                        ({ x, y }) =>
+                            point && {
+                                ...rect,
+                                left: x - point.x,
+                                top: y - point.y,
+                            },
+                    )
                     dispatch(answerOrigin(matchId, zone))
                 }}
                 style={[
