@@ -34,7 +34,10 @@ async function doubleTap(app: Driver, testId: string) {
     })
     await Promise.all(
         [-0.25, 0.25].map(share =>
-            fingers.tap({ ...point, x: point.x + share * width }),
+            fingers.tap({
+                ...point,
+                x: point.x + share * Math.min(width, 160),
+            }),
         ),
     )
     // Whether a control lies in that spot depends on the layout.

@@ -79,6 +79,15 @@ test('those of the Team tile count down side by side and block nobody', () => {
     expect(suspensionsOf(actions).filter(one => one.disqualifies)).toEqual([])
 })
 
+test('an official’s red card and the blue one after it are one punishment', () => {
+    const { endsAt } = punished(undefined, [
+        [100, 'redCard'],
+        [105, 'blueCard'],
+        [400, 'blueCard'],
+    ])
+    expect([endsAt(110), endsAt(410)]).toEqual([[220], [520]])
+})
+
 test('one of the second half does not run in the first', () => {
     const { endsAt, sanctionAt } = punished(7, [1900])
     expect([endsAt(1700), sanctionAt(1700)]).toEqual([[], undefined])

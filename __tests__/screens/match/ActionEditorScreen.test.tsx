@@ -67,6 +67,23 @@ test('an edit of type and time is one entry, which Undo names and Redo restores'
     expect(rows()).toEqual(edited)
 })
 
+test('a goal added at the last second of a match with a shoot-out is a throw', async () => {
+    await openEditor({ ...FINISHED, hasShootOut: true, period: 3 })
+    await press('editor-insert')
+    await typeInto('correction-time', '60:00')
+    await choose('save')
+    expect(rows().at(-1)).toContain('Shoot-out goal')
+})
+
+test('a right-to-left short name is set apart from the shirt number', async () => {
+    const staged = stagedMatch(FINISHED)
+    staged.rosters.home.team.shortName = 'الن'
+    addAction(staged, 'home', 7, { type: 'goal', clockSec: 300 })
+    await renderApp([staged])
+    await press('match-row', 'open-editor')
+    expect(screen.getByText('Goal · \u200e\u2067الن\u2069 #7')).toBeVisible()
+})
+
 test('a missed action takes its place in time, and counts', async () => {
     await openEditor()
     await press('editor-insert')

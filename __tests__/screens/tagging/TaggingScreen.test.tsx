@@ -216,6 +216,22 @@ test('a shoot-out shows each team’s throws and whose turn it is', async () => 
     expect(screen.getByTestId('shoot-out-away')).toHaveAccessibleName(
         'TV Sudheim: 0 of 0 throws. Next',
     )
+    await press('match-menu', 'match-finish')
+    expect(
+        screen.getByText(/^At 1–0, the shoot-out is not decided/),
+    ).toBeVisible()
+})
+
+test('a card has the time of the tap on Card, and its keeper goes in goal only after a question', async () => {
+    const { time } = await openMatch()
+    await press('clock-toggle', 'player-home-12', 'action-card')
+    time.now += 8000
+    await press('card-red')
+    expect(screen.getByTestId('last-action')).toHaveTextContent(/00:00/)
+    await press('keeper-home', 'keeper-pick-12')
+    expect(screen.getByText('NOR #12 is disqualified')).toBeVisible()
+    await press('confirm-no', 'keeper-cancel')
+    expect(screen.getByTestId('keeper-home')).toHaveTextContent('In goal#1')
 })
 
 test('a screen reader logs by activating the buttons', async () => {

@@ -146,6 +146,12 @@ async function play(periodCount: 1 | 2 | 3, moves: Move[]) {
             app.dispatch(tagTimeout(matchId, side))
             return model.tap(side, undefined, type)
         }
+        if (
+            model.isShootOut(model.period) &&
+            ['turnover', 'interception'].includes(type)
+        ) {
+            return app.dispatch(tagAction(matchId, type))
+        }
         // Too late to be a double tap, or to go on with the last shot.
         app.wait(3001)
         model.pass(3001)

@@ -64,6 +64,31 @@ describe('setting the clock back', () => {
         expect(times(app)).toEqual(['foul 600', 'suspension 660', 'goal 665'])
         expect(clockOf(app).clockSec).toBe(630)
     })
+
+    test('is undone and redone for the changes of keeper too', async () => {
+        const app = await setBack()
+        const changedAt = () =>
+            app.matchLog().match.keeperChanges.at(-1)!.clockSec
+        app.undo()
+        expect(changedAt()).toBe(660)
+        app.redo()
+        expect(changedAt()).toBe(630)
+    })
+
+    test('moves an action that waits for its player', async () => {
+        const app = await inPlay()
+        app.touchAction('goal')
+        await app.dispatch(putClockAt(app.matchId, 540))
+        app.touchTile('home', 4)
+        expect(times(app)).toEqual(['goal 540'])
+    })
+})
+
+test('the next period leaves an unanswered origin unknown', async () => {
+    const app = await inPlay()
+    app.log('home', 4, 'goal')
+    await app.dispatch(beginNextPeriod(app.matchId))
+    expect(selectAsksOrigin(app.getState())).toBe(false)
 })
 
 test.each([1, 2, 3] as const)(
@@ -174,6 +199,19 @@ describe('a level match', () => {
         })
         app.undo()
         expect(app.shootOut()?.turn).toBe('away')
+    })
+
+    test('takes no action of open play in the shoot-out, and keeps the player chosen', async () => {
+        const app = await inShootOut()
+        app.log('home', 4, 'turnover')
+        expect(app.status()).toBe(
+            'In the shoot-out, a throw is a goal, a miss or a save.',
+        )
+        app.touchAction('miss')
+        expect(app.counting().map(({ type }) => type)).toEqual([
+            'suspension',
+            'shootOutMiss',
+        ])
     })
 
     test('is won by a lead that cannot be caught', async () => {

@@ -1,12 +1,12 @@
 import { SIDES } from '@handball/types/match/match'
 import { inPlay } from '../../../fixtures/sideline'
-import { toggleClock } from '@handball/store/tagging/run-clock'
 import {
     answerOrigin,
     liftFromShot,
     tagAction,
     tagTimeout,
 } from '@handball/store/tagging/tag-action'
+import { moveClockBy, toggleClock } from '@handball/store/tagging/run-clock'
 import {
     selectAsksOrigin,
     selectCount,
@@ -138,6 +138,18 @@ describe('a time-out', () => {
             clockSec: 600,
             phase: 'paused',
         })
+    })
+
+    test('runs on while the clock is matched with the hall’s', async () => {
+        const app = await inPlay()
+        app.dispatch(tagTimeout(app.matchId, 'home'))
+        app.wait(5000)
+        for (const sec of [1, -10, 1]) {
+            await app.dispatch(moveClockBy(app.matchId, sec))
+            expect(selectTimeoutSec(app.getState(), app.matchId, 'home')).toBe(
+                55,
+            )
+        }
     })
 
     test('ends when the clock is started, and leaves a shot’s origin to be given', async () => {

@@ -1,6 +1,7 @@
 import { FONT_SIZE } from '@handball/theme/tokens'
 import { ReactElement } from 'react'
 import { themedStyles } from '@handball/hooks/use-app-theme'
+import { withNamesIsolated } from '@handball/utils/text-direction'
 import { Text, TextProps } from 'react-native'
 
 const useStyles = themedStyles(colors => ({
@@ -38,14 +39,15 @@ const ROLES: Partial<Record<Variant, TextProps['role']>> = {
 export function AppText({
     variant = 'body',
     style,
+    children,
     ...props
 }: TextProps & { variant?: Variant }): ReactElement {
     const styles = useStyles()
     return (
-        <Text
-            role={ROLES[variant]}
-            {...props}
-            style={[styles[variant], style]}
-        />
+        <Text role={ROLES[variant]} {...props} style={[styles[variant], style]}>
+            {typeof children === 'string'
+                ? withNamesIsolated(children)
+                : children}
+        </Text>
     )
 }

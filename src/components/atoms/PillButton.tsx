@@ -11,7 +11,7 @@ import { StyleProp, StyleSheet, ViewStyle } from 'react-native'
 
 const styles = StyleSheet.create({
     button: { borderRadius: RADIUS.pill },
-    content: { minHeight: MIN_TARGET + 4, paddingHorizontal: SPACE.md },
+    content: { minHeight: MIN_TARGET + 4, paddingHorizontal: SPACE.sm },
     label: { fontWeight: '700' },
 })
 

@@ -1,12 +1,14 @@
 import { endMatch } from '@handball/store/tagging/run-clock'
+import { finishQuestion } from '@handball/wording/match/finish-question'
+import { isLockedByFinishing } from '@handball/rules/match/match-list'
 import { useAsk } from '@handball/hooks/use-ask'
 import { useMatchId } from './use-match'
 import { useNavigator } from '@handball/hooks/use-navigator'
 import {
-    FREE_MATCH_COUNT,
-    isLockedByFinishing,
-} from '@handball/rules/match/match-list'
-import { selectIsPro, selectListings } from '@handball/store/selectors'
+    selectIsPro,
+    selectListings,
+    selectMatchLog,
+} from '@handball/store/selectors'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
 /** Asks, finishes the match and shows its summary. */
@@ -20,13 +22,10 @@ export function useFinishMatch(): () => Promise<void> {
     return async () => {
         const locks =
             !isPro && isLockedByFinishing(listings, matchId, Date.now())
-        const sure = await ask({
-            title: 'Finish the match?',
-            message: locks
-                ? `The clock stops and the summary opens. The match is older than your ${FREE_MATCH_COUNT} most recent: once you leave it, it is locked without Pro.`
-                : 'The clock stops and the summary opens. You can reopen the match from there.',
-            yes: 'Finish',
-        })
+        const matchLog = dispatch((_, getState) =>
+            selectMatchLog(getState(), matchId),
+        )
+        const sure = await ask(finishQuestion(matchLog, locks))
         if (sure && (await dispatch(endMatch(matchId)))) {
             navigator.replace('Summary', { matchId })
         }

@@ -3,7 +3,7 @@ import { MatchAction } from '@handball/types/match/action'
 import { MatchLog } from '@handball/types/match/match-log'
 import { Moment } from '@handball/types/match/moment'
 import { readClock } from './clock'
-import { withChange } from './undo'
+import { keepersMoved, withChange } from './undo'
 
 /** Whether the clock passes a moment when it is set back from `clock` to `toSec`. */
 const isPassed = (moment: Moment, clock: Moment, toSec: number): boolean =>
@@ -26,21 +26,20 @@ export function withClockSetting(
 ): MatchLog {
     const { clockSec } = set
     const before = readClock(matchLog.match, now)
-    const keeperChanges = set.keeperChanges.map(change =>
-        isPassed(change, before, clockSec) ? { ...change, clockSec } : change,
-    )
-    const next = { ...matchLog, match: { ...set, keeperChanges } }
+    const keeperMoments = set.keeperChanges
+        .filter(change => isPassed(change, before, clockSec))
+        .map(({ period, createdAt }) => ({ period, clockSec, createdAt }))
     const passed = actionsPassed(matchLog.actions, before, clockSec)
-    const versions = passed.map(action => ({ ...action, clockSec }))
     return passed[0]
         ? withChange(
-              next,
+              { ...matchLog, match: set },
               {
                   op: 'move',
                   index: matchLog.actions.indexOf(passed[0]),
-                  versions,
+                  versions: passed.map(action => ({ ...action, clockSec })),
+                  keeperMoments,
               },
               now,
           )
-        : next
+        : { ...matchLog, match: keepersMoved(set, keeperMoments)[0] }
 }

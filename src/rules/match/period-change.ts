@@ -138,7 +138,7 @@ export function withPeriodPlan(matchLog: MatchLog, plan: PeriodPlan): MatchLog {
             ),
         )
     return {
-        ...withEveryVersion(matchLog, moved),
+        ...withEveryVersion(matchLog, moved, moved),
         match: {
             ...movedClock(from, to),
             keeperChanges: from.keeperChanges.map(moved),

@@ -15,14 +15,28 @@ export interface Suspension {
     disqualifies: boolean
 }
 
+/** Those of the Team tile are different people, but a blue card is shown after its red one. */
+function punishedIn(action: MatchAction, before: Suspension[]): string {
+    const red =
+        action.type === 'blueCard'
+            ? before.findLast(
+                  ({ action: { type, teamId, playerId }, endClockSec }) =>
+                      type === 'redCard' &&
+                      teamId === action.teamId &&
+                      !playerId &&
+                      endClockSec > action.clockSec,
+              )
+            : undefined
+    return action.playerId ?? (red?.action ?? action).id
+}
+
 /** One that is given during another of the same player follows it (2+2). */
 export function suspensionsOf(actions: MatchAction[]): Suspension[] {
     const suspensions: Suspension[] = []
     const latest = new Map<string, Suspension & { count: number }>()
     const given = actions.filter(action => traitsOf(action).punishment)
     for (const action of inMatchOrder(given)) {
-        // Those of the Team tile are of different people: each stands alone.
-        const who = action.playerId ?? action.id
+        const who = punishedIn(action, suspensions)
         const earlier = latest.get(who)
         const isCard = traitsOf(action).punishment === 'disqualification'
         const count = (earlier?.count ?? 0) + Number(!isCard)

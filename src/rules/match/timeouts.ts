@@ -1,5 +1,6 @@
 import { Match } from '@handball/types/match/match'
 import { MatchAction } from '@handball/types/match/action'
+import { Moment } from '@handball/types/match/moment'
 import { compareMoments } from './moments'
 import { traitsOf } from './actions'
 
@@ -12,6 +13,18 @@ export const lastTimeoutOf = (
         .filter(action => !action.deleted && traitsOf(action).stopsClock)
         .at(-1)
 
+/** The clock may have been set since it stopped. */
+function isOfPresentStoppage(match: Match, moment: Moment): boolean {
+    const { clockLog = [] } = match
+    const settings = clockLog
+        .slice(clockLog.findLastIndex(mark => mark.running) + 1)
+        .map(({ period, clockMs }) => ({
+            period,
+            clockSec: Math.floor(clockMs / 1000),
+        }))
+    return [...settings, match].some(one => compareMoments(one, moment) === 0)
+}
+
 /** What is left of a time-out's real minute. Starting the clock ends it. */
 export function timeoutMsLeft(
     match: Match,
@@ -22,7 +35,7 @@ export function timeoutMsLeft(
     if (
         !timeout ||
         timeout.videoSec !== undefined ||
-        compareMoments(timeout, match) !== 0
+        !isOfPresentStoppage(match, timeout)
     ) {
         return 0
     }

@@ -1,5 +1,8 @@
 import { LIMITS } from '@handball/types/limits'
+import { LoggedAt } from '@handball/types/match/moment'
+import { Match } from '@handball/types/match/match'
 import { MatchAction } from '@handball/types/match/action'
+import { momentOf } from './moments'
 import { MatchLog, UndoEntry } from '@handball/types/match/match-log'
 
 export type Direction = 'undo' | 'redo'
@@ -24,33 +27,53 @@ function swapped(
     return [next, replaced]
 }
 
-/** Gives the actions after the entry, and the entry that takes that back. */
+/** Gives the match with its keeper changes at these moments, and where they were. */
+export function keepersMoved(
+    match: Match,
+    moments?: LoggedAt[],
+): [match: Match, left?: LoggedAt[]] {
+    if (!moments) {
+        return [match]
+    }
+    const left: LoggedAt[] = []
+    const keeperChanges = match.keeperChanges.map(change => {
+        const { createdAt } = change
+        const moment = moments.find(one => one.createdAt === createdAt)
+        if (!moment) {
+            return change
+        }
+        left.push({ ...momentOf(change), createdAt })
+        return { ...change, ...moment }
+    })
+    return [{ ...match, keeperChanges }, left]
+}
+
+/** Gives the match after the entry, and the entry that takes that back. */
 function applied(
-    actions: MatchAction[],
+    matchLog: MatchLog,
     entry: UndoEntry,
     now: number,
-): [actions: MatchAction[], reverse: UndoEntry] {
+): [matchLog: MatchLog, reverse: UndoEntry] {
     const { op, index, versions } = entry
-    const subject = actions[index]
+    const subject = matchLog.actions[index]
     const flipped =
         subject && (op === 'add' || op === 'delete')
             ? [{ ...subject, deleted: !subject.deleted }]
             : []
-    const [next, replaced] = swapped(actions, versions ?? [], now)
+    const [next, replaced] = swapped(matchLog.actions, versions ?? [], now)
+    const [match, keeperMoments] = keepersMoved(
+        matchLog.match,
+        entry.keeperMoments,
+    )
     return [
-        swapped(next, flipped, now)[0],
-        { op, index, versions: versions && replaced },
+        { ...matchLog, match, actions: swapped(next, flipped, now)[0] },
+        { op, index, versions: versions && replaced, keeperMoments },
     ]
 }
 
 /** Any new change clears redo. */
-const withUndoEntry = (
-    matchLog: MatchLog,
-    actions: MatchAction[],
-    entry: UndoEntry,
-): MatchLog => ({
+const withUndoEntry = (matchLog: MatchLog, entry: UndoEntry): MatchLog => ({
     ...matchLog,
-    actions,
     undo: [...matchLog.undo.slice(1 - LIMITS.undoEntries), entry],
     redo: [],
 })
@@ -60,14 +83,13 @@ export const withChange = (
     matchLog: MatchLog,
     change: UndoEntry,
     now: number,
-): MatchLog =>
-    withUndoEntry(matchLog, ...applied(matchLog.actions, change, now))
+): MatchLog => withUndoEntry(...applied(matchLog, change, now))
 
 export const withAdded = (matchLog: MatchLog, action: MatchAction): MatchLog =>
-    withUndoEntry(matchLog, [...matchLog.actions, action], {
-        op: 'add',
-        index: matchLog.actions.length,
-    })
+    withUndoEntry(
+        { ...matchLog, actions: [...matchLog.actions, action] },
+        { op: 'add', index: matchLog.actions.length },
+    )
 
 export function undoneOrRedone(
     matchLog: MatchLog,
@@ -79,10 +101,9 @@ export function undoneOrRedone(
         return matchLog
     }
     const opposite = direction === 'undo' ? 'redo' : 'undo'
-    const [actions, reverse] = applied(matchLog.actions, entry, now)
+    const [changed, reverse] = applied(matchLog, entry, now)
     return {
-        ...matchLog,
-        actions,
+        ...changed,
         [direction]: matchLog[direction].slice(0, -1),
         [opposite]: [...matchLog[opposite], reverse],
     }
@@ -92,10 +113,12 @@ export function undoneOrRedone(
 export function withEveryVersion(
     matchLog: MatchLog,
     change: (action: MatchAction) => MatchAction,
+    moveKeeper: (moment: LoggedAt) => LoggedAt = moment => moment,
 ): MatchLog {
     const changed = (entry: UndoEntry): UndoEntry => ({
         ...entry,
         versions: entry.versions?.map(change),
+        keeperMoments: entry.keeperMoments?.map(moveKeeper),
     })
     return {
         ...matchLog,

@@ -2,12 +2,14 @@ import { Match } from '@handball/types/match/match'
 import { Operation } from '@handball/store/types'
 import { infoCleared } from '@handball/store/notice-state'
 import { selectMatchLog } from '@handball/store/selectors'
+import { tagProgressed } from './live-state'
 import { vibrate } from '@handball/services/device/haptics'
 import {
     actionsPassed,
     withClockSetting,
 } from '@handball/rules/match/clock-setting'
 import { changeMatch, momentAt } from '@handball/store/match/change-match'
+import { compareMoments, momentOf } from '@handball/rules/match/moments'
 import {
     finishMatch,
     nudgeClock,
@@ -85,10 +87,22 @@ export const endMatch = (matchId: string): ClockOperation =>
 export const resumeMatch = (matchId: string): ClockOperation =>
     changeClock(matchId, 'reopening the match', reopenMatch)
 
-const resetClock = (matchId: string, change: ClockChange): ClockOperation =>
-    changeMatch(matchId, 'setting the clock', (matchLog, now) =>
-        withClockSetting(matchLog, change(matchLog.match, now), now),
-    )
+const resetClock =
+    (matchId: string, change: ClockChange): ClockOperation =>
+    (dispatch, getState) => {
+        const stored = dispatch(
+            changeMatch(matchId, 'setting the clock', (matchLog, now) =>
+                withClockSetting(matchLog, change(matchLog.match, now), now),
+            ),
+        )
+        // An action that waits for its player goes back with the logged ones.
+        const { tag, clock } = getState().live
+        if (tag.awaits === 'player' && compareMoments(tag.tapped, clock) > 0) {
+            const tapped = { ...tag.tapped, ...momentOf(clock) }
+            dispatch(tagProgressed({ ...tag, tapped }))
+        }
+        return stored
+    }
 
 export const putClockAt = (matchId: string, sec: number): ClockOperation =>
     resetClock(matchId, (match, now) => setClock(match, now, sec))

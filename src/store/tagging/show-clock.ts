@@ -2,7 +2,7 @@ import { Match } from '@handball/types/match/match'
 import { Operation } from '@handball/store/types'
 import { announceReturns } from './announce-sanctions'
 import { readClock } from '@handball/rules/match/clock'
-import { buzzerWaitSet, clockSeen } from './live-state'
+import { IDLE, buzzerWaitSet, clockSeen, tagProgressed } from './live-state'
 
 const BUZZER_WAIT_MS = 1000
 
@@ -10,11 +10,14 @@ const BUZZER_WAIT_MS = 1000
 export const showClock =
     (match: Match, now: number, isSetByHand = false): Operation =>
     (dispatch, getState) => {
-        const shown = getState().live.clock
+        const { clock: shown, tag } = getState().live
         const clock = readClock(match, now)
         dispatch(clockSeen({ clock, seenAt: now }))
         if (clock.clockSec > shown.clockSec) {
             dispatch(announceReturns(match.id, shown, clock.clockSec))
+        }
+        if (clock.period !== shown.period && tag.awaits === 'origin') {
+            dispatch(tagProgressed(IDLE))
         }
         // A Pause that comes just too late must not start the next period.
         const waitMs =

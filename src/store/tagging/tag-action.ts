@@ -2,15 +2,16 @@
 import { BaseType } from '@handball/types/match/action-types'
 import { Operation } from '@handball/store/types'
 import { Side } from '@handball/types/match/match'
+import { TappedMoment } from '@handball/rules/match/drafts'
 import { Zone } from '@handball/types/match/action'
-import { infoCleared } from '@handball/store/notice-state'
 import { selectAsksOrigin } from './live-selectors'
 import { selectMatchLog } from '@handball/store/selectors'
 import { vibrate } from '@handball/services/device/haptics'
 import { withOrigin } from '@handball/rules/tagging/tagging'
-import { Actor, isShot } from '@handball/rules/match/actions'
+import { Actor, isShot, traitsOf } from '@handball/rules/match/actions'
 import { IDLE, controlTouched, tagProgressed } from './live-state'
 import { changeMatch, momentAt } from '@handball/store/match/change-match'
+import { infoCleared, newsShown } from '@handball/store/notice-state'
 import { logTag, storeDraft } from './log-tag'
 
 export const WAIT_FOR_PLAYER_MS = 10_000
@@ -92,16 +93,28 @@ const continuesShot =
         return true
     }
 
+export const presentMoment =
+    (matchId: string): Operation<TappedMoment> =>
+    (_, getState, { now }) =>
+        momentAt(getState(), matchId, now())
+
 /** With a player chosen, logs the action. Otherwise the action waits for one. */
 export const tagAction =
-    (matchId: string, type: BaseType): Operation =>
+    (matchId: string, type: BaseType, moment?: TappedMoment): Operation =>
     (dispatch, getState, { now }) => {
         if (dispatch(repeatsLastTouch(type))) {
             return
         }
-        const { tag } = getState().live
-        const tapped = { ...momentAt(getState(), matchId, now()), type }
-        if (tag.awaits === 'action') {
+        const { tag, clock } = getState().live
+        const tapped = { ...(moment ?? dispatch(presentMoment(matchId))), type }
+        if (clock.phase === 'shootOut' && traitsOf(tapped).ofOpenPlay) {
+            dispatch(
+                newsShown(
+                    'In the shoot-out, a throw is a goal, a miss or a save.',
+                ),
+            )
+            vibrate('warning')
+        } else if (tag.awaits === 'action') {
             dispatch(logTag(matchId, tag.actor, tapped))
         } else if (tag.awaits === 'player' && tag.tapped.type === type) {
             dispatch(
@@ -130,11 +143,11 @@ export const tagAction =
 /** One touch. It stops the clock, and leaves a half-made tag as it is. */
 export const tagTimeout =
     (matchId: string, side: Side): Operation =>
-    (dispatch, getState, { now }) => {
+    (dispatch, getState) => {
         const { tag } = getState().live
         dispatch(
             storeDraft(matchId, {
-                ...momentAt(getState(), matchId, now()),
+                ...dispatch(presentMoment(matchId)),
                 side,
                 type: 'timeout',
             }),

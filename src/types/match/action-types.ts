@@ -21,6 +21,8 @@ export interface ActionTraits {
     punishment?: 'suspension' | 'disqualification'
     /** It can be logged for a suspended player without a question. */
     offCourt?: true
+    /** It cannot happen in a shoot-out. */
+    ofOpenPlay?: true
     /** It has no player. */
     ofTeam?: true
     stopsClock?: true
@@ -30,11 +32,17 @@ const TRAITS = {
     goal: { name: 'Goal', tone: 'gain', outcome: 'goal' },
     miss: { name: 'Miss', tone: 'loss', outcome: 'miss' },
     save: { name: 'Save', tone: 'defence', outcome: 'save' },
-    turnover: { name: 'Turnover', tone: 'loss', figure: 'turnovers' },
+    turnover: {
+        name: 'Turnover',
+        tone: 'loss',
+        figure: 'turnovers',
+        ofOpenPlay: true,
+    },
     interception: {
         name: 'Interception',
         tone: 'defence',
         figure: 'interceptions',
+        ofOpenPlay: true,
     },
     foul: { name: 'Foul', tone: 'neutral', figure: 'fouls', offCourt: true },
     suspension: {

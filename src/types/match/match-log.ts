@@ -1,3 +1,4 @@
+import { loggedAtSchema } from './moment'
 import { matchActionSchema } from './action'
 import { matchSchema } from './match'
 import { optional } from '@handball/types/fields'
@@ -21,6 +22,8 @@ const undoEntrySchema = z.object({
     index: z.int().min(0),
     /** They take the place of the actions with their ids. */
     versions: optional(z.array(matchActionSchema)),
+    /** Of a move: the keeper changes with these `createdAt` take these moments. */
+    keeperMoments: optional(z.array(loggedAtSchema)),
 })
 export type UndoEntry = z.infer<typeof undoEntrySchema>
 

@@ -171,12 +171,17 @@ export function undoEntryText(
         : ENTRY_PREFIXES[op] + briefActionText(match, lineUps, action)
 }
 
+export const sanctionText = (
+    lineUps: LineUps,
+    sanctioned: SanctionedPlayer,
+): string => `${actorText(lineUps, sanctioned)} is ${sanctioned.sanction}`
+
 export const overrideQuestion = (
     lineUps: LineUps,
     type: BaseType,
     sanctioned: SanctionedPlayer,
 ): Record<'title' | 'message' | 'yes', string> => ({
-    title: `${actorText(lineUps, sanctioned)} is ${sanctioned.sanction}`,
+    title: sanctionText(lineUps, sanctioned),
     message:
         type === 'suspension' && sanctioned.sanction === 'suspended'
             ? 'Log another suspension? It follows the one that is running.'

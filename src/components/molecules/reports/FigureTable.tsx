@@ -235,9 +235,7 @@ export function FigureTable({ grid, onOpenRow }: Props): ReactElement {
                 )}
             </View>
             {grid.legend !== undefined && (
-                <AppText variant="caption">
-                    {withNamesIsolated(grid.legend)}
-                </AppText>
+                <AppText variant="caption">{grid.legend}</AppText>
             )}
         </Column>
     )

@@ -21,8 +21,8 @@ export function SideBySideTeams({
     const lineUps = useLineUps()
     const paints = useTeamPaints()
     const name = (side: Side): ReactElement => (
-        <AppText variant="strong" numberOfLines={2} style={styles[side]}>
-            {lineUps[side].team[children ? 'shortName' : 'name']}
+        <AppText variant="strong" numberOfLines={1} style={styles[side]}>
+            {lineUps[side].team.shortName}
         </AppText>
     )
     return (

@@ -1,9 +1,11 @@
 import { CorrectionFields } from './CorrectionFields'
 import { FormDialog } from '@handball/components/molecules/FormDialog'
 import { FormTextField } from '@handball/components/atoms/FormTextField'
+import { Match } from '@handball/types/match/match'
 import { MatchAction } from '@handball/types/match/action'
 import { defendingSide } from '@handball/rules/match/actions'
 import { momentAtSec } from '@handball/rules/match/periods'
+import { momentOf } from '@handball/rules/match/moments'
 import { useAppForm } from '@handball/hooks/use-app-form'
 import { useAsk } from '@handball/hooks/use-ask'
 import { useStoreDispatch } from '@handball/hooks/use-store'
@@ -27,7 +29,12 @@ import {
 import { clockText, parseClockText } from '@handball/utils/clock-text'
 import { useLineUps, useMatchLog } from '@handball/hooks/match/use-match'
 
-const BLANK: Draft = { side: 'home', type: 'goal', period: 1, clockSec: 0 }
+/** A time that ends one period and starts another is of the earlier, unless a shoot-out follows. */
+const blankDraft = (match: Match): Draft => ({
+    side: 'home',
+    type: 'goal',
+    ...(match.hasShootOut ? momentOf(match) : { period: 1, clockSec: 0 }),
+})
 
 interface Props {
     /** With none, a missed action is inserted. */
@@ -56,7 +63,9 @@ export function CorrectionForm({
     })
     const typedSec = parseClockText(useWatch({ control, name: 'time' })).value
 
-    const entered = edited ?? (action ? draftOf(matchLog.match, action) : BLANK)
+    const entered =
+        edited ??
+        (action ? draftOf(matchLog.match, action) : blankDraft(matchLog.match))
     const typedMoment =
         typedSec === undefined
             ? undefined

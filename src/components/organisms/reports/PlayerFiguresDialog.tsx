@@ -6,7 +6,6 @@ import { ShotMap } from '@handball/components/molecules/reports/ShotMap'
 import { Tally } from '@handball/rules/reports/box-score'
 import { View } from 'react-native'
 import { themedStyles } from '@handball/hooks/use-app-theme'
-import { withNamesIsolated } from '@handball/utils/text-direction'
 import { DialogPanel, Overlay } from '@handball/components/atoms/DialogPanel'
 import { FONT_SIZE, SPACE } from '@handball/theme/tokens'
 import {
@@ -72,7 +71,7 @@ export const PlayerFiguresDialog = ({
 }: Props): ReactElement => (
     <Overlay>
         <DialogPanel
-            title={withNamesIsolated(title)}
+            title={title}
             testID="detail"
             onDismiss={onClose}
             buttons={

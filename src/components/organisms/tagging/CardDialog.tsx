@@ -2,14 +2,14 @@ import { AppText } from '@handball/components/atoms/AppText'
 import { CARD_COLORS } from '@handball/theme/type-colors'
 import { DialogPanel } from '@handball/components/atoms/DialogPanel'
 import { PillButton } from '@handball/components/atoms/PillButton'
-import { ReactElement } from 'react'
 import { Tappable } from '@handball/components/atoms/Tappable'
 import { View } from 'react-native'
 import { actorText } from '@handball/wording/match/match-wording'
-import { tagAction } from '@handball/store/tagging/tag-action'
 import { themedStyles } from '@handball/hooks/use-app-theme'
 import { ACTION_TRAITS, CARD_TYPES } from '@handball/types/match/action-types'
 import { RADIUS, SPACE } from '@handball/theme/tokens'
+import { ReactElement, useState } from 'react'
+import { presentMoment, tagAction } from '@handball/store/tagging/tag-action'
 import { useLineUps, useMatchId } from '@handball/hooks/match/use-match'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
@@ -38,6 +38,8 @@ export function CardDialog({ onClose }: { onClose: () => void }): ReactElement {
     const dispatch = useStoreDispatch()
     const matchId = useMatchId()
     const lineUps = useLineUps()
+    // The card's time is that of the tap on Card.
+    const [moment] = useState(() => dispatch(presentMoment(matchId)))
     const who = useStoreValue(
         ({ live: { tag } }) =>
             tag.awaits === 'action' && actorText(lineUps, tag.actor),
@@ -66,7 +68,7 @@ export function CardDialog({ onClose }: { onClose: () => void }): ReactElement {
                             style={styles.choice}
                             onPress={() => {
                                 onClose()
-                                dispatch(tagAction(matchId, type))
+                                dispatch(tagAction(matchId, type, moment))
                             }}>
                             <View
                                 style={[

@@ -7,8 +7,12 @@ import { SingleChoice } from '@handball/components/molecules/SingleChoice'
 import { chooseKeeper } from '@handball/store/tagging/choose-keeper'
 import { keeperInGoal } from '@handball/rules/match/keepers'
 import { onlyActive } from '@handball/rules/teams/roster'
-import { playerText } from '@handball/wording/match/match-wording'
-import { selectInGoal } from '@handball/store/tagging/live-selectors'
+import { useAsk } from '@handball/hooks/use-ask'
+import { playerText, sanctionText } from '@handball/wording/match/match-wording'
+import {
+    selectInGoal,
+    selectSanction,
+} from '@handball/store/tagging/live-selectors'
 import { useLineUps, useMatchId } from '@handball/hooks/match/use-match'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
@@ -21,13 +25,27 @@ export function KeeperDialog({
 }): ReactElement {
     const dispatch = useStoreDispatch()
     const matchId = useMatchId()
-    const lineUp = useLineUps()[side]
+    const ask = useAsk()
+    const lineUps = useLineUps()
+    const lineUp = lineUps[side]
     const inGoal = useStoreValue(state =>
         keeperInGoal(selectInGoal(state, matchId, side)),
     )
-    const choose = (playerId?: string): void => {
-        dispatch(chooseKeeper(matchId, side, playerId))
-        onClose()
+    const choose = async (playerId?: string): Promise<void> => {
+        const sanction = dispatch((_, getState) =>
+            selectSanction(getState(), matchId, playerId),
+        )
+        if (
+            !sanction ||
+            (await ask({
+                title: sanctionText(lineUps, { side, playerId, sanction }),
+                message: 'Put them in goal anyway?',
+                yes: 'Put in goal',
+            }))
+        ) {
+            dispatch(chooseKeeper(matchId, side, playerId))
+            onClose()
+        }
     }
     const group = (title: string, keepers: boolean): ReactElement | false => {
         const players = onlyActive(lineUp).filter(
@@ -74,8 +92,8 @@ export function KeeperDialog({
             }>
             {onlyActive(lineUp).length === 0 && (
                 <AppText>
-                    This team has no players yet. Add shirt numbers with the key
-                    beside “In goal”.
+                    This team has no players yet. Add shirt numbers with the
+                    button beside “In goal”.
                 </AppText>
             )}
             {group('Court players', false)}

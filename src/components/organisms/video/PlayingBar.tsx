@@ -6,7 +6,6 @@ import { ReactElement } from 'react'
 import { SPACE } from '@handball/theme/tokens'
 import { WrapRow } from '@handball/components/atoms/Stacks'
 import { timedActionText } from '@handball/wording/video/action-links'
-import { withNamesIsolated } from '@handball/utils/text-direction'
 import {
     Highlights,
     HighlightsPlace,
@@ -43,8 +42,7 @@ export function PlayingBar({
                 aria-live="polite"
                 testID="highlight-name"
                 style={styles.name}>
-                {action &&
-                    withNamesIsolated(timedActionText(match, lineUps, action))}
+                {action && timedActionText(match, lineUps, action)}
             </AppText>
             <WrapRow>
                 <AppIconButton

@@ -5,7 +5,6 @@ import { Tappable } from '@handball/components/atoms/Tappable'
 import { clockText } from '@handball/utils/clock-text'
 import { themedStyles } from '@handball/hooks/use-app-theme'
 import { videoTimeText } from '@handball/utils/video/video-time-text'
-import { withNamesIsolated } from '@handball/utils/text-direction'
 import { FONT_SIZE, MIN_TARGET, RADIUS, SPACE } from '@handball/theme/tokens'
 import { ReactElement, memo } from 'react'
 import { Text, View } from 'react-native'
@@ -93,7 +92,7 @@ export const SyncedActionRow = memo(
                         variant="strong"
                         numberOfLines={2}
                         style={styles.text}>
-                        {withNamesIsolated(text)}
+                        {text}
                     </AppText>
                     <AppText variant="caption" numberOfLines={1}>
                         <Text testID="cue-times">{times}</Text>
