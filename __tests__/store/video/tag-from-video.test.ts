@@ -3,25 +3,26 @@ import { inMatchOrder } from '@handball/rules/match/moments'
 import { sidelineOn } from '../../../fixtures/sideline'
 import { storedMatches } from '../../../fixtures/stored-matches'
 import { tagTimeout } from '@handball/store/tagging/tag-action'
-import { PRO, linked } from '../../../fixtures/video-matches'
+import { undoOrRedo } from '@handball/store/match/undo-redo'
+import { withSyncPoint } from '@handball/rules/video/sync-points'
+import { PRO, linked, stoppedMatch } from '../../../fixtures/video-matches'
+import {
+    beginExtraTime,
+    beginShootOut,
+    endMatch,
+    returnToPreviousPeriod,
+    toggleClock,
+} from '@handball/store/tagging/run-clock'
 import {
     beginVideoTagging,
     endVideoTagging,
     followVideo,
 } from '@handball/store/video/tag-from-video'
-import {
-    endMatch,
-    returnToPreviousPeriod,
-    toggleClock,
-} from '@handball/store/tagging/run-clock'
 import { idOf, stagedMatch } from '../../../fixtures/factories'
 
-async function scouting(
-    staged = linked(stagedMatch(), {
-        awaitsKickOff: true,
-        period2OffsetSec: undefined,
-    }),
-) {
+const UNMARKED = { awaitsKickOff: true, period2OffsetSec: undefined }
+
+async function scouting(staged = linked(stagedMatch(), UNMARKED)) {
     const app = await sidelineOn(await storedMatches([staged], PRO), staged)
     const { dispatch, matchId } = app
     await dispatch(beginVideoTagging(matchId))
@@ -113,7 +114,10 @@ test('a second half can be started earlier than it was, or taken back and starte
 
 test('a match that was begun live goes on from its clock, and can go on live again', async () => {
     const app = await scouting(
-        linked(stagedMatch({ status: 'paused', period: 2, clockSec: 2000 })),
+        linked(
+            stagedMatch({ status: 'paused', period: 2, clockSec: 2000 }),
+            UNMARKED,
+        ),
     )
     app.toggleAt(30)
     app.goalAt(40)
@@ -125,4 +129,97 @@ test('a match that was begun live goes on from its clock, and can go on live aga
         [2, 2010, 40],
         [2, 2015, undefined],
     ])
+})
+
+test('the part that was logged live has its clock in the video, by the marks and stoppages', async () => {
+    const staged = linked(stoppedMatch(), { runsThroughStoppages: true })
+    staged.matchLog.match.status = 'paused'
+    const app = await scouting(staged)
+    expect(
+        [60, 130, 450, 780, 2500, 2760, 5000].map(app.clockAt),
+    ).toMatchObject([
+        { clockSec: 0, phase: 'ready' },
+        { clockSec: 10, phase: 'running' },
+        { clockSec: 300, phase: 'paused' },
+        { clockSec: 600, phase: 'running' },
+        { clockSec: 1800, phase: 'break' },
+        { clockSec: 1860, period: 2 },
+        { clockSec: 3600, phase: 'fulltime' },
+    ])
+})
+
+describe('with the video wound back', () => {
+    const TIMES = [
+        [1, 300, 400],
+        [2, 1900, 2600],
+    ]
+    async function tagged() {
+        const app = await scouting()
+        app.toggleAt(100)
+        app.goalAt(400)
+        app.toggleAt(2500)
+        app.goalAt(2600)
+        app.seek(2700)
+        return app
+    }
+
+    test.each([200, 2550])(
+        'to %d, neither extra time nor the shoot-out begins',
+        async sec => {
+            const app = await tagged()
+            app.seek(sec)
+            expect(await app.dispatch(beginExtraTime(app.matchId, 300))).toBe(
+                false,
+            )
+            expect(await app.dispatch(beginShootOut(app.matchId))).toBe(false)
+            expect(app.getState().notice?.text).toBe(
+                'Wind the video on past the last action first.',
+            )
+            app.seek(4400)
+            expect(await app.dispatch(beginShootOut(app.matchId))).toBe(true)
+            expect(app.times()).toEqual(TIMES)
+        },
+    )
+
+    test('the second half is not taken back from the first', async () => {
+        const app = await tagged()
+        app.seek(200)
+        await app.dispatch(returnToPreviousPeriod(app.matchId))
+        expect(app.getState().notice?.text).toBe(
+            'Wind the video on to the second half first.',
+        )
+    })
+
+    test('a time-out names the actions that it holds up, and Undo gives their times back', async () => {
+        const app = await tagged()
+        app.seek(200)
+        app.dispatch(tagTimeout(app.matchId, 'home'))
+        expect(app.getState().notice?.text).toBe(
+            '1 later action now at 01:40. Tap Start where play goes on.',
+        )
+        app.dispatch(undoOrRedo(app.matchId, 'undo'))
+        expect(app.times()).toEqual(TIMES)
+    })
+
+    test('the match goes on without it from the furthest time reached', async () => {
+        const app = await tagged()
+        app.goalAt(200)
+        await app.dispatch(endVideoTagging(app.matchId))
+        expect(app.matchLog().match.clockSec).toBe(2000)
+    })
+
+    test('an action is synced only within its own period', async () => {
+        const matchLog = (await tagged()).matchLog()
+        const problemAt = (sec: number) =>
+            withSyncPoint(
+                matchLog,
+                matchLog.videoLink!,
+                matchLog.actions[0]!,
+                sec,
+            ).problem
+        expect([390, 2550].map(problemAt)).toEqual([
+            undefined,
+            'Not synced: the video is in the second half.',
+        ])
+    })
 })

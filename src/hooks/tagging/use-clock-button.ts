@@ -1,10 +1,12 @@
 import { OpensDialog } from '@handball/types/tagging/tagging-dialog'
 import { isLevel } from '@handball/rules/match/stages'
+import { kickOffName } from '@handball/rules/video/kick-offs'
 import { periodAfter } from '@handball/rules/match/periods'
 import { selectMatchLog } from '@handball/store/selectors'
 import { selectScore } from '@handball/store/tagging/live-selectors'
 import { shallowEqual } from 'react-redux'
 import { toggleClock } from '@handball/store/tagging/run-clock'
+import { useAsk } from '@handball/hooks/use-ask'
 import { useFinishMatch } from '@handball/hooks/match/use-finish-match'
 import { useMatchId } from '@handball/hooks/match/use-match'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
@@ -20,6 +22,7 @@ export interface ClockButtonFace {
 
 /** The clock's next step. */
 export function useClockButton({ onOpen }: OpensDialog): ClockButtonFace {
+    const ask = useAsk()
     const dispatch = useStoreDispatch()
     const matchId = useMatchId()
     const finish = useFinishMatch()
@@ -40,11 +43,25 @@ export function useClockButton({ onOpen }: OpensDialog): ClockButtonFace {
     const endsLevel = useStoreValue(
         state => phase === 'fulltime' && isLevel(selectScore(state, matchId)),
     )
+    // Only a video can be wound back to an earlier period.
+    const isWoundBack = useStoreValue(
+        state =>
+            state.live.clock.period <
+            selectMatchLog(state, matchId).match.period,
+    )
     const toggle = { disabled, onPress: () => dispatch(toggleClock(matchId)) }
 
     if (next) {
+        const question = {
+            title: `Move ${kickOffName(next)} here?`,
+            message:
+                'It is marked later in the video. The clock times of its actions follow.',
+            yes: 'Move it',
+        }
         return {
-            ...toggle,
+            disabled,
+            onPress: async () =>
+                (!isWoundBack || (await ask(question))) && toggle.onPress(),
             icon: 'play',
             text: next.shortName.toUpperCase(),
             label: `Start the ${next.name.toLowerCase()}`,

@@ -3,7 +3,9 @@ import { Match } from '@handball/types/match/match'
 import { MatchAction } from '@handball/types/match/action'
 import { MatchPlay } from '@handball/types/match/match-log'
 import { Parsed } from '@handball/utils/parsed'
-import { videoTimesIn } from './video-sync'
+import { VideoTagging } from '@handball/types/video/video-tagging'
+import { periodInVideo } from './video-clock'
+import { END_OF_TIME, videoTimesIn } from './video-sync'
 import { Period, periodOf, periodsOf } from '@handball/rules/match/periods'
 import {
     SyncPoint,
@@ -12,8 +14,6 @@ import {
     VideoSync,
 } from '@handball/types/video/video-link'
 import { kickOffName, kickOffsOf } from './kick-offs'
-
-const END_OF_TIME = '9999-01-01T00:00:00Z'
 
 /** The marked period whose kick-off is on the wrong side of a point. */
 function contradictedPeriod(
@@ -81,6 +81,18 @@ function placeProblem(
         : undefined
 }
 
+/** What was tagged from the recording has no marks: the clock in the video tells the period. */
+function taggedPlaceProblem(
+    match: Match,
+    tagging: VideoTagging,
+    point: SyncPoint,
+): string | undefined {
+    const { number, name } = periodInVideo(match, tagging, point.videoSec)
+    return number === point.period
+        ? undefined
+        : `Not synced: the video is in the ${name.toLowerCase()}.`
+}
+
 export const withoutSyncPoints = (
     link: VideoLink,
     unwanted: (SyncPoint | undefined)[],
@@ -100,9 +112,13 @@ export function withSyncPoint(
     const point = { actionId, period, clockSec, createdAt, videoSec }
     const replaced = videoTimesIn(play, link)(action).syncPoint
     const { syncPoints: others = [] } = withoutSyncPoints(link, [replaced])
+    const misplaced =
+        link.tagging && action.videoSec !== undefined
+            ? taggedPlaceProblem(play.match, link.tagging, point)
+            : placeProblem(play, link, point)
     const problem =
         others.length < VIDEO_LIMITS.syncPoints
-            ? placeProblem(play, link, point)
+            ? misplaced
             : `A video holds at most ${VIDEO_LIMITS.syncPoints} corrections.`
     return problem === undefined
         ? { value: { ...link, syncPoints: [...others, point] } }

@@ -12,6 +12,9 @@ import { SyncPoint, VideoSync } from '@handball/types/video/video-link'
 /** A throw that was logged this long after the first was added afterwards. */
 const LONGEST_SHOOT_OUT_SEC = 1800
 
+/** The `createdAt` of a moment that nobody tapped. */
+export const END_OF_TIME = '9999-01-01T00:00:00Z'
+
 export interface VideoTime {
     /** Unknown until the kick-off of the action's period is marked. */
     videoSec: number | undefined

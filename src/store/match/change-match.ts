@@ -2,15 +2,16 @@ import { Match } from '@handball/types/match/match'
 import { MatchLog } from '@handball/types/match/match-log'
 import { TappedMoment } from '@handball/rules/match/drafts'
 import { commit } from '@handball/store/commit'
+import { matchInVideo } from '@handball/rules/video/video-clock'
 import { momentOf } from '@handball/rules/match/moments'
 import { selectMatchLog } from '@handball/store/selectors'
 import { selectVideoTagging } from '@handball/store/tagging/live-selectors'
+import { settledInVideo } from '@handball/rules/video/video-clock-changes'
 import { showClock } from '@handball/store/tagging/show-clock'
 import { IDLE, tagProgressed } from '@handball/store/tagging/live-state'
 import { Operation, StoreState } from '@handball/store/types'
 import { caughtUp, readClock } from '@handball/rules/match/clock'
 import { errorShown, infoCleared } from '@handball/store/notice-state'
-import { matchInVideo, settledInVideo } from '@handball/rules/video/video-clock'
 
 /** The last device time at which the match's clock was read. */
 export const lastSeenAt = (state: StoreState, matchId: string): number =>

@@ -8,6 +8,11 @@ import {
     actionsPassed,
     withClockSetting,
 } from '@handball/rules/match/clock-setting'
+import {
+    afterLastAction,
+    announceHeldActions,
+    inFurthestPeriod,
+} from '@handball/store/video/wound-back'
 import { changeMatch, momentAt } from '@handball/store/match/change-match'
 import { compareMoments, momentOf } from '@handball/rules/match/moments'
 import {
@@ -40,6 +45,12 @@ const changeClock = (
         match: change(matchLog.match, now),
     }))
 
+const kickOff = (matchId: string): ClockOperation =>
+    changeMatch(matchId, 'starting the next period', (matchLog, now) => ({
+        ...matchLog,
+        match: withNextPeriod(matchLog, now),
+    }))
+
 /** Starts, pauses, or starts the next period. */
 export const toggleClock =
     (matchId: string): Operation =>
@@ -51,8 +62,9 @@ export const toggleClock =
             void dispatch(
                 changeClock(matchId, 'pausing the clock', pauseIfRunning),
             )
+            dispatch(announceHeldActions(matchId))
         } else if (phase === 'break') {
-            void dispatch(beginNextPeriod(matchId))
+            void dispatch(kickOff(matchId))
         } else if (phase === 'ready' || phase === 'paused') {
             void dispatch(
                 changeClock(matchId, 'starting the clock', startClock),
@@ -62,24 +74,30 @@ export const toggleClock =
     }
 
 export const beginNextPeriod = (matchId: string): ClockOperation =>
-    changeMatch(matchId, 'starting the next period', (matchLog, now) => ({
-        ...matchLog,
-        match: withNextPeriod(matchLog, now),
-    }))
+    afterLastAction(matchId, kickOff(matchId))
 
 export const returnToPreviousPeriod = (matchId: string): ClockOperation =>
-    changeMatch(matchId, 'going back a period', withPreviousPeriod)
+    inFurthestPeriod(
+        matchId,
+        changeMatch(matchId, 'going back a period', withPreviousPeriod),
+    )
 
 export const beginExtraTime = (
     matchId: string,
     halfLengthSec: number,
 ): ClockOperation =>
-    changeClock(matchId, 'starting extra time', (match, now) =>
-        withExtraTime(match, now, halfLengthSec),
+    afterLastAction(
+        matchId,
+        changeClock(matchId, 'starting extra time', (match, now) =>
+            withExtraTime(match, now, halfLengthSec),
+        ),
     )
 
 export const beginShootOut = (matchId: string): ClockOperation =>
-    changeClock(matchId, 'starting the shoot-out', withShootOut)
+    afterLastAction(
+        matchId,
+        changeClock(matchId, 'starting the shoot-out', withShootOut),
+    )
 
 export const endMatch = (matchId: string): ClockOperation =>
     changeClock(matchId, 'finishing the match', finishMatch)

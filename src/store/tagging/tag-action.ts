@@ -4,6 +4,7 @@ import { Operation } from '@handball/store/types'
 import { Side } from '@handball/types/match/match'
 import { TappedMoment } from '@handball/rules/match/drafts'
 import { Zone } from '@handball/types/match/action'
+import { announceHeldActions } from '@handball/store/video/wound-back'
 import { selectAsksOrigin } from './live-selectors'
 import { selectMatchLog } from '@handball/store/selectors'
 import { vibrate } from '@handball/services/device/haptics'
@@ -153,6 +154,7 @@ export const tagTimeout =
             }),
         )
         dispatch(tagProgressed(tag.awaits === 'nothing' ? IDLE : tag))
+        dispatch(announceHeldActions(matchId))
     }
 
 /** Lights the zone under a finger that slides from a shot button. */

@@ -1,10 +1,10 @@
 import { Operation } from '@handball/store/types'
 import { VIDEO_LIMITS } from '@handball/types/video/video-link'
-import { firstClockChange } from '@handball/rules/video/video-clock'
-import { pauseIfRunning } from '@handball/rules/match/clock'
+import { clockChangesSoFar } from '@handball/rules/video/clock-so-far'
 import { showClock } from '@handball/store/tagging/show-clock'
 import { videoMoved } from '@handball/store/tagging/live-state'
 import { changeMatch, matchAt } from '@handball/store/match/change-match'
+import { pauseIfRunning, readClock } from '@handball/rules/match/clock'
 import {
     selectTaggedVideo,
     selectVideoTagging,
@@ -31,7 +31,11 @@ export const beginVideoTagging =
                     videoLink: videoLink && {
                         ...videoLink,
                         tagging: {
-                            clockChanges: [firstClockChange(match, now)],
+                            clockChanges: clockChangesSoFar(
+                                { ...rest, match },
+                                videoLink,
+                                readClock(match, now),
+                            ),
                             positionSec,
                         },
                     },

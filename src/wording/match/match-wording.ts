@@ -21,7 +21,11 @@ import { BySide, LineUps } from '@handball/types/match/match'
 import { ClockPhase, ClockReading } from '@handball/rules/match/clock'
 import { MatchAction, Zone } from '@handball/types/match/action'
 import { MatchPlay, UndoEntry } from '@handball/types/match/match-log'
-import { PeriodPlan, periodOf } from '@handball/rules/match/periods'
+import {
+    PeriodPlan,
+    periodAfter,
+    periodOf,
+} from '@handball/rules/match/periods'
 import { hasOwnName, playerOf } from '@handball/rules/teams/roster'
 
 export const ZONE_NAMES: Record<Zone, string> = {
@@ -58,15 +62,21 @@ export const PHASE_NAMES: Record<ClockPhase, string> = {
     finished: 'Finished',
 }
 
-export const phaseText = (
+export function phaseText(
     match: PeriodPlan,
     { phase, period }: ClockReading,
-): string =>
-    phase === 'break' &&
-    match.periodCount === 3 &&
-    periodOf(match, period).stage === 'regular'
+): string {
+    if (phase !== 'break') {
+        return PHASE_NAMES[phase]
+    }
+    const { stage } = periodOf(match, period)
+    if (periodAfter(match, period)?.stage !== stage) {
+        return PHASE_NAMES.fulltime
+    }
+    return stage === 'regular' && match.periodCount === 3
         ? 'Break'
-        : PHASE_NAMES[phase]
+        : PHASE_NAMES.break
+}
 
 export const scoreText = ({ home, away }: BySide<number>): string =>
     `${home}–${away}`

@@ -8,6 +8,7 @@ import { WrapRow } from '@handball/components/atoms/Stacks'
 import { clockForm } from '@handball/forms/tagging/clock-form'
 import { clockText } from '@handball/utils/clock-text'
 import { countText } from '@handball/utils/text'
+import { selectTaggedVideo } from '@handball/store/tagging/live-selectors'
 import { useAppForm } from '@handball/hooks/use-app-form'
 import { useAsk } from '@handball/hooks/use-ask'
 import { useMatchLog } from '@handball/hooks/match/use-match'
@@ -43,8 +44,12 @@ export function ClockDialog({
     const dispatch = useStoreDispatch()
     const ask = useAsk()
     const { match } = useMatchLog()
+    const period = useStoreValue(state => state.live.clock.period)
+    const followsVideo = useStoreValue(
+        state => selectTaggedVideo(state, match.id) !== undefined,
+    )
     const { control, handleSubmit } = useAppForm({
-        resolver: zodResolver(clockForm(match)),
+        resolver: zodResolver(clockForm({ ...match, period })),
         defaultValues: { time: '' },
     })
     const done = handleSubmit(async ({ time }) => {
@@ -95,7 +100,7 @@ export function ClockDialog({
                 name="time"
                 label="Or type the time"
                 testID="clock-time"
-                hint="As 12:05 or 1205. Actions logged after that time move back to it."
+                hint={`As 12:05 or 1205. ${followsVideo ? 'The times of later actions follow.' : 'Actions logged after that time move back to it.'}`}
                 keyboardType="decimal-pad"
                 onSubmitEditing={() => done()}
             />
