@@ -160,25 +160,31 @@ describe('an earlier export of the same phone', () => {
         expect(phone.match().status).toBe('finished')
     })
 
-    it('does not do so either where version 1 kept no trace of it', async () => {
-        const clockLog = [
-            { at: THROW_OFF, period: 1, clockMs: 0, running: false },
-        ]
-        const staged = stagedMatch({ status: 'paused', clockLog })
-        addAction(staged, 'home', 7, { type: 'goal' })
-        const early = OLDER_FILES['version 1'](
-            JSON.stringify(backupOf([staged])),
-        )
-        staged.matchLog.actions = []
-        addAction(staged, 'home', 9, { type: 'goal', clockSec: 5 })
-        Object.assign(staged.matchLog.match, {
-            status: 'finished',
-            finishedAt: '2027-01-09T19:00:00.000Z',
-        })
-        const phone = await phoneWith(staged, { now: THROW_OFF })
-        await phone.merge(early)
-        expect(phone.scorers()).toEqual([9])
-    })
+    it.each([[[]], [[resumeMatch, endMatch]]])(
+        'does not do so either where version 1 kept no trace of it (%#)',
+        async since => {
+            const clockLog = [
+                { at: THROW_OFF, period: 1, clockMs: 0, running: false },
+            ]
+            const staged = stagedMatch({ status: 'paused', clockLog })
+            addAction(staged, 'home', 7, { type: 'goal' })
+            const early = OLDER_FILES['version 1'](
+                JSON.stringify(backupOf([staged])),
+            )
+            staged.matchLog.actions = []
+            addAction(staged, 'home', 9, { type: 'goal', clockSec: 5 })
+            Object.assign(staged.matchLog.match, {
+                status: 'finished',
+                finishedAt: '2027-01-09T19:00:00.000Z',
+            })
+            const phone = await phoneWith(staged, { now: THROW_OFF })
+            for (const operation of since) {
+                await phone.do(operation)
+            }
+            await phone.merge(early)
+            expect(phone.scorers()).toEqual([9])
+        },
+    )
 
     it('takes back no redo, reopening, name or unlinking, even after the time was set back', async () => {
         const [phone] = await twoPhones()

@@ -20,6 +20,13 @@ const AND_BETWEEN_NUMBERS = /(\d) (?:and|und|&) (?=\d)/g
 /** As in `Keepers: 1, 12`. */
 const LABELLED_NUMBERS = /^([^:\d]+): (\d+,? \d[\d, ]*)$/
 const BULLET = /^[^\w\s(]{1,2}\s/
+/** As in `1. #12 Anna` and `1. Anna #12`. */
+const PLACE_IN_LIST = /^\d+[.)] (?=\D*#\d)/
+/** As in `1. Anna (12)`. */
+const TWO_SHIRTS = /^(\d+)[.)] \D+\((\d\d?)\)$/
+/** As in `Bus leaves at 12` and `Spieltag 5`. */
+const BEFORE_OTHER_NUMBER =
+    /(?: (?:at|by|um|ab|bis)|^(?:round|matchday|spieltag|runde|halle|court))$/i
 const SEPARATORS_AT_ENDS = /^[\s,;:|=–—-]+|[\s,;:|=–—-]{1,9}$/g
 
 const numberIn = (word = ''): string | undefined =>
@@ -52,6 +59,9 @@ function entryOf(shirt: string, words: string[], position?: Position): Entries {
               ],
           }
 }
+
+const twoShirtsText = (line: string, one: string, other: string): string =>
+    `${quoted(line)} could be number ${one} or ${other}.`
 
 function bareNumbers(line: string, position?: Position): Entries {
     const { value, problem } = parseShirtNumbers(line)
@@ -107,8 +117,15 @@ function readLine(line: string): Entries {
     if (!LETTER.test(line)) {
         return bareNumbers(line)
     }
+    const [, place, bracketed] = TWO_SHIRTS.exec(line) ?? []
+    if (place && bracketed) {
+        return {
+            problem: `${twoShirtsText(line, place, bracketed)} Put # before the shirt number.`,
+        }
+    }
     const [words, position] = withoutPosition(
         line
+            .replace(PLACE_IN_LIST, '')
             .replace(BULLET, mark => (LETTER.test(mark) ? mark : ''))
             .replace(/(?:\bn[or]\.?|#) ?(?=\d)|\(c\)/gi, ' ')
             .replace(/^ ?(\d+)[.):–—-](?=\D)/, '$1 ')
@@ -122,7 +139,10 @@ function readLine(line: string): Entries {
     if (!isNumber(first.replace(/^-/, ''))) {
         const name = words.slice(0, -1)
         // Titles end in numbers too: "Home: HC Eichtal 4", "Season 2027".
-        const isTitle = /: |\d/.test(name.join(' ')) || /\d{4}/.test(last)
+        const isTitle =
+            /: |\d/.test(name.join(' ')) ||
+            BEFORE_OTHER_NUMBER.test(name.join(' ')) ||
+            /\d{4}/.test(last)
         return isNumber(last) && !isTitle
             ? entryOf(last, name, position)
             : NO_PLAYER
@@ -154,9 +174,12 @@ function readCells(cells: string[]): Entries {
             ? cells.slice(0, nameAt)
             : cells
     ).filter(isNumber)
-    if (second !== undefined && nameAt !== 0) {
+    if (
+        second !== undefined &&
+        (nameAt !== 0 || cells[cells.indexOf(shirt) + 1] === second)
+    ) {
         return {
-            problem: `${quoted(cells.join(' '))} could be number ${shirt} or ${second}. Add a head row with “Number” and “Name”.`,
+            problem: `${twoShirtsText(cells.join(' '), shirt, second)} Add a head row with “Number” and “Name”.`,
         }
     }
     // First name and surname may have a cell each.

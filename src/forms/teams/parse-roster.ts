@@ -1,5 +1,7 @@
 import Papa from 'papaparse'
 import { Parsed } from '@handball/utils/parsed'
+import { Position } from '@handball/types/teams/team'
+import { positionNamed } from './position-words'
 import { quoted } from '@handball/wording/teams/roster-wording'
 import { tidyText } from '@handball/utils/text'
 import { PlayerEntry, clashText } from '@handball/rules/teams/player-entries'
@@ -94,6 +96,8 @@ export function parseRoster(pasted: string): Parsed<ReadRoster> {
     const roster: ReadRoster = { entries: [], unused: [] }
     const problems = new Set<string>()
     let columns: RosterColumns | undefined
+    // As below `Goalkeepers:`.
+    let headed: Position | undefined
     for (const row of rows) {
         const head = columnsOf(row)
         if (head) {
@@ -104,11 +108,20 @@ export function parseRoster(pasted: string): Parsed<ReadRoster> {
         const { value = [], problem } = columns
             ? parseRosterRowAt(columns, row)
             : parseRosterRow(hasHead ? [] : row)
-        roster.entries.push(...value)
+        roster.entries.push(
+            ...value.map(entry => ({
+                ...entry,
+                position: entry.position ?? headed,
+            })),
+        )
         if (problem) {
             problems.add(problem)
         } else if (value.length === 0) {
-            roster.unused.push(row.filter(Boolean).join(' '))
+            const line = row.filter(Boolean).join(' ')
+            headed = positionNamed(line)
+            if (!headed) {
+                roster.unused.push(line)
+            }
         }
     }
 

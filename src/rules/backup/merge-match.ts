@@ -22,6 +22,8 @@ import { historyAfterMerge, mergedActions } from './merge-actions'
 import { joinedLists, laterFields } from './later-fields'
 import { laterVideoLink, onRecording } from './merge-video'
 
+type Copies = [leader: MatchLog, follower: MatchLog]
+
 const wasFinished = ({ status, finishedAt }: Match): boolean =>
     status === 'finished' || finishedAt !== undefined
 
@@ -47,29 +49,34 @@ const idsOf = ({ actions }: MatchPlay): Set<string> =>
  * Version 1 kept no trace of an undone action. If the leader went on from the
  * follower's very clock, what it lacks from before then was undone.
  */
-function withUndoneDeleted(follower: MatchLog, leader: MatchLog): MatchLog {
+function withUndoneDeleted(
+    [leader, follower]: Copies,
+    followerIsVersion1: boolean,
+): Copies {
     const { match } = leader
-    const isEarlierState =
-        !match.changeTimes?.clock &&
-        compareProgress(match, follower.match) > 0 &&
-        (follower.match.clockLog ?? []).every(
-            (mark, position) => mark.at === match.clockLog?.[position]?.at,
-        )
-    if (!isEarlierState) {
-        return follower
+    const { clockLog = [] } = follower.match
+    const [known, shared] = [idsOf(leader), idsOf(follower)]
+    const ownLast = leader.actions.findLast(({ id }) => !shared.has(id))
+    const wentOnAt = Math.max(
+        !match.changeTimes?.clock && compareProgress(match, follower.match) > 0
+            ? clockUsedAt(match)
+            : 0,
+        followerIsVersion1 && clockLog.length > 0 && ownLast
+            ? Date.parse(ownLast.createdAt)
+            : 0,
+    )
+    if (
+        wentOnAt === 0 ||
+        clockLog.some((mark, at) => mark.at !== match.clockLog?.[at]?.at)
+    ) {
+        return [leader, follower]
     }
-    const known = idsOf(leader)
-    return {
-        ...follower,
-        actions: follower.actions.map(action =>
-            known.has(action.id) ||
-            Date.parse(action.createdAt) >= clockUsedAt(match)
-                ? action
-                : { ...action, deleted: true },
-        ),
-        undo: [],
-        redo: [],
-    }
+    const actions = follower.actions.map(action =>
+        known.has(action.id) || Date.parse(action.createdAt) >= wentOnAt
+            ? action
+            : { ...action, deleted: true },
+    )
+    return [leader, { ...follower, actions, undo: [], redo: [] }]
 }
 
 /** Of line-ups and keeper changes that were only worked out, keeps what the file's new play needs. */
@@ -126,10 +133,7 @@ function mergedMatch(leader: Match, follower: Match): Match {
     }
 }
 
-type Copies = [leader: MatchLog, follower: MatchLog]
-
-function inCommonPlan([leader, behind]: Copies): Copies {
-    const follower = withUndoneDeleted(behind, leader)
+function inCommonPlan([leader, follower]: Copies): Copies {
     const plan = commonPlan(leader, follower)
     return [inPlan(leader, plan), inPlan(follower, plan)]
 }
@@ -156,7 +160,9 @@ export function mergedMatchLog(
         : inFile
     const ownPlace = leads(offered.match, onDevice.match) ? 1 : 0
     const planned = inCommonPlan(
-        ownPlace === 0 ? [onDevice, offered] : [offered, onDevice],
+        ownPlace === 0
+            ? withUndoneDeleted([onDevice, offered], isInferred)
+            : withUndoneDeleted([offered, onDevice], false),
     )
     const copies = onCommonVideo(planned, planned[ownPlace].videoLink)
     const [leader, follower] = copies

@@ -72,7 +72,7 @@ export function lineUpPool(
             ...(playerOf({ players }, one.id) ?? lineUpPlayerOf(one)),
             active: one.active,
         }))
-    return { wearers, others }
+    return { wearers, others, involvedIds: named }
 }
 
 /**

@@ -5,6 +5,12 @@ export const nameWords = (name: string): string[] =>
         .replace(/['’`´]/g, '')
         .match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? []
 
-/** The same for `Frey, Johanna` and `Johanna FREY`. */
+const withoutAccents = (word: string): string =>
+    word
+        .normalize('NFD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .replace(/([AOU])E/g, '$1')
+
+/** The same for `Müller, Fia`, `Fia MUELLER` and `Fia Muller`. */
 export const nameKey = (name: string): string =>
-    nameWords(name).sort().join(' ') || name
+    nameWords(name).map(withoutAccents).sort().join(' ') || name

@@ -25,7 +25,12 @@ export interface PlayerPool {
     wearers: LineUpPlayer[]
     /** Of these, one who has left the roster is only meant by name. */
     others: LineUpPlayer[]
+    /** Those with actions in the match: their name with another number is a namesake. */
+    involvedIds?: Set<string | undefined>
 }
+
+/** Match sheets print these for a player with no name. */
+const NO_NAME_KEYS = ['N.N.', 'N.N. N.N.'].map(nameKey)
 
 export const rosterPool = (roster: Roster): PlayerPool => ({
     wearers: onlyActive(roster),
@@ -35,7 +40,7 @@ export const rosterPool = (roster: Roster): PlayerPool => ({
 /** The player that each entry means, with its details: a known one, or a new one. */
 export function playersMeant(
     entries: PlayerEntry[],
-    { wearers, others }: PlayerPool,
+    { wearers, others, involvedIds }: PlayerPool,
     newId: (number: number) => string,
 ): LineUpPlayer[] {
     const sought = entries.map(entry => ({
@@ -67,13 +72,19 @@ export function playersMeant(
                 .filter((key, at, keys) => keys.indexOf(key) < at),
         ),
     ).add(undefined)
+    NO_NAME_KEYS.forEach(key => sharedKeys.add(key))
 
     claim(
         (entry, { player, key, isPresent }) =>
             player.number === entry.number &&
             (entry.key ? key === entry.key : isPresent),
     )
-    claim((entry, { key }) => key === entry.key && !sharedKeys.has(key))
+    claim(
+        (entry, { player, key }) =>
+            key === entry.key &&
+            !sharedKeys.has(key) &&
+            !involvedIds?.has(player.id),
+    )
     claim(
         (entry, { player, key, isPresent }) =>
             player.number === entry.number && !key && (isPresent || !entry.key),

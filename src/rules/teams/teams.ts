@@ -63,7 +63,9 @@ export function rosterChosen(
 export const playsIn = (teamId: string, listing: MatchListing): boolean =>
     listing.homeTeamId === teamId || listing.awayTeamId === teamId
 
-/** The user's team has played more often than its opponent, or is better known. */
+const MADE_TOGETHER_MS = 1000
+
+/** The user's team has played more often than its opponent, or is better or longer known. */
 export function ownSideOf(
     rosters: BySide<Roster>,
     listings: MatchListing[],
@@ -73,12 +75,14 @@ export function ownSideOf(
         return {
             matches: listings.filter(one => playsIn(team.id, one)).length,
             named: players.filter(hasOwnName).length,
+            createdMs: Date.parse(team.createdAt),
             players: players.length,
         }
     })
     const awayLead =
         away.matches - home.matches ||
         away.named - home.named ||
+        Math.trunc((home.createdMs - away.createdMs) / MADE_TOGETHER_MS) ||
         away.players - home.players
     return awayLead > 0 ? 'away' : 'home'
 }

@@ -156,12 +156,12 @@ export const concludeBackup =
                 'The file is too large to import again: delete some teams or matches and make another.',
         )
         dispatch(losses || isTooLarge ? errorShown(text) : infoShown(text))
-        if (!isTooLarge) {
-            await dispatch(
-                changeSettings(
-                    { lastBackupAt: exportedAt },
-                    'the date of the last backup',
-                ),
-            )
+        const keepDate = changeSettings(
+            { lastBackupAt: exportedAt },
+            'the date of the last backup',
+        )
+        // With storage full, the notice of that write must not hide that the file was made.
+        if (!isTooLarge && !(await dispatch(keepDate))) {
+            dispatch(errorShown(`${text} Its date could not be stored.`))
         }
     }
