@@ -64,6 +64,12 @@ test('a match tagged from a clip, with pauses, seeks back and a time-out, points
         await noting(() => app.tap('action-miss'))
 
         await app.tap('video-toggle')
+        // Neither moves the second half's actions unasked.
+        await app.tap('match-menu', 'match-previous-period', 'confirm-no')
+        await seek(68)
+        await expect(app.byId('clock-toggle')).toContainText('2ND HALF')
+        await app.tap('clock-toggle', 'confirm-no')
+
         await seek(50)
         await app.tap('video-back', 'player-away-5')
         await expect(app.byId('clock')).toHaveText('00:30')

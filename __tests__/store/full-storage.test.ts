@@ -3,7 +3,13 @@ import { removeMatch } from '@handball/store/match/remove-match'
 import { sidelineOn } from '../../fixtures/sideline'
 import { stagedMatch } from '../../fixtures/factories'
 import { storedMatches } from '../../fixtures/stored-matches'
-import { backupOf, foundIn, importInto, noticeOf } from '../../fixtures/backups'
+import {
+    backupOf,
+    exportedText,
+    foundIn,
+    importInto,
+    noticeOf,
+} from '../../fixtures/backups'
 
 async function onFullStorage() {
     const [staged, other] = [stagedMatch(), stagedMatch()]
@@ -23,6 +29,14 @@ it('says that storage is full and what to do', async () => {
         /^Not saved: Goal NOR Team \(storage is full\).*delete old matches/,
     )
     expect(app.matchLog().actions).toEqual([])
+})
+
+it('makes a backup, and says so', async () => {
+    const app = await onFullStorage()
+    await exportedText(app.store)
+    expect(noticeOf(app.store)).toMatch(
+        /The backup holds .*2 matches.*Its date could not be stored/,
+    )
 })
 
 it('deletes a match', async () => {

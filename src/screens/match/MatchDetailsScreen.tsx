@@ -72,6 +72,11 @@ export function MatchDetailsScreen({
                 />
             }>
             <Column>
+                <FormProvider {...form}>
+                    <MatchDetailFields testID="details" />
+                </FormProvider>
+            </Column>
+            <Column>
                 {SIDES.map(side => {
                     const { team, players } = lineUps[storedSides[side]]
                     return (
@@ -94,11 +99,6 @@ export function MatchDetailsScreen({
                         homeTeamId.onChange(teamIdOf(match, storedSides.away))
                     }
                 />
-            </Column>
-            <Column>
-                <FormProvider {...form}>
-                    <MatchDetailFields testID="details" />
-                </FormProvider>
             </Column>
             {editedSide && (
                 <Overlay>

@@ -5,6 +5,7 @@ import { Tappable } from '@handball/components/atoms/Tappable'
 import { View } from 'react-native'
 import { dateText } from '@handball/utils/date-text'
 import { shallowEqual } from 'react-redux'
+import { teamPaints } from '@handball/theme/team-paint'
 import { useMatchProgress } from '@handball/hooks/match/use-match-progress'
 import { useNavigator } from '@handball/hooks/use-navigator'
 import { useStoreValue } from '@handball/hooks/use-store'
@@ -38,7 +39,7 @@ const useStyles = themedStyles(colors => ({
 export const MatchRow = memo(
     ({ listing }: { listing: MatchListing }): ReactElement => {
         const styles = useStyles()
-        const { colors } = useAppTheme()
+        const theme = useAppTheme()
         const navigator = useNavigator()
         const progress = useMatchProgress(listing)
         const locked = useStoreValue(state => selectIsLocked(state, listing.id))
@@ -48,6 +49,10 @@ export const MatchRow = memo(
                     side => selectRoster(state, teamIdOf(listing, side)).team,
                 ),
             shallowEqual,
+        )
+        const paints = teamPaints(
+            bySide(side => teams[side].color),
+            theme,
         )
 
         const facts = [dateText(listing.date), listing.competition]
@@ -80,7 +85,7 @@ export const MatchRow = memo(
                 style={styles.panel}>
                 {SIDES.map(side => (
                     <View key={side} style={styles.line}>
-                        <ColorDot color={teams[side].color} />
+                        <ColorDot color={paints[side].mark} />
                         <AppText variant="lead" style={styles.grow}>
                             {teams[side].name}
                         </AppText>
@@ -104,7 +109,7 @@ export const MatchRow = memo(
                         <View testID="match-lock">
                             <AppIcon
                                 name="lock"
-                                color={colors.accent}
+                                color={theme.colors.accent}
                                 size={18}
                             />
                         </View>

@@ -1,5 +1,6 @@
 import { DialogPanel } from '@handball/components/atoms/DialogPanel'
 import { Match } from '@handball/types/match/match'
+import { MatchPlay } from '@handball/types/match/match-log'
 import { MenuRows } from './MenuRows'
 import { OpensDialog } from '@handball/types/tagging/tagging-dialog'
 import { PillButton } from '@handball/components/atoms/PillButton'
@@ -31,8 +32,38 @@ const WITHOUT_VIDEO: Question = {
     yes: 'Go on',
 }
 
+const WITHOUT_KICK_OFF: Question = {
+    title: 'Take back this period’s kick-off?',
+    message:
+        'Its stoppages are forgotten, and its actions count in the period before until you start it again.',
+    yes: 'Take back',
+    danger: true,
+}
+
 const inSentence = ({ name, stage }: Period, match: Match): string =>
     `${stage === 'regular' && match.periodCount === 1 ? '' : 'the '}${name.toLowerCase()}`
+
+function goingBackQuestion(
+    play: MatchPlay,
+    followsVideo: boolean,
+): Question | undefined {
+    const { match, actions } = play
+    const lost = actionsLostGoingBack(play).length
+    if (lost > 0) {
+        return {
+            title: `Take back the ${match.hasShootOut ? 'shoot-out' : 'extra time'}?`,
+            message: `That deletes its ${countText(lost, 'action')} for good.`,
+            yes: 'Take back',
+            danger: true,
+        }
+    }
+    return followsVideo &&
+        actions.some(
+            ({ period, deleted }) => period === match.period && !deleted,
+        )
+        ? WITHOUT_KICK_OFF
+        : undefined
+}
 
 export function MatchMenu({
     onOpen,
@@ -54,16 +85,8 @@ export function MatchMenu({
     const previous = match.period > 1 && periodOf(match, match.period - 1)
 
     async function goBack(): Promise<void> {
-        const lost = actionsLostGoingBack(matchLog).length
-        const sure =
-            lost === 0 ||
-            (await ask({
-                title: `Take back the ${match.hasShootOut ? 'shoot-out' : 'extra time'}?`,
-                message: `That deletes its ${countText(lost, 'action')} for good.`,
-                yes: 'Take back',
-                danger: true,
-            }))
-        if (sure) {
+        const question = goingBackQuestion(matchLog, followsVideo)
+        if (!question || (await ask(question))) {
             await dispatch(returnToPreviousPeriod(matchId))
         }
     }
