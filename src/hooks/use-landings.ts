@@ -1,4 +1,4 @@
-import { Point } from '@handball/utils/rects'
+import { Coordinates } from '@handball/utils/rects'
 import { ViewProps } from 'react-native'
 
 /**
@@ -7,7 +7,7 @@ import { ViewProps } from 'react-native'
  * picks a touch's target at once, even while the last tap's result is not drawn.
  */
 export const useLandings = (
-    onLanding: (point: Point) => boolean,
+    onLanding: (point: Coordinates) => boolean,
 ): ViewProps => ({
     onStartShouldSetResponderCapture: ({ nativeEvent }) =>
         onLanding({ x: nativeEvent.pageX, y: nativeEvent.pageY }),

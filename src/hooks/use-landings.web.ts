@@ -1,9 +1,11 @@
-import { Point } from '@handball/utils/rects'
+import { Coordinates } from '@handball/utils/rects'
 import { ViewProps } from 'react-native'
 import { useEffect, useEffectEvent } from 'react'
 
 /** Listens at the window, since the tagging buttons keep their touches from React. */
-export function useLandings(onLanding: (point: Point) => boolean): ViewProps {
+export function useLandings(
+    onLanding: (point: Coordinates) => boolean,
+): ViewProps {
     const land = useEffectEvent(onLanding)
     useEffect(() => {
         const listener = ({ clientX, clientY }: PointerEvent): void => {

@@ -1,6 +1,6 @@
 import { GestureResponderEvent } from 'react-native'
 import { pressedRect } from '@handball/services/device/pressed-rect'
-import { Point, Rect, squareAround } from '@handball/utils/rects'
+import { Coordinates, Rect, squareAround } from '@handball/utils/rects'
 import { createContext, useCallback, useContext, useLayoutEffect } from 'react'
 
 /** From the first tap's lift to the second's landing, as Android counts it. */
@@ -10,7 +10,7 @@ const TAP_MS = 100
 const DOUBLE_TAP_SLOP = 100
 
 /** Gives the touched button's place on the page, from where the finger landed. */
-export type ButtonPlace = (touched: Point) => Rect | undefined
+export type ButtonPlace = (touched: Coordinates) => Rect | undefined
 
 /** Shields the spot last touched and its button for so many milliseconds, once per touch. */
 export const ShieldSpotContext = createContext<

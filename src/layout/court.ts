@@ -1,6 +1,12 @@
 import { MIN_TARGET } from '@handball/theme/tokens'
 import { Zone } from '@handball/types/match/action'
-import { EVEN, Point, Rect, cutColumns, cutRows } from '@handball/utils/rects'
+import {
+    Coordinates,
+    EVEN,
+    Rect,
+    cutColumns,
+    cutRows,
+} from '@handball/utils/rects'
 
 export interface CourtLayout {
     /** The part of the court's place that is drawn as one. */
@@ -72,7 +78,7 @@ const SPOT_DEPTHS: Partial<Record<Zone, number>> = {
     R9: 0.42,
 }
 
-export function zoneSpot({ zones }: CourtLayout, zone: Zone): Point {
+export function zoneSpot({ zones }: CourtLayout, zone: Zone): Coordinates {
     const { left, top, width, height } = zones[zone]
     return { x: left + width / 2, y: top + height * (SPOT_DEPTHS[zone] ?? 0.5) }
 }

@@ -5,7 +5,7 @@ export interface Rect {
     height: number
 }
 
-export interface Point {
+export interface Coordinates {
     x: number
     y: number
 }
@@ -59,7 +59,7 @@ export const cutColumns = <Name extends string>(
         width,
     }))
 
-export const holds = (rect: Rect, { x, y }: Point): boolean =>
+export const holds = (rect: Rect, { x, y }: Coordinates): boolean =>
     x >= rect.left &&
     x < rect.left + rect.width &&
     y >= rect.top &&
@@ -81,7 +81,7 @@ export function around(one: Rect, other: Rect): Rect {
     return { left, top, width: right - left, height: bottom - top }
 }
 
-export const squareAround = ({ x, y }: Point, reach: number): Rect => ({
+export const squareAround = ({ x, y }: Coordinates, reach: number): Rect => ({
     left: x - reach,
     top: y - reach,
     width: 2 * reach,

@@ -4,7 +4,13 @@ import {
     ButtonPlace,
     ShieldSpotContext,
 } from '@handball/hooks/use-second-tap-guard'
-import { Point, Rect, around, holds, squareAround } from '@handball/utils/rects'
+import {
+    Coordinates,
+    Rect,
+    around,
+    holds,
+    squareAround,
+} from '@handball/utils/rects'
 import { ReactElement, ReactNode, useCallback, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -22,7 +28,7 @@ export function SecondTapGuard({
 }: {
     children: ReactNode
 }): ReactElement {
-    const touched = useRef<Point>(undefined)
+    const touched = useRef<Coordinates>(undefined)
     // Ahead of the state, for a second tap that comes before the next render.
     const shielded = useRef<Rect>(undefined)
     const [shield, setShield] = useState<{ rect: Rect; ms: number }>()

@@ -1,9 +1,11 @@
+import { StoreState } from '@handball/store/types'
 import { endMatch } from '@handball/store/tagging/run-clock'
 import { finishQuestion } from '@handball/wording/match/finish-question'
 import { isLockedByFinishing } from '@handball/rules/match/match-list'
 import { useAsk } from '@handball/hooks/use-ask'
 import { useMatchId } from './use-match'
 import { useNavigator } from '@handball/hooks/use-navigator'
+import { useStore } from 'react-redux'
 import {
     selectIsPro,
     selectListings,
@@ -13,6 +15,7 @@ import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
 /** Asks, finishes the match and shows its summary. */
 export function useFinishMatch(): () => Promise<void> {
+    const store = useStore<StoreState>()
     const ask = useAsk()
     const dispatch = useStoreDispatch()
     const navigator = useNavigator()
@@ -22,9 +25,7 @@ export function useFinishMatch(): () => Promise<void> {
     return async () => {
         const locks =
             !isPro && isLockedByFinishing(listings, matchId, Date.now())
-        const matchLog = dispatch((_, getState) =>
-            selectMatchLog(getState(), matchId),
-        )
+        const matchLog = selectMatchLog(store.getState(), matchId)
         const sure = await ask(finishQuestion(matchLog, locks))
         if (sure && (await dispatch(endMatch(matchId)))) {
             navigator.replace('Summary', { matchId })

@@ -1,9 +1,9 @@
 import { MatchLog } from '@handball/types/match/match-log'
-import { useAppTheme } from '@handball/hooks/use-app-theme'
+import { TeamPaint } from '@handball/theme/team-paint'
+import { usePaints } from './use-paints'
 import { useStoreValue } from '@handball/hooks/use-store'
 import { BySide, LineUps } from '@handball/types/match/match'
-import { TeamPaint, teamPaints } from '@handball/theme/team-paint'
-import { createContext, useContext, useMemo } from 'react'
+import { createContext, useContext } from 'react'
 import { selectLineUps, selectMatchLog } from '@handball/store/selectors'
 
 /** Set by `MatchGate`. The hooks below work anywhere inside it. */
@@ -23,8 +23,6 @@ export function useLineUps(): LineUps {
 }
 
 export function useTeamPaints(): BySide<TeamPaint> {
-    const theme = useAppTheme()
-    const lineUps = useLineUps()
-    const [home, away] = [lineUps.home.team.color, lineUps.away.team.color]
-    return useMemo(() => teamPaints({ home, away }, theme), [home, away, theme])
+    const { home, away } = useLineUps()
+    return usePaints(home.team.color, away.team.color)
 }

@@ -3,12 +3,15 @@ import { isLevel } from '@handball/rules/match/stages'
 import { kickOffName } from '@handball/rules/video/kick-offs'
 import { periodAfter } from '@handball/rules/match/periods'
 import { selectMatchLog } from '@handball/store/selectors'
-import { selectScore } from '@handball/store/tagging/live-selectors'
 import { shallowEqual } from 'react-redux'
 import { toggleClock } from '@handball/store/tagging/run-clock'
 import { useAsk } from '@handball/hooks/use-ask'
 import { useFinishMatch } from '@handball/hooks/match/use-finish-match'
 import { useMatchId } from '@handball/hooks/match/use-match'
+import {
+    selectIsWoundBack,
+    selectScore,
+} from '@handball/store/tagging/live-selectors'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
 export interface ClockButtonFace {
@@ -43,11 +46,8 @@ export function useClockButton({ onOpen }: OpensDialog): ClockButtonFace {
     const endsLevel = useStoreValue(
         state => phase === 'fulltime' && isLevel(selectScore(state, matchId)),
     )
-    // Only a video can be wound back to an earlier period.
-    const isWoundBack = useStoreValue(
-        state =>
-            state.live.clock.period <
-            selectMatchLog(state, matchId).match.period,
+    const isWoundBack = useStoreValue(state =>
+        selectIsWoundBack(state, matchId),
     )
     const toggle = { disabled, onPress: () => dispatch(toggleClock(matchId)) }
 

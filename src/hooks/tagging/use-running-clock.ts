@@ -4,8 +4,8 @@ import { taggingLeft } from '@handball/store/tagging/live-state'
 import { useLayoutEffect } from 'react'
 import { meetTimeLeap, tickClock } from '@handball/store/tagging/tick-clock'
 import {
+    selectFollowsVideo,
     selectLastTimeout,
-    selectTaggedVideo,
 } from '@handball/store/tagging/live-selectors'
 import { useStoreDispatch, useStoreValue } from '@handball/hooks/use-store'
 
@@ -20,8 +20,8 @@ export function useRunningClock(matchId: string): void {
     )
     const timeout = useStoreValue(state => selectLastTimeout(state, matchId))
 
-    const followsVideo = useStoreValue(
-        state => selectTaggedVideo(state, matchId) !== undefined,
+    const followsVideo = useStoreValue(state =>
+        selectFollowsVideo(state, matchId),
     )
 
     useLayoutEffect(() => {

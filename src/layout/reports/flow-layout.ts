@@ -1,6 +1,6 @@
+import { Coordinates } from '@handball/utils/rects'
 import { MatchActionType } from '@handball/types/match/action-types'
 import { MatchReport } from '@handball/rules/reports/report'
-import { Point } from '@handball/utils/rects'
 import { sideOf } from '@handball/rules/match/sides'
 import { traitsOf } from '@handball/rules/match/actions'
 import { Period, periodsOf } from '@handball/rules/match/periods'
@@ -25,7 +25,7 @@ const BADGE_LETTERS: Partial<Record<MatchActionType, string>> = {
     blueCard: 'B',
 }
 
-export interface Label extends Point {
+export interface Label extends Coordinates {
     text: string
 }
 
@@ -37,8 +37,8 @@ export interface SideMarks {
     side: Side
     /** The outline of the time that the team was ahead. */
     area: string
-    lead?: { dot: Point; label: Label }
-    run?: Point & { width: number; label: Label }
+    lead?: { dot: Coordinates; label: Label }
+    run?: Coordinates & { width: number; label: Label }
     badges: Badge[]
 }
 

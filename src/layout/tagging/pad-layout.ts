@@ -1,19 +1,19 @@
 import { BaseType } from '@handball/types/match/action-types'
 import { MIN_TARGET } from '@handball/theme/tokens'
 import {
-    CourtLayout,
-    FAR_ZONES,
-    NEAR_ZONES,
-    courtLayout,
-} from '@handball/layout/court'
-import {
+    Coordinates,
     EVEN,
-    Point,
     Rect,
     cutColumns,
     cutRows,
     holds,
 } from '@handball/utils/rects'
+import {
+    CourtLayout,
+    FAR_ZONES,
+    NEAR_ZONES,
+    courtLayout,
+} from '@handball/layout/court'
 import { ZONES, Zone } from '@handball/types/match/action'
 
 /** The types of action that have a button of their own. */
@@ -75,5 +75,7 @@ export function padLayout(court: Rect, shots: Rect): PadLayout {
     }
 }
 
-export const zoneAt = ({ zones }: PadLayout, point: Point): Zone | undefined =>
-    ZONES.find(zone => holds(zones[zone], point))
+export const zoneAt = (
+    { zones }: PadLayout,
+    point: Coordinates,
+): Zone | undefined => ZONES.find(zone => holds(zones[zone], point))

@@ -48,14 +48,15 @@ export const withExtraTime = (
 export const withShootOut = (match: Match, now: number): Match =>
     toNextPeriod({ ...match, hasShootOut: true }, now)
 
+export const hasActionsIn = (actions: MatchAction[], period: number): boolean =>
+    actions.some(action => action.period === period && !action.deleted)
+
 export function withNextPeriod(
     { match, actions }: MatchPlay,
     now: number,
 ): Match {
     // With nothing logged in it, an earlier start was a slip and does not count.
-    const resume = actions.some(
-        action => action.period === match.period + 1 && !action.deleted,
-    )
+    const resume = hasActionsIn(actions, match.period + 1)
     return toNextPeriod(match, now, { resume })
 }
 

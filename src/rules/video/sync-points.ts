@@ -4,7 +4,7 @@ import { MatchAction } from '@handball/types/match/action'
 import { MatchPlay } from '@handball/types/match/match-log'
 import { Parsed } from '@handball/utils/parsed'
 import { VideoTagging } from '@handball/types/video/video-tagging'
-import { periodInVideo } from './video-clock'
+import { clockAt } from './video-clock'
 import { END_OF_TIME, videoTimesIn } from './video-sync'
 import { Period, periodOf, periodsOf } from '@handball/rules/match/periods'
 import {
@@ -84,10 +84,10 @@ function placeProblem(
 /** What was tagged from the recording has no marks: the clock in the video tells the period. */
 function taggedPlaceProblem(
     match: Match,
-    tagging: VideoTagging,
+    { clockChanges }: VideoTagging,
     point: SyncPoint,
 ): string | undefined {
-    const { number, name } = periodInVideo(match, tagging, point.videoSec)
+    const { number, name } = clockAt(match, clockChanges, point.videoSec).period
     return number === point.period
         ? undefined
         : `Not synced: the video is in the ${name.toLowerCase()}.`

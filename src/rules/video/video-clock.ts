@@ -50,12 +50,6 @@ export const momentOn = (clock: VideoClock): Moment => ({
     clockSec: Math.floor(clockMsOf(clock) / 1000),
 })
 
-export const periodInVideo = (
-    match: Match,
-    { clockChanges }: VideoTagging,
-    videoSec: number,
-): Period => clockAt(match, clockChanges, videoSec).period
-
 /** The match as if the video's position were `now`, so that the ordinary clock rules apply to it. */
 export function matchInVideo(
     match: Match,

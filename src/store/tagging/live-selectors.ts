@@ -123,6 +123,19 @@ export function selectTaggedVideo(
         : undefined
 }
 
+export const selectFollowsVideo = (
+    state: StoreState,
+    matchId: string,
+): boolean => selectTaggedVideo(state, matchId) !== undefined
+
+/** The video is in an earlier period than the match has reached. */
+export const selectIsWoundBack = (
+    state: StoreState,
+    matchId: string,
+): boolean =>
+    selectVideoTagging(state, matchId) !== undefined &&
+    state.live.clock.period < selectMatchLog(state, matchId).match.period
+
 /** The seconds left of the team's time-out; 0 if none is running. */
 export function selectTimeoutSec(
     state: StoreState,

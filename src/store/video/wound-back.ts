@@ -6,8 +6,11 @@ import { countInStoppage } from '@handball/rules/video/video-clock-changes'
 import { countText } from '@handball/utils/text'
 import { periodOf } from '@handball/rules/match/periods'
 import { selectMatchLog } from '@handball/store/selectors'
-import { selectVideoTagging } from '@handball/store/tagging/live-selectors'
 import { errorShown, newsShown } from '@handball/store/notice-state'
+import {
+    selectIsWoundBack,
+    selectVideoTagging,
+} from '@handball/store/tagging/live-selectors'
 
 type PeriodChange = Operation<Promise<boolean>>
 
@@ -17,10 +20,7 @@ export const inFurthestPeriod =
     async (dispatch, getState) => {
         const state = getState()
         const { match } = selectMatchLog(state, matchId)
-        if (
-            selectVideoTagging(state, matchId) &&
-            state.live.clock.period < match.period
-        ) {
+        if (selectIsWoundBack(state, matchId)) {
             const name = periodOf(match, match.period).name.toLowerCase()
             dispatch(errorShown(`Wind the video on to the ${name} first.`))
             return false

@@ -1,4 +1,4 @@
-import { Point } from '@handball/utils/rects'
+import { Coordinates } from '@handball/utils/rects'
 import { TouchSurfaceProps } from './touch-surface-props'
 
 export type SurfaceHandlers = Pick<
@@ -9,7 +9,7 @@ export type SurfaceHandlers = Pick<
 interface Surface {
     handlers: { current: SurfaceHandlers }
     /** Set while a finger may slide from the button. */
-    corner?: Point
+    corner?: Coordinates
 }
 
 const surfaces = new WeakMap<EventTarget, Surface>()
@@ -17,10 +17,10 @@ const surfaces = new WeakMap<EventTarget, Surface>()
 const pointOf = (
     { corner }: Surface,
     { clientX, clientY }: PointerEvent,
-): Point | undefined =>
+): Coordinates | undefined =>
     corner && { x: clientX - corner.x, y: clientY - corner.y }
 
-function end(surface: Surface, point?: Point): void {
+function end(surface: Surface, point?: Coordinates): void {
     surface.corner = undefined
     surface.handlers.current.onLift?.(point)
 }

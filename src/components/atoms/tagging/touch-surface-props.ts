@@ -1,4 +1,4 @@
-import { Point } from '@handball/utils/rects'
+import { Coordinates } from '@handball/utils/rects'
 import { ReactNode } from 'react'
 import { StyleProp, ViewStyle } from 'react-native'
 
@@ -15,8 +15,8 @@ export interface TouchSurfaceProps {
     style: StyleProp<ViewStyle>
     children: ReactNode
     /** With no point, the button was worked by a screen reader or a keyboard. */
-    onPress: (point?: Point) => void
-    onSlide?: (point: Point) => void
+    onPress: (point?: Coordinates) => void
+    onSlide?: (point: Coordinates) => void
     /** With no point, the system took the touch away. */
-    onLift?: (point?: Point) => void
+    onLift?: (point?: Coordinates) => void
 }

@@ -5,9 +5,9 @@ import { Tappable } from '@handball/components/atoms/Tappable'
 import { View } from 'react-native'
 import { dateText } from '@handball/utils/date-text'
 import { shallowEqual } from 'react-redux'
-import { teamPaints } from '@handball/theme/team-paint'
 import { useMatchProgress } from '@handball/hooks/match/use-match-progress'
 import { useNavigator } from '@handball/hooks/use-navigator'
+import { usePaints } from '@handball/hooks/match/use-paints'
 import { useStoreValue } from '@handball/hooks/use-store'
 import { MatchListing, SIDES } from '@handball/types/match/match'
 import { RADIUS, SPACE } from '@handball/theme/tokens'
@@ -39,7 +39,7 @@ const useStyles = themedStyles(colors => ({
 export const MatchRow = memo(
     ({ listing }: { listing: MatchListing }): ReactElement => {
         const styles = useStyles()
-        const theme = useAppTheme()
+        const { colors } = useAppTheme()
         const navigator = useNavigator()
         const progress = useMatchProgress(listing)
         const locked = useStoreValue(state => selectIsLocked(state, listing.id))
@@ -50,10 +50,7 @@ export const MatchRow = memo(
                 ),
             shallowEqual,
         )
-        const paints = teamPaints(
-            bySide(side => teams[side].color),
-            theme,
-        )
+        const paints = usePaints(teams.home.color, teams.away.color)
 
         const facts = [dateText(listing.date), listing.competition]
             .filter(Boolean)
@@ -109,7 +106,7 @@ export const MatchRow = memo(
                         <View testID="match-lock">
                             <AppIcon
                                 name="lock"
-                                color={theme.colors.accent}
+                                color={colors.accent}
                                 size={18}
                             />
                         </View>

@@ -1,6 +1,6 @@
 import { ACTION_TRAITS } from '@handball/types/match/action-types'
 import { ActionName } from '@handball/components/atoms/tagging/ActionName'
-import { Point } from '@handball/utils/rects'
+import { Coordinates } from '@handball/utils/rects'
 import { TouchSurface } from '@handball/components/atoms/tagging/TouchSurface'
 import { Zone } from '@handball/types/match/action'
 import { colorOfType } from '@handball/theme/type-colors'
@@ -36,10 +36,10 @@ export function ActionButton({ type }: { type: ButtonType }): ReactElement {
         type === 'save' ? selectSaveCaption(state, matchId) : undefined,
     )
     const waits = useStoreValue(state => selectWaitingType(state) === type)
-    const landed = useRef<Point | undefined>(undefined)
+    const landed = useRef<Coordinates | undefined>(undefined)
     const rect = layout.actions[type]
 
-    function zoneUnder(point?: Point): Zone | undefined {
+    function zoneUnder(point?: Coordinates): Zone | undefined {
         const from = landed.current
         return point &&
             from &&
@@ -48,8 +48,8 @@ export function ActionButton({ type }: { type: ButtonType }): ReactElement {
             : undefined
     }
     const slide = {
-        onSlide: (point: Point) => dispatch(lightZone(zoneUnder(point))),
-        onLift: (point?: Point) =>
+        onSlide: (point: Coordinates) => dispatch(lightZone(zoneUnder(point))),
+        onLift: (point?: Coordinates) =>
             dispatch(liftFromShot(matchId, zoneUnder(point))),
     }
 

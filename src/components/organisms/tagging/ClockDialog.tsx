@@ -8,7 +8,7 @@ import { WrapRow } from '@handball/components/atoms/Stacks'
 import { clockForm } from '@handball/forms/tagging/clock-form'
 import { clockText } from '@handball/utils/clock-text'
 import { countText } from '@handball/utils/text'
-import { selectTaggedVideo } from '@handball/store/tagging/live-selectors'
+import { selectFollowsVideo } from '@handball/store/tagging/live-selectors'
 import { useAppForm } from '@handball/hooks/use-app-form'
 import { useAsk } from '@handball/hooks/use-ask'
 import { useMatchLog } from '@handball/hooks/match/use-match'
@@ -45,8 +45,8 @@ export function ClockDialog({
     const ask = useAsk()
     const { match } = useMatchLog()
     const period = useStoreValue(state => state.live.clock.period)
-    const followsVideo = useStoreValue(
-        state => selectTaggedVideo(state, match.id) !== undefined,
+    const followsVideo = useStoreValue(state =>
+        selectFollowsVideo(state, match.id),
     )
     const { control, handleSubmit } = useAppForm({
         resolver: zodResolver(clockForm({ ...match, period })),

@@ -4,10 +4,12 @@ import { PillButton } from '@handball/components/atoms/PillButton'
 import { ReactElement } from 'react'
 import { Side } from '@handball/types/match/match'
 import { SingleChoice } from '@handball/components/molecules/SingleChoice'
+import { StoreState } from '@handball/store/types'
 import { chooseKeeper } from '@handball/store/tagging/choose-keeper'
 import { keeperInGoal } from '@handball/rules/match/keepers'
 import { onlyActive } from '@handball/rules/teams/roster'
 import { useAsk } from '@handball/hooks/use-ask'
+import { useStore } from 'react-redux'
 import { playerText, sanctionText } from '@handball/wording/match/match-wording'
 import {
     selectInGoal,
@@ -25,6 +27,7 @@ export function KeeperDialog({
 }): ReactElement {
     const dispatch = useStoreDispatch()
     const matchId = useMatchId()
+    const store = useStore<StoreState>()
     const ask = useAsk()
     const lineUps = useLineUps()
     const lineUp = lineUps[side]
@@ -32,9 +35,7 @@ export function KeeperDialog({
         keeperInGoal(selectInGoal(state, matchId, side)),
     )
     const choose = async (playerId?: string): Promise<void> => {
-        const sanction = dispatch((_, getState) =>
-            selectSanction(getState(), matchId, playerId),
-        )
+        const sanction = selectSanction(store.getState(), matchId, playerId)
         if (
             !sanction ||
             (await ask({

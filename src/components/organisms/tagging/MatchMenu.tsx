@@ -7,8 +7,8 @@ import { PillButton } from '@handball/components/atoms/PillButton'
 import { ReactElement } from 'react'
 import { countText } from '@handball/utils/text'
 import { endVideoTagging } from '@handball/store/video/tag-from-video'
+import { selectFollowsVideo } from '@handball/store/tagging/live-selectors'
 import { selectIsPro } from '@handball/store/selectors'
-import { selectTaggedVideo } from '@handball/store/tagging/live-selectors'
 import { useDeleteMatch } from '@handball/hooks/match/use-delete-match'
 import { useEndings } from './use-endings'
 import { useMatchLog } from '@handball/hooks/match/use-match'
@@ -18,6 +18,7 @@ import { Question, useAsk } from '@handball/hooks/use-ask'
 import {
     actionsLostGoingBack,
     extraHalfSecOf,
+    hasActionsIn,
 } from '@handball/rules/match/stages'
 import {
     beginNextPeriod,
@@ -57,10 +58,7 @@ function goingBackQuestion(
             danger: true,
         }
     }
-    return followsVideo &&
-        actions.some(
-            ({ period, deleted }) => period === match.period && !deleted,
-        )
+    return followsVideo && hasActionsIn(actions, match.period)
         ? WITHOUT_KICK_OFF
         : undefined
 }
@@ -78,8 +76,8 @@ export function MatchMenu({
     const deleteMatch = useDeleteMatch(matchId)
     const endings = useEndings(extraHalfSecOf(match))
     const isPro = useStoreValue(selectIsPro)
-    const followsVideo = useStoreValue(
-        state => selectTaggedVideo(state, matchId) !== undefined,
+    const followsVideo = useStoreValue(state =>
+        selectFollowsVideo(state, matchId),
     )
     const next = periodAfter(match, match.period)
     const previous = match.period > 1 && periodOf(match, match.period - 1)
