@@ -92,6 +92,8 @@ test.each([
             'unused: Bus leaves at 12',
         ],
     ],
+    ['Keepers:\n1 Tove\n\n4 Jo', ['1|Tove', '4|Jo', 'unused: Keepers:']],
+    ['Tor:\n1 Tove\nFeld: 4 7', ['1|Tove', '4', '7', 'unused: Tor:']],
     ['goals;shirt\n5;4', ['4']],
     ['1, 4, 7 and 9', ['1', '4', '7', '9']],
     ['Tove 1, Jo 4', ['1|Tove', '4|Jo']],

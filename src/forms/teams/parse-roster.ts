@@ -20,6 +20,9 @@ const DELIMITERS = ['\t', ';', '|', ',']
 /** Byte-order and direction marks, which chat apps and spreadsheets add. */
 const UNSEEN = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g
 
+/** As `Goalkeepers:`. */
+const HEADING = /^\D+:$/
+
 const HEADS = {
     shirt: /^(?:shirt|jersey|trikot|rücken)(?:no|nr|number|nummer)?$/,
     number: /^(?:player)?(?:#|no|nr|num|number|nummer|n°)$/,
@@ -96,7 +99,10 @@ export function parseRoster(pasted: string): Parsed<ReadRoster> {
     const roster: ReadRoster = { entries: [], unused: [] }
     const problems = new Set<string>()
     let columns: RosterColumns | undefined
-    // As below `Goalkeepers:`.
+    // Nothing says where the last heading's group ends, so it gives no position.
+    const closedHeadings = rows
+        .filter(row => HEADING.test(row.join('')))
+        .slice(0, -1)
     let headed: Position | undefined
     for (const row of rows) {
         const head = columnsOf(row)
@@ -118,7 +124,9 @@ export function parseRoster(pasted: string): Parsed<ReadRoster> {
             problems.add(problem)
         } else if (value.length === 0) {
             const line = row.filter(Boolean).join(' ')
-            headed = positionNamed(line)
+            headed = closedHeadings.includes(row)
+                ? positionNamed(line)
+                : undefined
             if (!headed) {
                 roster.unused.push(line)
             }
