@@ -59,6 +59,8 @@ body,
     font-weight: 700;
     font-variant-numeric: tabular-nums;
     line-height: 1.17;
+    /* Hinted letters are wider than they are measured. */
+    text-rendering: geometricPrecision;
     text-align: center;
     white-space: nowrap;
 }

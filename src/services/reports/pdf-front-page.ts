@@ -26,9 +26,10 @@ function scoreBox(report: MatchReport): Markup {
     const team = (side: Side): Markup =>
         markup`<td>${teamMarkup(report, side, NAME_ROOM.score)}</td>`
     const decision = decisionText(report)
-    const breaks = resultLines(report)
-        .map(({ name, score }) => `${name} ${scoreText(score)}`)
-        .join(' · ')
+    const breaks = resultLines(report).map(
+        ({ name, score }, at) =>
+            markup`${at > 0 ? ' · ' : ''}<span>${name} ${scoreText(score)}</span>`,
+    )
     return markup`<div class="score"><table><tr>${team('home')}<td><b>${scoreText(report.score)}</b></td>${team('away')}</tr></table>
 ${decision && markup`<h3>${decision}</h3>`}<small>${breaks}</small></div>`
 }

@@ -14,7 +14,7 @@ const { accent, background, line, mutedText, surface, text } = PDF_THEME.colors
 // also cut a table's row at a page's end, so tables are kept on one page.
 export const PDF_STYLE = markup`<style>
 @page { size: A4; margin: ${PDF_PAGE.margin}pt; @bottom-center { content: counter(page) ' / ' counter(pages); color: ${mutedText}; font: 8.5pt system-ui, sans-serif } }
-body { margin: 0; color: ${text}; font: 9.5pt/1.3 system-ui, sans-serif; font-variant-numeric: tabular-nums; overflow-wrap: break-word; -webkit-text-size-adjust: none }
+body { text-rendering: geometricPrecision; margin: 0; color: ${text}; font: 9.5pt/1.3 system-ui, sans-serif; font-variant-numeric: tabular-nums; overflow-wrap: break-word; -webkit-text-size-adjust: none }
 h1, h2, h3, p { margin: 0 }
 h1 { color: ${accent}; font-size: 20pt }
 h2 { padding-top: 14pt; color: ${accent}; font-size: 13pt }
@@ -35,6 +35,7 @@ thead th + th { width: calc(var(--figures) / var(--columns)) }
 .score table { margin: 0; table-layout: fixed }
 .score td { padding: 0 6pt; border: 0; font-size: 14pt; font-weight: 700; white-space: normal }
 .score td:nth-child(2) { width: 24% }
+.score small span { white-space: nowrap }
 .score b { color: ${accent}; font-size: 32pt; white-space: nowrap }
 .score h3 { padding-top: 0; font-size: 12pt }
 .score small { font-size: 11pt }
